@@ -1,0 +1,61 @@
+import { z } from "zod";
+
+export const MAX_IMAGE_SIDE_PX = 4096;
+export const MAX_IMAGE_NAME_LENGTH = 60;
+
+export const limbSideSchema = z.enum(["left", "right", "none"]);
+export const phaseSchema = z.enum(["preop", "postop"]);
+
+const sideLengthSchema = z.int().min(1).max(MAX_IMAGE_SIDE_PX);
+const adjustmentSchema = z.int().min(-100).max(100);
+
+export const planImageSchema = z.object({
+  id: z.uuid(),
+  projectId: z.uuid(),
+  name: z.string().min(1).max(MAX_IMAGE_NAME_LENGTH),
+  phase: phaseSchema,
+  limbSide: limbSideSchema,
+
+  // Paths are relative to the project's directory.
+  sourceUri: z.string(),
+  processedUri: z.string(),
+  thumbnailUri: z.string(),
+
+  sourceWidthPx: sideLengthSchema,
+  sourceHeightPx: sideLengthSchema,
+  widthPx: sideLengthSchema,
+  heightPx: sideLengthSchema,
+
+  // The source is mirrored, rotated clockwise into its bounding box, then cropped.
+  mirrored: z.boolean(),
+  rotationDeg: z.number().min(-180).max(180),
+  cropRect: z.object({ x: z.int(), y: z.int(), w: z.int().min(1), h: z.int().min(1) }),
+
+  brightness: adjustmentSchema,
+  contrast: adjustmentSchema,
+  greyscale: z.boolean(),
+  inverted: z.boolean(),
+
+  mmPerPx: z.number().positive().nullable(),
+  calibrationLine: z
+    .object({ x1: z.number(), y1: z.number(), x2: z.number(), y2: z.number() })
+    .nullable(),
+
+  createdAt: z.iso.datetime(),
+});
+
+export type LimbSide = z.infer<typeof limbSideSchema>;
+export type Phase = z.infer<typeof phaseSchema>;
+export type PlanImage = z.infer<typeof planImageSchema>;
+export type ImageOrientation = Pick<PlanImage, "mirrored" | "rotationDeg" | "cropRect">;
+export type ImageAdjustments = Pick<
+  PlanImage,
+  "brightness" | "contrast" | "greyscale" | "inverted"
+>;
+
+export const DEFAULT_IMAGE_ADJUSTMENTS: ImageAdjustments = {
+  brightness: 0,
+  contrast: 0,
+  greyscale: false,
+  inverted: false,
+};
