@@ -1,0 +1,9 @@
+export { catalogueSchema, type Catalogue } from "./catalogueSchema";
+export {
+  IMPLANT_SIZES,
+  IMPLANT_TYPES,
+  implantSchema,
+  type Implant,
+  type ImplantSize,
+  type ImplantType,
+} from "./implantSchema";
