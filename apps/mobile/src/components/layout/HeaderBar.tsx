@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppearance, usePalette } from "../../theme";
+
+/** The header's background, which extends under the status bar. */
+export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
+  const palette = usePalette();
+  const borderBottomWidth = useAppearance() === "light" ? 1 : 0;
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={{
+        paddingTop: insets.top,
+        backgroundColor: palette.header,
+        borderColor: palette.border,
+        borderBottomWidth,
+      }}
+    >
+      <View className="min-h-[60px] flex-row items-center px-2.5 py-1.5">{children}</View>
+    </View>
+  );
+}

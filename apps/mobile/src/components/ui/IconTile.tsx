@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { usePalette } from "../../theme";
+import { Icon, type IconComponent } from "../icons/Icon";
+import { TONE_COLORS, type Tone } from "./tones";
+
+interface IconTileProps {
+  icon: IconComponent;
+  tone?: Tone;
+}
+
+export function IconTile({ icon, tone = "accent" }: IconTileProps): ReactElement {
+  const palette = usePalette();
+  const { background, foreground } = TONE_COLORS[tone];
+  return (
+    <View
+      className="size-11 items-center justify-center rounded-tile"
+      style={{ backgroundColor: palette[background] }}
+    >
+      <Icon icon={icon} size={22} color={palette[foreground]} />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { usePalette } from "../../theme";
+import { Icon, type IconComponent } from "../icons/Icon";
+import { Text } from "./Text";
+import { TONE_COLORS, type Tone } from "./tones";
+
+const TONE_ICONS: Record<Tone, IconComponent> = {
+  neutral: Info,
+  accent: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ message, title, tone = "accent", action }: NoticeProps): ReactElement {
+  const palette = usePalette();
+  const { background, foreground } = TONE_COLORS[tone];
+  const isAlert = tone === "warning" || tone === "danger";
+
+  return (
+    <View
+      role={isAlert ? "alert" : undefined}
+      aria-live="polite"
+      className="flex-row items-center gap-2.5 rounded-control px-3"
+      style={{ backgroundColor: palette[background] }}
+    >
+      <Icon icon={TONE_ICONS[tone]} size={18} color={palette[foreground]} />
+      <View className="flex-1 py-2.5">
+        {title !== undefined && (
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant="secondary" color={foreground}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center active:opacity-60"
+        >
+          <Text variant="label" color={foreground} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
+import "intl-pluralrules";
+
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import calibration from "./en/calibration.json";
+import canvas from "./en/canvas.json";
+import common from "./en/common.json";
+import exportTranslations from "./en/export.json";
+import imageImport from "./en/imageImport.json";
+import implants from "./en/implants.json";
+import planner from "./en/planner.json";
+import projects from "./en/projects.json";
+
+const translation = {
+  calibration,
+  canvas,
+  common,
+  export: exportTranslations,
+  imageImport,
+  implants,
+  planner,
+  projects,
+};
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: { translation } },
+  initAsync: false,
+  // React renders values as text. Code that builds markup escapes them itself.
+  interpolation: { escapeValue: false },
+});

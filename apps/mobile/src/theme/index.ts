@@ -1,0 +1,3 @@
+export * from "./appearance";
+export { colors, fonts, radii, shadows } from "./tokens";
+export * from "./typography";
