@@ -1,0 +1,1 @@
+export { loadBundledCatalogue } from "./loadBundledCatalogue";
