@@ -1,0 +1,122 @@
+// A large dog's hindlimb in mediolateral projection, cranial to the left. Coordinates are in mm.
+import type { Point } from "@kerf/planning";
+import { type Bone, createBoneLayer } from "../rendering/boneLayer";
+import type { Layer } from "../rendering/layer";
+
+export interface TibialLandmarks {
+  cranialPlateau: Point;
+  caudalPlateau: Point;
+  intercondylarEminence: Point;
+  talusCentre: Point;
+  patellarTendonInsertion: Point;
+}
+
+/** The four proximal landmarks are control points of the tibia's outline. */
+export const LANDMARKS_MM: TibialLandmarks = {
+  cranialPlateau: { x: 50.5, y: 65.25 },
+  caudalPlateau: { x: 71.25, y: 77.45 },
+  intercondylarEminence: { x: 62, y: 70 },
+  talusCentre: { x: 48, y: 250 },
+  patellarTendonInsertion: { x: 31, y: 78 },
+};
+
+const TIBIA: Bone[] = [
+  {
+    outline: `50.5,65.25 54.5,66.4 58.5,68.8 62,70 64.5,72.8 68.5,75.2 71.25,77.45 71.2,80.5 68,84
+      63.5,89 60.5,97 58.3,110 56.6,130 55.5,155 54.6,185 54,215 54.4,232 56,241 56.3,246.5
+      54.6,247.6 51.8,244.4 47.8,243.2 43.8,244.4 40.8,245.8 39.3,242.5 41,234 42.3,215 43,185
+      42.8,158 40.8,136 37.2,118 33.2,105 31.6,97 31.4,87 30.6,81 31,78 34.5,74 39,69 44.5,66`,
+    radiusMm: 6.2,
+    shaft: { start: { x: 48, y: 88 }, end: { x: 48, y: 250 }, cortexMm: 2.4 },
+  },
+  // Medial and lateral condyles.
+  {
+    outline: `50.5,65.5 56,67.8 63,72.3 68.5,75.4 71,77.6 70,80.6 65.5,83.5 61.5,89.5 58.5,98
+      56,93 54.5,82 50,73`,
+    radiusMm: 1.3,
+  },
+  { outline: "50.6,65.6 56,67.6 63,72.2 70.8,77.6 68,79 60,74.6 53,70", radiusMm: 1.3 },
+  // Medial malleolus.
+  { outline: "41,241 47,239.5 54,241 53.5,246 49,250.5 44.5,249.5 41.5,245.5", radiusMm: 1.4 },
+];
+
+const FIBULA: Bone = {
+  outline: `65.5,84.5 69,82 71.6,85 69.2,93 66,108 62,130 57.5,155 54,190 52.2,225 53,243 51.8,250
+    48.5,250 48,240 49.2,222 51,190 54.2,155 58.8,129 62.4,107 64.2,93`,
+  radiusMm: 1.7,
+  shaft: { start: { x: 68, y: 70 }, end: { x: 50, y: 262 }, cortexMm: 0.75 },
+};
+
+const FEMUR: Bone[] = [
+  {
+    outline: `63,68.3 57.5,64.5 54.8,57 55.5,48.5 60,41 68,36 78,34.3 92,33.5 115,31.5 140,31 170,33
+      172,40 170,47 140,44.8 115,45 97,47.5 85,51.5 77.5,56.5 76.3,62 73.5,66.8 68.5,69`,
+    radiusMm: 7,
+    shaft: { start: { x: 72, y: 44 }, end: { x: 220, y: 34 }, cortexMm: 2.1 },
+  },
+  // The second condyle, nearly superimposed.
+  {
+    outline: "63.6,67.6 58.4,63.8 56,57 58,52.5 63,55 69,56 75,55.5 77,61 74.3,66.2 69,68.4",
+    radiusMm: 2.2,
+  },
+  // Patella.
+  { outline: "50.5,44.5 51.6,38 57,32.3 64,29.5 67.3,32 62,36.4 56.5,41.5 52.8,46.5", radiusMm: 4 },
+  // Fabellae.
+  { outline: "78.6,59.5 81,56.8 85,57.5 86.3,61 83.5,63.6 79.8,63", radiusMm: 2.6 },
+  { outline: "79,61 81.5,58.8 84.4,60.4 84,63.8 80.6,64.6", radiusMm: 1.6 },
+];
+
+const TARSUS: Bone[] = [
+  // Trochlea of the talus: a circle about the talusCentre landmark.
+  {
+    outline: "48,244 52.24,245.76 54,250 52.24,254.24 48,256 43.76,254.24 42,250 43.76,245.76",
+    radiusMm: 4.5,
+  },
+  // Body and head of the talus.
+  {
+    outline: "48,247.5 50.5,252 46,257 38,257.5 31.5,257.8 29.8,253.5 31.5,248.8 36,249.4 42,249",
+    radiusMm: 3.8,
+  },
+  // Calcaneus.
+  {
+    outline: `31,258.5 39,257 46,253.5 53,251.5 60,254.3 66.5,256 70.5,255.6 72.4,260 71,265.5
+      66,267.4 56,265.6 44,265.4 33,264.8 30.2,262.5`,
+    radiusMm: 4.6,
+    shaft: { start: { x: 22, y: 258 }, end: { x: 76, y: 262 }, cortexMm: 1.3 },
+  },
+  // Central, third and fourth tarsal bones.
+  {
+    outline: "23.4,248.6 26.5,248.8 29.8,248.2 28.9,253.5 29.4,258.4 26,259 23,258 23.6,253.5",
+    radiusMm: 4.6,
+  },
+  { outline: "16,249 19,249.3 22.3,248.8 22.7,253.5 22,258 16,258.4 15.5,253.5", radiusMm: 4.4 },
+  { outline: "16,255.5 22,255 28.6,256 29.3,262.5 26,265 21,263.6 16,264 15.3,260", radiusMm: 3.2 },
+  // Metatarsals.
+  {
+    outline: "14.4,249 14.6,253.5 14,258 6,256.6 -10,256 -40,256 -42,253 -40,250 -10,250 6,249.6",
+    radiusMm: 3.2,
+    shaft: { start: { x: 28, y: 253 }, end: { x: -80, y: 253 }, cortexMm: 1.4 },
+  },
+  {
+    outline:
+      "14.3,254 14.4,259 13.4,263.6 6,262 -10,261 -40,262 -42,259 -40,255.5 -10,254.6 6,254.4",
+    radiusMm: 3.2,
+    shaft: { start: { x: 28, y: 258 }, end: { x: -80, y: 258 }, cortexMm: 1.4 },
+  },
+];
+
+interface BoneLayers {
+  femur: Layer[];
+  tibia: Layer[];
+  fibula: Layer;
+  tarsus: Layer[];
+}
+
+export function createBoneLayers(): BoneLayers {
+  return {
+    femur: FEMUR.map(createBoneLayer),
+    tibia: TIBIA.map(createBoneLayer),
+    fibula: createBoneLayer(FIBULA),
+    tarsus: TARSUS.map(createBoneLayer),
+  };
+}
