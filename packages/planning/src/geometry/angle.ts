@@ -22,3 +22,9 @@ export function normaliseSignedAngleDeg(angleDeg: number): number {
 export function negateValue(value: number): number {
   return 0 - value;
 }
+
+/** Rounds to the displayed 0.1°, so that the rotation applied is the rotation shown. */
+export function roundRotationDeg(rotationDeg: number): number {
+  const roundedDeg = Math.round(normaliseSignedAngleDeg(rotationDeg) * 10) / 10;
+  return normaliseSignedAngleDeg(roundedDeg) + 0;
+}

@@ -1,4 +1,4 @@
-import { convertDegreesToRadians, convertRadiansToDegrees } from "./angle";
+import { convertDegreesToRadians, convertRadiansToDegrees, normaliseSignedAngleDeg } from "./angle";
 
 /** A position or a vector. The y axis points down, so positive angles are clockwise on screen. */
 export interface Point {
@@ -45,4 +45,11 @@ export function computePolarPoint(origin: Point, distance: number, directionDeg:
     x: origin.x + distance * Math.cos(directionRad),
     y: origin.y + distance * Math.sin(directionRad),
   };
+}
+
+/** Returns the clockwise angle at `vertex` from `start` to `end`, in (-180, 180]. */
+export function computeSignedAngleDeg(start: Point, vertex: Point, end: Point): number {
+  return normaliseSignedAngleDeg(
+    computeDirectionDeg(vertex, end) - computeDirectionDeg(vertex, start),
+  );
 }

@@ -1,0 +1,62 @@
+import type { DisplayItem, Handle } from "../display/displayTypes";
+import type { Quantity } from "../format/quantity";
+import type { FragmentTree } from "../fragments/fragmentTree";
+import type { Point } from "../geometry/point";
+import type { Annotation, AnnotationBase } from "../plan/annotationSchema";
+import type { CutFragment } from "../plan/planSchema";
+import type { AnchoredPoint } from "../plan/pointSchema";
+
+export interface PlanContext {
+  tree: FragmentTree;
+  mmPerPx: number | null;
+}
+
+export interface EditContext extends PlanContext {
+  /** The radii that a circular cut snaps to; empty when snapping is off. */
+  bladeRadiiMm: readonly number[];
+}
+
+export interface CreationContext extends EditContext {
+  base: AnnotationBase;
+  /** The id for the fragment, if the new annotation is a cut. */
+  fragmentId: string;
+}
+
+/** The new value of an annotation and, for a cut, of its fragment. */
+export interface AnnotationEdit<Kind extends Annotation = Annotation> {
+  annotation: Kind;
+  fragment?: CutFragment;
+}
+
+export type MeasurementName = "length" | "radius" | "rotation" | "chord";
+
+export interface Measurement extends Quantity {
+  name: MeasurementName;
+}
+
+export type Graphics = Omit<DisplayItem, "id">;
+
+/** Returns the fragment that should own `point` after a cut has changed. */
+export type FindOwner = (point: AnchoredPoint) => string | null;
+
+/** The behaviour of one annotation kind. Points passed in and out are planned positions. */
+export interface AnnotationDefinition<Kind extends Annotation> {
+  /** The fragments whose movement changes this annotation's graphics. */
+  getFragmentIds(annotation: Kind, tree: FragmentTree): (string | null)[];
+  getMeasurements(annotation: Kind, context: PlanContext): Measurement[];
+  getGraphics(annotation: Kind, context: PlanContext): Graphics;
+  getHandles(annotation: Kind, context: PlanContext): Omit<Handle, "color">[];
+  moveHandle(
+    annotation: Kind,
+    handleId: string,
+    target: Point,
+    context: EditContext,
+  ): AnnotationEdit<Kind>;
+  translate(annotation: Kind, offset: Point, context: EditContext): AnnotationEdit<Kind>;
+  /** Handles a drag that starts off the handles. Without it, such a drag translates. */
+  dragBody?(annotation: Kind, start: Point, end: Point, context: EditContext): AnnotationEdit<Kind>;
+  /** For kinds that follow the bone. Returns `annotation` itself when no owner changes. */
+  reassignOwners?(annotation: Kind, findOwner: FindOwner): Kind;
+  /** For kinds whose stored pixels depend on the scale; `context` has the new scale. */
+  applyScale?(annotation: Kind, context: PlanContext): AnnotationEdit<Kind>;
+}

@@ -1,0 +1,110 @@
+import type { Implant } from "@kerf/shared";
+
+import type { Primitive } from "../display/displayTypes";
+import { roundRotationDeg } from "../geometry/angle";
+import {
+  composeMatrices,
+  computeMatrixScale,
+  createRotationMatrix,
+  createScaleMatrix,
+  createTranslationMatrix,
+  transformPoint,
+  transformPoints,
+  type Matrix,
+} from "../geometry/matrix";
+import { computeDirectionDeg, type Point } from "../geometry/point";
+import type { AnnotationBase, AnnotationOfKind } from "../plan/annotationSchema";
+import type { AnnotationDefinition, AnnotationEdit, PlanContext } from "./definition";
+import { createPolyline, createShape } from "./graphics";
+
+type PlacedImplant = AnnotationOfKind<"implant">;
+
+const FILL_OPACITY = 0.4;
+/** The rotation handle's distance from the centre, as a fraction of the implant's length. */
+const ROTATION_HANDLE_FRACTION = 0.7;
+
+export function createPlacedImplant(
+  implant: Implant,
+  centre: Point,
+  base: AnnotationBase,
+): AnnotationEdit<PlacedImplant> {
+  return {
+    annotation: {
+      ...base,
+      kind: "implant",
+      implantId: implant.id,
+      implant,
+      transform: { dx: centre.x, dy: centre.y, rotDeg: 0 },
+      isFlipped: false,
+    },
+  };
+}
+
+export function rotateImplant(
+  placed: PlacedImplant,
+  rotationDeg: number,
+): AnnotationEdit<PlacedImplant> {
+  const transform = { ...placed.transform, rotDeg: roundRotationDeg(rotationDeg) };
+  return { annotation: { ...placed, transform } };
+}
+
+export function flipImplant(placed: PlacedImplant): AnnotationEdit<PlacedImplant> {
+  return { annotation: { ...placed, isFlipped: !placed.isFlipped } };
+}
+
+function getCentre({ transform }: PlacedImplant): Point {
+  return { x: transform.dx, y: transform.dy };
+}
+
+/** Maps the catalogue's millimetres to image pixels. No size is stored, so none can be stretched. */
+function computeImplantMatrix(placed: PlacedImplant, { mmPerPx }: PlanContext): Matrix {
+  if (mmPerPx === null) throw new Error(`implant ${placed.id} requires mmPerPx, received null`);
+  return composeMatrices(
+    createScaleMatrix((placed.isFlipped ? -1 : 1) / mmPerPx, 1 / mmPerPx),
+    createRotationMatrix(placed.transform.rotDeg),
+    createTranslationMatrix(getCentre(placed)),
+  );
+}
+
+function createHoles({ holeCentres, holeDiametersMm }: Implant, matrix: Matrix): Primitive[] {
+  const pxPerMm = computeMatrixScale(matrix);
+  return holeCentres.map((centre, index) => ({
+    kind: "arc",
+    centre: transformPoint(matrix, centre),
+    radiusPx: ((holeDiametersMm[index] ?? 0) / 2) * pxPerMm,
+    startDeg: 0,
+    sweepDeg: 360,
+  }));
+}
+
+export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
+  getFragmentIds: () => [],
+
+  getMeasurements: ({ implant }) => [{ name: "length", value: implant.lengthMm, unit: "mm" }],
+
+  getGraphics(placed, context) {
+    const matrix = computeImplantMatrix(placed, context);
+    const outline = createPolyline(transformPoints(matrix, placed.implant.outline), true);
+    const primitives = [outline, ...createHoles(placed.implant, matrix)];
+    return {
+      shapes: [createShape(placed, primitives, { fillOpacity: FILL_OPACITY })],
+      labels: [],
+    };
+  },
+
+  getHandles(placed, context) {
+    const handlePointMm = { x: 0, y: placed.implant.lengthMm * ROTATION_HANDLE_FRACTION };
+    const point = transformPoint(computeImplantMatrix(placed, context), handlePointMm);
+    return [{ id: "rotation", role: "rotation", point }];
+  },
+
+  // The handle lies on the positive y axis, at 90°, when the rotation is 0.
+  moveHandle: (placed, _handleId, target) =>
+    rotateImplant(placed, computeDirectionDeg(getCentre(placed), target) - 90),
+
+  translate(placed, offset) {
+    const { dx, dy, rotDeg } = placed.transform;
+    const transform = { dx: dx + offset.x, dy: dy + offset.y, rotDeg };
+    return { annotation: { ...placed, transform } };
+  },
+};

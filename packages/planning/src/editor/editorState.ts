@@ -1,0 +1,108 @@
+import type { EditContext } from "../annotations/definition";
+import { createPlanContext } from "../annotations/registry";
+import type { Handle } from "../display/displayTypes";
+import type { Point } from "../geometry/point";
+import type { Annotation, AnnotationBase } from "../plan/annotationSchema";
+import { findAnnotation } from "../plan/editPlan";
+import type { Plan } from "../plan/planSchema";
+import { createHistory, pushHistory, type History } from "./history";
+import type { ColorRole, DrawingTool } from "./tools";
+
+export const DEFAULT_STROKE_WIDTH_PT = 1.5;
+
+/** What the reducer takes from outside the plan. */
+export interface EditorEnvironment {
+  createId(): string;
+  getTimestamp(): string;
+  colors: Record<ColorRole, string>;
+  /** The radii that a circular cut snaps to; empty when snapping is off. */
+  bladeRadiiMm: readonly number[];
+}
+
+export interface Selection {
+  annotationId: string;
+  handleId: string | null;
+}
+
+/** The annotation that a drawing tool is building. Its ids stay the same across drafts. */
+export interface Drawing {
+  tool: DrawingTool;
+  annotationId: string;
+  fragmentId: string;
+  placedPoints: readonly Point[];
+}
+
+interface GestureProgress {
+  startPoint: Point;
+  currentPoint: Point;
+  /** Whether the finger has passed the drag threshold. */
+  isDragging: boolean;
+}
+
+export type Gesture = GestureProgress &
+  (
+    | { kind: "draw" }
+    | { kind: "pan" }
+    | { kind: "dragBody" }
+    | { kind: "dragHandle"; handle: Handle }
+  );
+
+export interface EditorState {
+  history: History<Plan>;
+  /** The uncommitted result of the current gesture. */
+  draft: Plan | null;
+  /** Null in the select tool. */
+  drawing: Drawing | null;
+  gesture: Gesture | null;
+  selection: Selection | null;
+}
+
+export function createEditorState(plan: Plan): EditorState {
+  return {
+    history: createHistory(plan),
+    draft: null,
+    drawing: null,
+    gesture: null,
+    selection: null,
+  };
+}
+
+export function getDisplayedPlan(state: EditorState): Plan {
+  return state.draft ?? state.history.present;
+}
+
+export function getSelectedAnnotation(state: EditorState): Annotation | undefined {
+  return state.selection
+    ? findAnnotation(getDisplayedPlan(state), state.selection.annotationId)
+    : undefined;
+}
+
+export function cancelGesture(state: EditorState): EditorState {
+  return { ...state, draft: null, gesture: null };
+}
+
+/** Records `plan` as one undo step. */
+export function commitPlan(state: EditorState, plan: Plan): EditorState {
+  return { ...cancelGesture(state), history: pushHistory(state.history, plan) };
+}
+
+export function createEditContext(plan: Plan, environment: EditorEnvironment): EditContext {
+  return { ...createPlanContext(plan), bladeRadiiMm: environment.bladeRadiiMm };
+}
+
+export function createAnnotationBase(
+  plan: Plan,
+  annotationId: string,
+  colorRole: ColorRole,
+  environment: EditorEnvironment,
+): AnnotationBase {
+  return {
+    id: annotationId,
+    imageId: plan.image.id,
+    color: environment.colors[colorRole],
+    strokeWidth: DEFAULT_STROKE_WIDTH_PT,
+    label: null,
+    z: (plan.annotations.at(-1)?.z ?? 0) + 1,
+    updatedAt: environment.getTimestamp(),
+  };
+}

@@ -1,0 +1,113 @@
+import type { Implant } from "@kerf/shared";
+
+import { createPlacedImplant } from "../annotations/implant";
+import type { PointerEvent } from "../display/displayTypes";
+import type { Point } from "../geometry/point";
+import { applyAnnotationEdit, deleteAnnotation, findAnnotation } from "../plan/editPlan";
+import type { Plan } from "../plan/planSchema";
+import {
+  cancelGesture,
+  commitPlan,
+  createAnnotationBase,
+  type EditorEnvironment,
+  type EditorState,
+} from "./editorState";
+import { redoHistory, undoHistory, type History } from "./history";
+import { reducePointerEvent } from "./reducePointerEvent";
+import { editSelection, nudgeSelection, type CreateEdit } from "./selectionEdits";
+import type { Tool } from "./tools";
+
+export type EditorAction =
+  | { type: "pointer"; event: PointerEvent }
+  | { type: "selectTool"; tool: Tool }
+  | { type: "selectAnnotation"; annotationId: string | null }
+  | { type: "editSelection"; createEdit: CreateEdit }
+  | { type: "nudgeSelection"; offset: Point }
+  | { type: "deleteSelection" }
+  | { type: "placeImplant"; implant: Implant; centre: Point }
+  | { type: "replacePlan"; plan: Plan }
+  | { type: "undo" }
+  | { type: "redo" };
+
+export function reduceEditor(
+  state: EditorState,
+  action: EditorAction,
+  environment: EditorEnvironment,
+): EditorState {
+  switch (action.type) {
+    case "pointer":
+      return reducePointerEvent(state, action.event, environment);
+    case "selectTool":
+      return selectTool(state, action.tool, environment);
+    case "selectAnnotation":
+      return selectAnnotation(state, action.annotationId);
+    case "editSelection":
+      return editSelection(state, action.createEdit, environment);
+    case "nudgeSelection":
+      return nudgeSelection(state, action.offset, environment);
+    case "deleteSelection":
+      return deleteSelection(state);
+    case "placeImplant":
+      return placeImplant(state, action.implant, action.centre, environment);
+    case "replacePlan":
+      return discardStaleInput(commitPlan(state, action.plan));
+    case "undo":
+      return undoPlacedPoint(state) ?? restoreHistory(state, undoHistory(state.history));
+    case "redo":
+      return restoreHistory(state, redoHistory(state.history));
+  }
+}
+
+function selectTool(state: EditorState, tool: Tool, environment: EditorEnvironment): EditorState {
+  const deselectedState = selectAnnotation(state, null);
+  if (tool === "select") return deselectedState;
+  const ids = { annotationId: environment.createId(), fragmentId: environment.createId() };
+  return { ...deselectedState, drawing: { tool, ...ids, placedPoints: [] } };
+}
+
+function selectAnnotation(state: EditorState, annotationId: string | null): EditorState {
+  const selection = annotationId === null ? null : { annotationId, handleId: null };
+  return { ...cancelGesture(state), drawing: null, selection };
+}
+
+function deleteSelection(state: EditorState): EditorState {
+  if (state.selection === null) return state;
+  const plan = deleteAnnotation(state.history.present, state.selection.annotationId);
+  return selectAnnotation(commitPlan(state, plan), null);
+}
+
+/** An image without a scale takes no implant. */
+function placeImplant(
+  state: EditorState,
+  implant: Implant,
+  centre: Point,
+  environment: EditorEnvironment,
+): EditorState {
+  const plan = state.history.present;
+  if (plan.image.mmPerPx === null) return state;
+  const base = createAnnotationBase(plan, environment.createId(), "implant", environment);
+  const editedPlan = applyAnnotationEdit(plan, createPlacedImplant(implant, centre, base));
+  return selectAnnotation(commitPlan(state, editedPlan), base.id);
+}
+
+function undoPlacedPoint(state: EditorState): EditorState | null {
+  const { drawing } = state;
+  if (drawing === null || drawing.placedPoints.length === 0) return null;
+  const placedPoints = drawing.placedPoints.slice(0, -1);
+  return { ...cancelGesture(state), drawing: { ...drawing, placedPoints } };
+}
+
+function restoreHistory(state: EditorState, history: History<Plan>): EditorState {
+  return discardStaleInput({ ...cancelGesture(state), history });
+}
+
+/** Drops the placed points, and a selection whose annotation the new plan lacks. */
+function discardStaleInput(state: EditorState): EditorState {
+  const { selection, drawing, history } = state;
+  return {
+    ...state,
+    selection:
+      selection && findAnnotation(history.present, selection.annotationId) ? selection : null,
+    drawing: drawing && { ...drawing, placedPoints: [] },
+  };
+}

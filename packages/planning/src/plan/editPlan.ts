@@ -1,0 +1,57 @@
+import type { AnnotationEdit, FindOwner } from "../annotations/definition";
+import { getDefinition } from "../annotations/registry";
+import { getFragmentTree } from "../fragments/fragmentTree";
+import { getRegion, isPointInRegion } from "../fragments/regions";
+import type { Annotation } from "./annotationSchema";
+import type { Plan } from "./planSchema";
+
+export function findAnnotation(plan: Plan, annotationId: string): Annotation | undefined {
+  return plan.annotations.find((annotation) => annotation.id === annotationId);
+}
+
+/** Adds or replaces the annotation and its fragment. A new outline takes over the points in it. */
+export function applyAnnotationEdit(plan: Plan, { annotation, fragment }: AnnotationEdit): Plan {
+  const annotations = upsertById(plan.annotations, annotation);
+  if (fragment === undefined) return { ...plan, annotations };
+
+  const editedPlan = { ...plan, annotations, fragments: upsertById(plan.fragments, fragment) };
+  const previousFragment = getFragmentTree(plan.fragments).findFragmentOfCut(annotation.id);
+  if (previousFragment?.polygon === fragment.polygon) return editedPlan;
+
+  const region = getRegion(getFragmentTree(editedPlan.fragments), fragment.id);
+  return reassignOwners(editedPlan, (point) => {
+    if (point.fragmentId !== fragment.id && point.fragmentId !== region.sourceId) {
+      return point.fragmentId;
+    }
+    return isPointInRegion(point, region) ? fragment.id : region.sourceId;
+  });
+}
+
+/** Deleting a cut restores its bone, and hands its child cuts and measurements to its parent. */
+export function deleteAnnotation(plan: Plan, annotationId: string): Plan {
+  const annotations = plan.annotations.filter((annotation) => annotation.id !== annotationId);
+  const deletedFragment = getFragmentTree(plan.fragments).findFragmentOfCut(annotationId);
+  if (deletedFragment === undefined) return { ...plan, annotations };
+
+  const { id, parentId } = deletedFragment;
+  const fragments = plan.fragments
+    .filter((fragment) => fragment !== deletedFragment)
+    .map((fragment) => (fragment.parentId === id ? { ...fragment, parentId } : fragment));
+  return reassignOwners({ ...plan, annotations, fragments }, (point) =>
+    point.fragmentId === id ? parentId : point.fragmentId,
+  );
+}
+
+function reassignOwners(plan: Plan, findOwner: FindOwner): Plan {
+  const annotations = plan.annotations.map(
+    (annotation) => getDefinition(annotation).reassignOwners?.(annotation, findOwner) ?? annotation,
+  );
+  return { ...plan, annotations };
+}
+
+function upsertById<Item extends { id: string }>(items: readonly Item[], item: Item): Item[] {
+  const index = items.findIndex(({ id }) => id === item.id);
+  const result = items.slice();
+  result[index === -1 ? items.length : index] = item;
+  return result;
+}
