@@ -1,0 +1,8 @@
+export { MissingRecordError } from "./errors";
+export * from "./hooks";
+export { openStorage } from "./openStorage";
+export { createTemporaryPath, EXPORTS_DIRECTORY, getProjectFilePath } from "./paths";
+export type { PendingCapture } from "./preferences";
+export * from "./projectSchema";
+export { StorageProvider, useStorage } from "./StorageProvider";
+export type * from "./storageTypes";

@@ -1,0 +1,50 @@
+import { phaseSchema } from "@kerf/planning";
+import { z } from "zod";
+
+import type { KeyValueStore } from "../services/keyValueStore";
+import { createRecordStore, type RecordStore } from "./recordStore";
+import type { Storage } from "./storageTypes";
+
+const pendingCaptureSchema = z.object({ projectId: z.uuid(), phase: phaseSchema });
+
+export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
+
+export interface Preferences {
+  isDisclaimerAccepted: boolean;
+  isSawSnappingEnabled: boolean;
+  /** The destination of a photo, kept because Android can destroy the activity during a capture. */
+  pendingCapture: PendingCapture | null;
+}
+
+export type PreferenceName = keyof Preferences;
+
+const DEFAULT_PREFERENCES: Preferences = {
+  isDisclaimerAccepted: false,
+  isSawSnappingEnabled: false,
+  pendingCapture: null,
+};
+
+/** A missing or unreadable preference reads as its default. */
+export function createPreferenceAccessors(
+  keyValueStore: KeyValueStore,
+  onChange: () => void,
+): Pick<Storage, "getPreference" | "setPreference"> {
+  const createStore = <Value>(schema: z.ZodType<Value>) =>
+    createRecordStore(keyValueStore, "preference", schema);
+  const stores: { [Name in PreferenceName]: RecordStore<Preferences[Name]> } = {
+    isDisclaimerAccepted: createStore(z.boolean()),
+    isSawSnappingEnabled: createStore(z.boolean()),
+    pendingCapture: createStore(pendingCaptureSchema.nullable()),
+  };
+
+  return {
+    getPreference(name) {
+      const result = stores[name].read(name);
+      return result.status === "ready" ? result.value : DEFAULT_PREFERENCES[name];
+    },
+    setPreference(name, value) {
+      stores[name].write(name, value);
+      onChange();
+    },
+  };
+}

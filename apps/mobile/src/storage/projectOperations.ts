@@ -1,0 +1,101 @@
+import type { Plan } from "@kerf/planning";
+
+import type { Database } from "./database";
+import { duplicatePlan } from "./duplicatePlan";
+import { requireValue, runDeferrable } from "./errors";
+import {
+  getImageFileUris,
+  getProjectDirectory,
+  getProjectFilePath,
+  STAGING_DIRECTORY,
+} from "./paths";
+import { deleteProject } from "./projectDeletion";
+import { projectFieldsSchema, type Project, type ProjectFields } from "./projectSchema";
+import { writeToProject } from "./projectWrite";
+import { buildIndexEntry, readProject, readProjectPlans } from "./queries";
+import { getRecordCopy } from "./recordCopies";
+
+const getStagingDirectory = (projectId: string) => `${STAGING_DIRECTORY}/${projectId}`;
+
+function requireProject(database: Database, projectId: string): Project {
+  return requireValue(readProject(database, projectId), database.projects.getKey(projectId));
+}
+
+function buildProject(id: string, fields: ProjectFields): Project {
+  const createdAt = new Date().toISOString();
+  return { ...projectFieldsSchema.parse(fields), id, createdAt, updatedAt: createdAt };
+}
+
+/**
+ * Adds the JSON copies to the project's staging directory, renames it into position and writes the
+ * keys. If the app stops after the rename, start-up restores the keys from the copies.
+ */
+async function installProject(database: Database, project: Project, plans: Plan[]): Promise<void> {
+  const directory = getStagingDirectory(project.id);
+  const imageIds = plans.map(({ image }) => image.id);
+  for (const plan of plans) {
+    await getRecordCopy(database, directory, database.plans, plan.image.id).write(plan);
+  }
+  await getRecordCopy(database, directory, database.imageLists, project.id).write(imageIds);
+  await getRecordCopy(database, directory, database.projects, project.id).write(project);
+  await database.fileSystem.moveDirectory(directory, getProjectDirectory(project.id));
+
+  try {
+    for (const plan of plans) database.plans.write(plan.image.id, plan);
+    database.imageLists.write(project.id, imageIds);
+    database.index.write(project.id, buildIndexEntry(database, project.id));
+    database.projects.write(project.id, project);
+  } catch (error) {
+    // Without the rollback, a project that was reported as failed would appear at the next start.
+    await runDeferrable(`installation of project ${project.id}`, () =>
+      deleteProject(database, project.id),
+    );
+    throw error;
+  }
+}
+
+export async function createProject(
+  database: Database,
+  projectId: string,
+  fields: ProjectFields,
+): Promise<Project> {
+  const project = buildProject(projectId, fields);
+  await installProject(database, project, []);
+  return project;
+}
+
+export async function updateProject(
+  database: Database,
+  projectId: string,
+  fields: ProjectFields,
+): Promise<Project> {
+  const project = {
+    ...requireProject(database, projectId),
+    ...projectFieldsSchema.parse(fields),
+    updatedAt: new Date().toISOString(),
+  };
+  return writeToProject(database, projectId, {
+    commit: () => database.projects.write(projectId, project),
+  });
+}
+
+export async function duplicateProject(
+  database: Database,
+  originalId: string,
+  { id, title }: Pick<Project, "id" | "title">,
+): Promise<Project> {
+  const project = buildProject(id, { ...requireProject(database, originalId), title });
+  const plans = requireValue(
+    readProjectPlans(database, originalId),
+    database.imageLists.getKey(originalId),
+  ).plans.map((plan) => duplicatePlan(plan, id));
+
+  for (const fileUri of plans.flatMap(({ image }) => getImageFileUris(image))) {
+    await database.fileSystem.copyFile(
+      getProjectFilePath(originalId, fileUri),
+      `${getStagingDirectory(id)}/${fileUri}`,
+    );
+  }
+  await installProject(database, project, plans);
+  return project;
+}

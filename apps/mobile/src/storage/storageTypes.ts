@@ -1,0 +1,69 @@
+import type { Plan, PlanImage } from "@kerf/planning";
+
+import type { PreferenceName, Preferences } from "./preferences";
+import type { Project, ProjectFields, ProjectSummary } from "./projectSchema";
+
+export type ReadResult<Value> =
+  | { status: "ready"; value: Value }
+  | { status: "missing" }
+  /** `newer`: a later version of the app wrote the record. */
+  | { status: "unreadable"; reason: "corrupt" | "newer" };
+
+export interface ProjectList {
+  /** Last edited first. */
+  projects: ProjectSummary[];
+  unreadableProjectIds: string[];
+}
+
+export interface ProjectPlans {
+  /** In order of addition. */
+  plans: Plan[];
+  unreadableImageIds: string[];
+}
+
+export type NewImage = Omit<
+  PlanImage,
+  "id" | "createdAt" | "sourceUri" | "processedUri" | "thumbnailUri"
+>;
+
+/** Three distinct files, by paths relative to the document directory: see `createTemporaryPath`. */
+export interface NewImageFiles {
+  sourcePath: string;
+  processedPath: string;
+  thumbnailPath: string;
+}
+
+export type ImageChanges = Partial<Pick<PlanImage, "name" | "phase" | "limbSide">>;
+
+/**
+ * A read returns the same object until its data changes. Writes to one project run in call order.
+ * A write resolves if its change is stored and rejects if it is not, so it is safe to retry.
+ */
+export interface Storage {
+  getProjectList(): ProjectList;
+  getProject(projectId: string): ReadResult<Project>;
+  getProjectPlans(projectId: string): ReadResult<ProjectPlans>;
+  getPlan(imageId: string): ReadResult<Plan>;
+
+  createProject(fields: ProjectFields): Promise<Project>;
+  updateProject(projectId: string, fields: ProjectFields): Promise<Project>;
+  /** The duplicate has new ids and its own copies of the readable images. */
+  duplicateProject(projectId: string, title: string): Promise<Project>;
+  /** Also deletes an unreadable project. */
+  deleteProject(projectId: string): Promise<void>;
+
+  /** Copies `files` into the project; the caller deletes the originals. */
+  addImage(image: NewImage, files: NewImageFiles): Promise<Plan>;
+  updateImage(imageId: string, changes: ImageChanges): Promise<void>;
+  /** Rejects with `MissingRecordError` if the image was deleted. */
+  savePlan(plan: Plan): Promise<void>;
+  /** Also deletes an unreadable image. */
+  deleteImage(projectId: string, imageId: string): Promise<void>;
+
+  getPreference<Name extends PreferenceName>(name: Name): Preferences[Name];
+  /** Synchronous; throws if the value cannot be stored. */
+  setPreference<Name extends PreferenceName>(name: Name, value: Preferences[Name]): void;
+
+  /** Calls `listener` after every write. Returns a function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
