@@ -1,0 +1,49 @@
+const path = require("node:path");
+
+const supportDirectory = path.join(__dirname, "../../dev/testing/jest");
+
+/** Prefixes of the package names that publish ES modules or JSX only. */
+const transformedPackagePrefixes = [
+  "@expo",
+  "@react-native",
+  "@shopify",
+  "expo",
+  "lucide-react-native",
+  "nativewind",
+  "react-native",
+  "standard-navigation",
+  "uuid",
+];
+
+function createProjectConfig(platform) {
+  const preset = `jest-expo/${platform}`;
+  const { transform } = require(`${preset}/jest-preset`);
+  return {
+    preset,
+    displayName: platform,
+    rootDir: __dirname,
+    roots: ["<rootDir>/src"],
+    testEnvironment: path.join(supportDirectory, "skiaEnvironment.js"),
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup.js",
+      "@shopify/react-native-skia/jestSetup.js",
+    ],
+    setupFilesAfterEnv: [path.join(supportDirectory, "setup.js")],
+    transform: {
+      "\\.mjs$": transform["\\.[jt]sx?$"],
+      "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${transformedPackagePrefixes.join("|")})`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProjectConfig),
+  // With an empty cache, the first test of a file also transforms every module that it imports.
+  testTimeout: 120_000,
+};
