@@ -15,20 +15,24 @@ import { createSyntheticRadiograph } from "./syntheticRadiograph";
 /** Where the two fracture lines that bound the butterfly fragment meet, in mm. */
 const FRACTURE_APEX: Point = { x: 51, y: 165 };
 const FRACTURE_SLOPE = 1.5;
+/** Farther from a fracture line than this, its noise cannot change the side that a point is on. */
+const IRREGULAR_ZONE_MM = 2;
+const LIMB_CENTRE_X_MM = 70;
+const SWELLING_FRACTION = 0.14;
 const DISTAL_DISPLACEMENT = composeMatrices(
-  createRotationMatrix(-11, FRACTURE_APEX),
-  createTranslationMatrix({ x: 10, y: -3 }),
+  createRotationMatrix(-10, FRACTURE_APEX),
+  createTranslationMatrix({ x: 6.5, y: -6 }),
 );
 const BUTTERFLY_DISPLACEMENT = composeMatrices(
-  createRotationMatrix(13, FRACTURE_APEX),
-  createTranslationMatrix({ x: -3.5, y: 3 }),
+  createRotationMatrix(9, FRACTURE_APEX),
+  createTranslationMatrix({ x: -2.5, y: 2.5 }),
 );
 
 /** Returns the distance distal to an irregular line through the apex, negative proximal to it. */
 function sampleDistalOffset(x: number, y: number, slope: number): number {
-  const irregularityMm = 1.3 * sampleValueNoise(x / 2, slope) + 0.5 * sampleValueNoise(x / 0.6, 0);
-  const lineY = FRACTURE_APEX.y + slope * (x - FRACTURE_APEX.x) + irregularityMm;
-  return (y - lineY) / Math.sqrt(1 + slope * slope);
+  const offsetMm = y - FRACTURE_APEX.y - slope * (x - FRACTURE_APEX.x);
+  if (Math.abs(offsetMm) > IRREGULAR_ZONE_MM) return offsetMm;
+  return offsetMm - 1.3 * sampleValueNoise(x / 2, slope) - 0.4 * sampleValueNoise(x / 0.6, 0);
 }
 
 function applyFracture(layer: Layer): Layer[] {
@@ -48,8 +52,10 @@ function applyFracture(layer: Layer): Layer[] {
 function displaceSoftTissuePoint(point: Point): Point {
   const displaced = transformPoint(DISTAL_DISPLACEMENT, point);
   const weight = computeSmoothstep(FRACTURE_APEX.y - 25, FRACTURE_APEX.y + 55, point.y);
+  const swelling =
+    SWELLING_FRACTION * (1 - computeSmoothstep(0, 60, Math.abs(point.y - FRACTURE_APEX.y)));
   return {
-    x: interpolateLinearly(point.x, displaced.x, weight),
+    x: interpolateLinearly(point.x, displaced.x, weight) + swelling * (point.x - LIMB_CENTRE_X_MM),
     y: interpolateLinearly(point.y, displaced.y, weight),
   };
 }

@@ -10,7 +10,7 @@ const CELL_SIZE_MM = 0.5;
 const HOLE_RADIUS_MM = 2.9;
 const SCREW_HEAD_RADIUS_MM = 2.55;
 const SCREW_RECESS_RADIUS_MM = 1.1;
-const PLATE_ATTENUATION = 1.7;
+const PLATE_ATTENUATION = 2.1;
 const SCREW_ATTENUATION = 3.6;
 
 /** A six-hole plate on the medial tibia, with its screws seen end-on. */
@@ -28,8 +28,8 @@ export function createTploPlateLayer(): Layer {
     const headCoverage = computeEdgeCoverage(SCREW_HEAD_RADIUS_MM - screwDistanceMm);
     const recessCoverage = computeEdgeCoverage(SCREW_RECESS_RADIUS_MM - screwDistanceMm);
     return (
-      PLATE_ATTENUATION * (plateCoverage - 0.75 * holeCoverage) +
-      SCREW_ATTENUATION * (headCoverage - 0.7 * recessCoverage)
+      PLATE_ATTENUATION * (plateCoverage - 0.8 * holeCoverage) +
+      SCREW_ATTENUATION * (headCoverage - 0.72 * recessCoverage)
     );
   }
 

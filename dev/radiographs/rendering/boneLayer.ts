@@ -1,7 +1,7 @@
 import { computeDistance, type Point } from "@kerf/planning";
 import { createDistanceField } from "./distanceField";
 import { computeSmoothstep, interpolateLinearly } from "./interpolation";
-import { computePathLengthMm, type Layer } from "./layer";
+import { computePathLengthMm, type Fade, fadeLayer, type Layer } from "./layer";
 import { sampleValueNoise } from "./noise";
 import { parsePoints, smoothOutline } from "./outline";
 
@@ -18,17 +18,18 @@ export interface Bone {
   /** Half of the bone's thickness along the beam. */
   radiusMm: number;
   shaft?: Shaft;
+  fade?: Fade;
 }
 
 const CELL_SIZE_MM = 0.6;
 const METAPHYSIS_LENGTH_MM = 36;
 const EPIPHYSEAL_CORTEX_MM = 0.55;
-const CORTEX_ATTENUATION_PER_MM = 0.105;
-const CANCELLOUS_ATTENUATION_PER_MM = 0.044;
-const MARROW_ATTENUATION_PER_MM = 0.006;
+const CORTEX_ATTENUATION_PER_MM = 0.125;
+const CANCELLOUS_ATTENUATION_PER_MM = 0.041;
+const MARROW_ATTENUATION_PER_MM = 0.003;
 
 /** Models a bone as a cortical shell, filled with trabeculae at its ends and marrow in its shaft. */
-export function createBoneLayer({ outline, radiusMm, shaft }: Bone): Layer {
+export function createBoneLayer({ outline, radiusMm, shaft, fade }: Bone): Layer {
   const field = createDistanceField(smoothOutline(parsePoints(outline)), CELL_SIZE_MM);
   const origin = shaft?.start ?? { x: 0, y: 0 };
   const shaftLengthMm = shaft ? computeDistance(shaft.start, shaft.end) : 0;
@@ -50,7 +51,7 @@ export function createBoneLayer({ outline, radiusMm, shaft }: Bone): Layer {
     const innerPathMm = computePathLengthMm(depthMm - cortexMm, radiusMm - cortexMm);
     const texture = sampleTrabeculae(axialMm, transverseMm);
     const innerAttenuationPerMm = interpolateLinearly(
-      CANCELLOUS_ATTENUATION_PER_MM * (1 + 0.3 * texture),
+      CANCELLOUS_ATTENUATION_PER_MM * (1 + 0.36 * texture),
       MARROW_ATTENUATION_PER_MM * (1 + texture),
       shaftWeight,
     );
@@ -59,7 +60,8 @@ export function createBoneLayer({ outline, radiusMm, shaft }: Bone): Layer {
     );
   }
 
-  return { bounds: field.bounds, sampleAttenuation };
+  const layer = { bounds: field.bounds, sampleAttenuation };
+  return fade ? fadeLayer(layer, fade) : layer;
 }
 
 /** Returns two crossing families of struts along the bone's axis, over a coarser mottle. */

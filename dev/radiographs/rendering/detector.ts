@@ -2,6 +2,7 @@ import type { Point } from "@kerf/planning";
 import { clampToUnitInterval, interpolateLinearly } from "./interpolation";
 import type { Layer } from "./layer";
 import { sampleValueNoise, sampleWhiteNoise } from "./noise";
+import { sharpenImage } from "./sharpen";
 
 export interface LuminanceImage {
   /** One byte a pixel, row by row from the top left. */
@@ -20,18 +21,20 @@ export const MM_PER_PX = 0.125;
 
 const WIDTH_PX = 1280;
 const HEIGHT_PX = 2240;
+const EXPOSURE_GAIN = 1.15;
 const AIR_LUMINANCE = 8;
 const METAL_LUMINANCE = 250;
 
 export function renderLayers(layers: readonly Layer[], marker: CalibrationMarker): LuminanceImage {
   const attenuations = new Float32Array(WIDTH_PX * HEIGHT_PX);
   for (const layer of layers) accumulateLayer(attenuations, layer);
+  const sharpened = sharpenImage(attenuations, WIDTH_PX, HEIGHT_PX);
 
   const luminance = new Uint8Array(attenuations.length);
   for (let row = 0; row < HEIGHT_PX; row++) {
     for (let column = 0; column < WIDTH_PX; column++) {
       const index = row * WIDTH_PX + column;
-      const absorption = 1 - Math.exp(-Math.max(0, attenuations[index]!));
+      const absorption = 1 - Math.exp(-EXPOSURE_GAIN * Math.max(0, sharpened[index]!));
       const grain = sampleWhiteNoise(column, row) + sampleValueNoise(column / 2.3, row / 2.3);
       const grainAmplitude = 0.8 + 9 * absorption * (1 - absorption);
       const tissueLuminance =

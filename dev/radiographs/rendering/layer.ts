@@ -1,4 +1,5 @@
-import { invertMatrix, type Matrix, transformPoints } from "@kerf/planning";
+import { invertMatrix, type Matrix, type Point, transformPoints } from "@kerf/planning";
+import { computeSmoothstep } from "./interpolation";
 import { type Bounds, computePaddedBounds } from "./outline";
 
 /** One structure in the beam. Coordinates are in mm, and the attenuations of layers add up. */
@@ -6,6 +7,12 @@ export interface Layer {
   bounds: Bounds;
   /** Returns the attenuation coefficient multiplied by the path length, or 0 outside. */
   sampleAttenuation(x: number, y: number): number;
+}
+
+/** A structure has full density at `start` and has merged with its surroundings at `end`. */
+export interface Fade {
+  start: Point;
+  end: Point;
 }
 
 const EDGE_BLUR_MM = 0.25;
@@ -29,6 +36,19 @@ export function maskLayer(layer: Layer, sampleMaskDepth: (x: number, y: number) 
     sampleAttenuation(x, y) {
       const coverage = computeEdgeCoverage(sampleMaskDepth(x, y));
       return coverage === 0 ? 0 : coverage * layer.sampleAttenuation(x, y);
+    },
+  };
+}
+
+export function fadeLayer(layer: Layer, { start, end }: Fade): Layer {
+  const axisX = end.x - start.x;
+  const axisY = end.y - start.y;
+  const squaredLength = axisX * axisX + axisY * axisY;
+  return {
+    bounds: layer.bounds,
+    sampleAttenuation(x, y) {
+      const projection = (x - start.x) * axisX + (y - start.y) * axisY;
+      return layer.sampleAttenuation(x, y) * computeSmoothstep(squaredLength, 0, projection);
     },
   };
 }

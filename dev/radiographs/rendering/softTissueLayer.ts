@@ -1,7 +1,7 @@
 import type { Point } from "@kerf/planning";
 import { createDistanceField } from "./distanceField";
 import { computeSmoothstep } from "./interpolation";
-import type { Layer } from "./layer";
+import { type Fade, fadeLayer, type Layer } from "./layer";
 import { sampleValueNoise } from "./noise";
 import { smoothOutline } from "./outline";
 
@@ -12,21 +12,23 @@ export interface SoftTissue {
   attenuation: number;
   /** Distance inside the outline at which the tissue reaches full thickness. */
   taperMm: number;
+  fade?: Fade;
 }
 
 const CELL_SIZE_MM = 1.5;
 
-export function createSoftTissueLayer({ outline, attenuation, taperMm }: SoftTissue): Layer {
+export function createSoftTissueLayer({ outline, attenuation, taperMm, fade }: SoftTissue): Layer {
   const field = createDistanceField(smoothOutline(outline), CELL_SIZE_MM);
 
   function sampleAttenuation(x: number, y: number): number {
     const depthMm = field.sampleDepth(x, y);
     if (depthMm <= 0) return 0;
     const fraction = Math.min(1, depthMm / taperMm);
-    const thickness = 0.14 * computeSmoothstep(0, 1.2, depthMm) + 0.86 * fraction * (2 - fraction);
+    const thickness = 0.05 * computeSmoothstep(0, 1.5, depthMm) + 0.95 * fraction * (2 - fraction);
     const fibres = sampleValueNoise((x + 0.3 * y) / 4, (y - 0.3 * x) / 19);
-    return attenuation * thickness * (1 + 0.035 * fibres);
+    return attenuation * thickness * (1 + 0.02 * fibres);
   }
 
-  return { bounds: field.bounds, sampleAttenuation };
+  const layer = { bounds: field.bounds, sampleAttenuation };
+  return fade ? fadeLayer(layer, fade) : layer;
 }
