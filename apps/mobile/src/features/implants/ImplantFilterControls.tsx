@@ -1,0 +1,62 @@
+import { IMPLANT_SIZES, type ImplantType } from "@kerf/shared";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { Chip } from "../../components/ui/Chip";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import type { ImplantFilter } from "./filterImplants";
+
+interface ImplantFilterControlsProps {
+  filter: ImplantFilter;
+  availableTypes: ImplantType[];
+  onFilterChange: (filter: ImplantFilter) => void;
+}
+
+export function ImplantFilterControls({
+  filter,
+  availableTypes,
+  onFilterChange,
+}: ImplantFilterControlsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1.5 pb-2">
+      <View className="px-5">
+        <SegmentedControl<ImplantFilter["size"]>
+          label={t("implants.sizeFilter")}
+          options={[
+            { value: "all", label: t("implants.allSizes") },
+            ...IMPLANT_SIZES.map((size) => ({ value: size, label: size })),
+          ]}
+          value={filter.size}
+          onChange={(size) => onFilterChange({ ...filter, size })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          role="radiogroup"
+          aria-label={t("implants.typeFilter")}
+          className="flex-row gap-2 px-5"
+        >
+          <Chip
+            label={t("implants.allTypes")}
+            isSelected={filter.type === "all"}
+            onPress={() => onFilterChange({ ...filter, type: "all" })}
+          />
+          {availableTypes.map((type) => (
+            <Chip
+              key={type}
+              label={t(`implants.types.${type}`)}
+              isSelected={filter.type === type}
+              onPress={() => onFilterChange({ ...filter, type })}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
