@@ -68,7 +68,7 @@ function createDraft(
   const tool = DRAWING_TOOLS[drawing.tool];
   const edit = tool.create(points, {
     ...createEditContext(plan, environment),
-    base: createAnnotationBase(plan, drawing.annotationId, tool.colorRole, environment),
+    base: createAnnotationBase(plan, drawing.annotationId, tool.colorCategory, environment),
     fragmentId: drawing.fragmentId,
   });
   return edit && applyAnnotationEdit(plan, edit);

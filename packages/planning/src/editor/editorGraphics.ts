@@ -15,7 +15,7 @@ export function buildEditorHandles(
   colors: EditorEnvironment["colors"],
 ): Handle[] {
   if (state.drawing !== null) {
-    const color = colors[DRAWING_TOOLS[state.drawing.tool].colorRole];
+    const color = colors[DRAWING_TOOLS[state.drawing.tool].colorCategory];
     return state.drawing.placedPoints.map((point, index) => ({
       id: `placed-${index}`,
       role: "point",

@@ -6,7 +6,7 @@ import type { Annotation, AnnotationBase } from "../plan/annotationSchema";
 import { findAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { createHistory, pushHistory, type History } from "./history";
-import type { ColorRole, DrawingTool } from "./tools";
+import type { ColorCategory, DrawingTool } from "./tools";
 
 export const DEFAULT_STROKE_WIDTH_PT = 1.5;
 
@@ -14,7 +14,7 @@ export const DEFAULT_STROKE_WIDTH_PT = 1.5;
 export interface EditorEnvironment {
   createId(): string;
   getTimestamp(): string;
-  colors: Record<ColorRole, string>;
+  colors: Record<ColorCategory, string>;
   /** The radii that a circular cut snaps to; empty when snapping is off. */
   bladeRadiiMm: readonly number[];
 }
@@ -93,13 +93,13 @@ export function createEditContext(plan: Plan, environment: EditorEnvironment): E
 export function createAnnotationBase(
   plan: Plan,
   annotationId: string,
-  colorRole: ColorRole,
+  colorCategory: ColorCategory,
   environment: EditorEnvironment,
 ): AnnotationBase {
   return {
     id: annotationId,
     imageId: plan.image.id,
-    color: environment.colors[colorRole],
+    color: environment.colors[colorCategory],
     strokeWidth: DEFAULT_STROKE_WIDTH_PT,
     label: null,
     z: (plan.annotations.at(-1)?.z ?? 0) + 1,

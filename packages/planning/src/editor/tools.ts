@@ -3,10 +3,10 @@ import type { AnnotationEdit, CreationContext } from "../annotations/definition"
 import { createLine } from "../annotations/line";
 import type { Point } from "../geometry/point";
 
-export type ColorRole = "measurement" | "cut" | "implant";
+export type ColorCategory = "measurement" | "cut" | "implant";
 
 interface DrawingToolDefinition {
-  colorRole: ColorRole;
+  colorCategory: ColorCategory;
   pointCount: number;
   /** Returns null while `points` are too few to make the annotation. */
   create(points: readonly Point[], context: CreationContext): AnnotationEdit | null;
@@ -14,12 +14,12 @@ interface DrawingToolDefinition {
 
 export const DRAWING_TOOLS = {
   line: {
-    colorRole: "measurement",
+    colorCategory: "measurement",
     pointCount: 2,
     create: ([start, end], context) => (start && end ? createLine(start, end, context) : null),
   },
   circularCut: {
-    colorRole: "cut",
+    colorCategory: "cut",
     pointCount: 2,
     create: ([centre, rimPoint], context) =>
       centre && rimPoint ? createCircularCut(centre, rimPoint, context) : null,
