@@ -1,0 +1,134 @@
+import type { Label, Point } from "@kerf/planning";
+
+import { clampValue, convertImageToScreen, type Size, type Viewport } from "./viewport";
+
+export interface Rectangle extends Point, Size {}
+
+export interface LabelArea {
+  /** Labels stay inside this area, and a label whose anchor is outside it is hidden. */
+  size: Size;
+  /** The width of a strip at the right edge that labels keep out of. */
+  rightInset: number;
+  /** Other graphics that labels must not cover, in points. */
+  obstacles: readonly Rectangle[];
+}
+
+export const LABEL_FONT_SIZE_PT = 13;
+export const LABEL_HEIGHT_PT = 24;
+
+const LABEL_PADDING_PT = 10;
+const EDGE_MARGIN_PT = 4;
+const LABEL_GAP_PT = 2;
+const ROW_HEIGHT_PT = LABEL_HEIGHT_PT + LABEL_GAP_PT;
+const ANCHOR_DISTANCES_PT = [12, 26, 52, 78, 104, 130];
+const DIRECTION_OFFSETS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
+
+const NARROW_CHARACTERS = " .,:°·'()Iijl";
+const WIDE_CHARACTERS = "MWmw%";
+
+/** Returns an upper estimate for the bold app font, since a worklet cannot measure text. */
+export function estimateLabelWidth(text: string): number {
+  "worklet";
+  let widthEm = 0;
+  for (const character of text) {
+    if (NARROW_CHARACTERS.includes(character)) widthEm += 0.34;
+    else if (WIDE_CHARACTERS.includes(character)) widthEm += 0.92;
+    else widthEm += 0.6;
+  }
+  return Math.ceil(widthEm * LABEL_FONT_SIZE_PT) + 2 * LABEL_PADDING_PT;
+}
+
+export function createSquare(centre: Point, sidePt: number): Rectangle {
+  "worklet";
+  return { x: centre.x - sidePt / 2, y: centre.y - sidePt / 2, width: sidePt, height: sidePt };
+}
+
+function overlapsAny(rectangle: Rectangle, others: readonly Rectangle[]): boolean {
+  "worklet";
+  return others.some(
+    (other) =>
+      rectangle.x < other.x + other.width + LABEL_GAP_PT &&
+      other.x < rectangle.x + rectangle.width + LABEL_GAP_PT &&
+      rectangle.y < other.y + other.height + LABEL_GAP_PT &&
+      other.y < rectangle.y + rectangle.height + LABEL_GAP_PT,
+  );
+}
+
+/** Returns a rectangle whose near side is `distancePt` from `anchor`, moved into `area`. */
+function createCandidate(
+  anchor: Point,
+  width: number,
+  directionDeg: number,
+  distancePt: number,
+  area: LabelArea,
+): Rectangle {
+  "worklet";
+  const height = LABEL_HEIGHT_PT;
+  const cosine = Math.cos((directionDeg * Math.PI) / 180);
+  const sine = Math.sin((directionDeg * Math.PI) / 180);
+  const centreDistancePt = distancePt + (Math.abs(cosine) * width + Math.abs(sine) * height) / 2;
+  const maxX = area.size.width - area.rightInset - EDGE_MARGIN_PT - width;
+  const maxY = area.size.height - EDGE_MARGIN_PT - height;
+  return {
+    x: clampValue(anchor.x + cosine * centreDistancePt - width / 2, EDGE_MARGIN_PT, maxX),
+    y: clampValue(anchor.y + sine * centreDistancePt - height / 2, EDGE_MARGIN_PT, maxY),
+    width,
+    height,
+  };
+}
+
+/** Placed labels by the row of their top edge. A label can overlap only adjacent rows. */
+type RowIndex = Record<number, Rectangle[]>;
+
+function computeRowNumber(rectangle: Rectangle): number {
+  "worklet";
+  return Math.floor(rectangle.y / ROW_HEIGHT_PT);
+}
+
+function findFreeRectangle(
+  label: Label,
+  anchor: Point,
+  area: LabelArea,
+  rows: RowIndex,
+): Rectangle | null {
+  "worklet";
+  const width = estimateLabelWidth(label.text);
+  const obstacles = [createSquare(anchor, 0), ...area.obstacles];
+  for (const distancePt of ANCHOR_DISTANCES_PT) {
+    for (const offsetDeg of DIRECTION_OFFSETS_DEG) {
+      const directionDeg = label.directionDeg + offsetDeg;
+      const candidate = createCandidate(anchor, width, directionDeg, distancePt, area);
+      const rowNumber = computeRowNumber(candidate);
+      const overlapsLabel = [rowNumber - 1, rowNumber, rowNumber + 1].some((adjacentNumber) =>
+        overlapsAny(candidate, rows[adjacentNumber] ?? []),
+      );
+      if (!overlapsLabel && !overlapsAny(candidate, obstacles)) return candidate;
+    }
+  }
+  return null;
+}
+
+/**
+ * Returns each label's rectangle in screen points, or null when its anchor is outside `area` or
+ * there is no free position near it. Earlier labels take precedence.
+ */
+export function layoutLabels(
+  labels: readonly Label[],
+  viewport: Viewport,
+  area: LabelArea,
+): (Rectangle | null)[] {
+  "worklet";
+  const { width, height } = area.size;
+  const rows: RowIndex = {};
+  return labels.map((label) => {
+    const anchor = convertImageToScreen(label.anchor, viewport);
+    const isAnchorVisible =
+      anchor.x >= 0 && anchor.x <= width && anchor.y >= 0 && anchor.y <= height;
+    const rectangle = isAnchorVisible ? findFreeRectangle(label, anchor, area, rows) : null;
+    if (rectangle !== null) {
+      const rowNumber = computeRowNumber(rectangle);
+      rows[rowNumber] = [...(rows[rowNumber] ?? []), rectangle];
+    }
+    return rectangle;
+  });
+}

@@ -1,0 +1,47 @@
+import type { Point } from "@kerf/planning";
+import { useState } from "react";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+
+import {
+  type CanvasLayout,
+  computeCentre,
+  computeFitViewport,
+  convertScreenToImage,
+  type Viewport,
+} from "./viewport";
+
+export interface ViewportController {
+  sharedViewport: SharedValue<Viewport>;
+  /** Called by the canvas. It does not move the image. */
+  setLayout: (layout: CanvasLayout) => void;
+  fitImage: () => void;
+  /** Returns the image pixel at the centre of the area above the bottom panel. */
+  getVisibleCentre: () => Point;
+  /** Returns the zoom in screen points per image pixel. */
+  getScale: () => number;
+}
+
+function createViewportController(sharedViewport: SharedValue<Viewport>): ViewportController {
+  let currentLayout: CanvasLayout | null = null;
+  return {
+    sharedViewport,
+    setLayout(layout) {
+      currentLayout = layout;
+    },
+    fitImage() {
+      if (currentLayout !== null) sharedViewport.set(computeFitViewport(currentLayout));
+    },
+    getVisibleCentre() {
+      if (currentLayout === null) return { x: 0, y: 0 };
+      return convertScreenToImage(computeCentre(currentLayout.visibleSize), sharedViewport.get());
+    },
+    getScale: () => sharedViewport.get().scale,
+  };
+}
+
+/** Returns a controller that keeps its identity for the life of the component. */
+export function useViewport(): ViewportController {
+  const sharedViewport = useSharedValue<Viewport>({ scale: 1, offsetX: 0, offsetY: 0 });
+  const [controller] = useState(() => createViewportController(sharedViewport));
+  return controller;
+}
