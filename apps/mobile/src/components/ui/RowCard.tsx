@@ -41,7 +41,7 @@ export function RowCard({
         aria-selected={isSelected}
         disabled={isDisabled}
         onPress={() => onPress()}
-        className={`flex-1 flex-row items-center gap-3 p-3 active:opacity-60 ${isDisabled ? "opacity-50" : "opacity-100"}`}
+        className={`flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-60 ${trailing ? "pr-0" : "pr-3"} ${isDisabled ? "opacity-50" : "opacity-100"}`}
       >
         {leading}
         <View className="flex-1">

@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon, type IconComponent } from "../../components/icons/Icon";
+import { Card } from "../../components/ui/Card";
+import { Text } from "../../components/ui/Text";
+import { colors } from "../../theme";
+
+interface ActionTileProps {
+  icon: IconComponent;
+  label: string;
+  isPrimary?: boolean;
+  /** Disables the tile and is shown below its label. */
+  disabledReason?: string;
+  onPress: () => void;
+}
+
+export function ActionTile({
+  icon,
+  label,
+  isPrimary = false,
+  disabledReason,
+  onPress,
+}: ActionTileProps): ReactElement {
+  const isDisabled = disabledReason !== undefined;
+  const enabledIconColor = isPrimary ? colors.onPrimary : colors.accentText;
+  const enabledTileColor = isPrimary ? colors.onPrimaryTint : colors.accentTint;
+  const enabledLabelColor = isPrimary ? "onPrimary" : "heading";
+
+  return (
+    <Card
+      className=""
+      style={{ flex: 1, backgroundColor: isPrimary ? colors.primary : colors.surface }}
+    >
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={disabledReason}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        className="flex-row items-center gap-3 p-3.5 active:opacity-70"
+      >
+        <View
+          className="size-11 items-center justify-center rounded-tile"
+          style={{ backgroundColor: isDisabled ? colors.page : enabledTileColor }}
+        >
+          <Icon
+            icon={icon}
+            size={22}
+            color={isDisabled ? colors.textSecondary : enabledIconColor}
+          />
+        </View>
+        <View className="flex-1">
+          <Text variant="button" color={isDisabled ? "textSecondary" : enabledLabelColor}>
+            {label}
+          </Text>
+          {isDisabled && <Text variant="caption">{disabledReason}</Text>}
+        </View>
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAsyncAction } from "../../components/hooks/useAsyncAction";
+import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+
+interface DeleteDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  onDelete: () => Promise<void>;
+  onClose: () => void;
+}
+
+/** Closes once `onDelete` resolves, and stays open with an error if it rejects. */
+export function DeleteDialog({
+  isOpen,
+  title,
+  message,
+  onDelete,
+  onClose,
+}: DeleteDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useAsyncAction(async () => {
+    await onDelete();
+    onClose();
+  });
+
+  return (
+    <ConfirmDialog
+      isOpen={isOpen}
+      title={title}
+      message={message}
+      confirmLabel={t("common.delete")}
+      isDestructive
+      isPending={deletion.isPending}
+      errorMessage={deletion.hasFailed ? t("projects.deleteFailed") : undefined}
+      onConfirm={deletion.run}
+      onCancel={() => {
+        deletion.reset();
+        onClose();
+      }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { PlanImage } from "@kerf/planning";
+import { router } from "expo-router";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "../../components/icons/Icon";
+import { Card } from "../../components/ui/Card";
+import { Text } from "../../components/ui/Text";
+import { colors } from "../../theme";
+import { formatRelativeDate } from "./formatRelativeDate";
+import { ImageBadges } from "./ImageBadges";
+import { Thumbnail } from "./Thumbnail";
+
+interface ImageCardProps {
+  image: PlanImage;
+  onOptionsPress: () => void;
+}
+
+export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isCalibrated = image.mmPerPx !== null;
+  const status = t(isCalibrated ? "projects.calibrated" : "projects.notCalibrated");
+
+  return (
+    <Card className="" style={{ flexGrow: 1 }}>
+      <Pressable
+        role="button"
+        onPress={() => router.navigate(`/images/${image.id}`)}
+        className="active:opacity-70"
+      >
+        <Thumbnail
+          projectId={image.projectId}
+          thumbnailUri={image.thumbnailUri}
+          className="aspect-square"
+        />
+        <View className="px-3 pb-3 pt-2.5">
+          <Text variant="title" numberOfLines={2}>
+            {image.name}
+          </Text>
+          <Text variant="secondary" color={isCalibrated ? "textSecondary" : "warning"}>
+            {`${status} · ${formatRelativeDate(image.createdAt)}`}
+          </Text>
+        </View>
+        <View className="absolute left-2.5 right-11 top-2.5 flex-row flex-wrap gap-1">
+          <ImageBadges image={image} />
+        </View>
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t("projects.options", { name: image.name })}
+        onPress={() => onOptionsPress()}
+        className="absolute right-0 top-0 size-11 items-center justify-center active:opacity-60"
+      >
+        <View className="size-7 items-center justify-center rounded-full bg-canvas-labelBackground">
+          <Icon icon={EllipsisVertical} size={18} color={colors.onPrimary} />
+        </View>
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { router } from "expo-router";
+import Bone from "lucide-react-native/icons/bone";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
+import { Card } from "../../components/ui/Card";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { IconButton } from "../../components/ui/IconButton";
+import { Notice } from "../../components/ui/Notice";
+import { Text } from "../../components/ui/Text";
+import { useProjectPlans, type Project } from "../../storage";
+import { AddImageSheet } from "../imageImport/AddImageSheet";
+import { ActionTile } from "./ActionTile";
+import { ImageGrid } from "./ImageGrid";
+import { PatientCard } from "./PatientCard";
+import { SharePlanTile } from "./SharePlanTile";
+
+function SectionHeading({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="title" className="mt-2">
+      {title}
+    </Text>
+  );
+}
+
+export function ProjectDetailScreen({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const projectPlans = useProjectPlans(project.id);
+  const [isAddImageSheetOpen, setIsAddImageSheetOpen] = useState(false);
+
+  if (projectPlans.status !== "ready")
+    return <UnavailableScreen subject="project" reason="unreadable" />;
+
+  const images = projectPlans.value.plans.map((plan) => plan.image);
+  const unreadableCount = projectPlans.value.unreadableImageIds.length;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={project.title}
+        actions={
+          <IconButton
+            icon={Pencil}
+            label={t("projects.detail.edit")}
+            onPress={() => router.navigate(`/projects/${project.id}/edit`)}
+          />
+        }
+      />
+      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        <View className="gap-3 px-5 pb-6 pt-4">
+          <PatientCard project={project} />
+          <View className="flex-row gap-3">
+            <ActionTile
+              icon={Plus}
+              label={t("projects.detail.addImage")}
+              isPrimary
+              onPress={() => setIsAddImageSheetOpen(true)}
+            />
+            <SharePlanTile images={images} />
+          </View>
+
+          <SectionHeading title={t("projects.detail.images")} />
+          {unreadableCount > 0 && (
+            <Notice
+              tone="warning"
+              message={t("projects.detail.unreadable", { count: unreadableCount })}
+            />
+          )}
+          {images.length > 0 && <ImageGrid images={images} />}
+          {images.length + unreadableCount === 0 && (
+            <Card className="">
+              <EmptyState
+                icon={Bone}
+                title={t("projects.detail.noImages.title")}
+                message={t("projects.detail.noImages.message")}
+              />
+            </Card>
+          )}
+
+          {project.notes !== null && (
+            <>
+              <SectionHeading title={t("projects.detail.notes")} />
+              <Card>
+                <Text selectable>{project.notes}</Text>
+              </Card>
+            </>
+          )}
+        </View>
+      </ScrollView>
+      <AddImageSheet
+        projectId={project.id}
+        isOpen={isAddImageSheetOpen}
+        onClose={() => setIsAddImageSheetOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from "expo-router";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import Plus from "lucide-react-native/icons/plus";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Screen } from "../../components/layout/Screen";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Notice } from "../../components/ui/Notice";
+import { useProjectList } from "../../storage";
+import { shadows } from "../../theme";
+import { filterProjects, type ProjectFilter } from "./filterProjects";
+import { ProjectFilterBar } from "./ProjectFilterBar";
+import { ProjectList } from "./ProjectList";
+import { ProjectListHeader } from "./ProjectListHeader";
+
+const EMPTY_FILTER: ProjectFilter = { query: "", procedure: null };
+const FLOATING_BUTTON_CLEARANCE = 96;
+
+export function ProjectListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { projects, unreadableProjectIds } = useProjectList();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const hasProjects = projects.length > 0;
+  const paddingBottom = insets.bottom + FLOATING_BUTTON_CLEARANCE;
+
+  function handleNewProjectPress(): void {
+    // A filter that is left in place could hide the new project.
+    setFilter(EMPTY_FILTER);
+    router.navigate("/projects/new");
+  }
+
+  const newProjectButton = (
+    <Button icon={Plus} label={t("projects.list.newProject")} onPress={handleNewProjectPress} />
+  );
+
+  const emptyState = (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: hasProjects ? 0 : 1, paddingBottom }}
+    >
+      {hasProjects ? (
+        <EmptyState
+          icon={SearchX}
+          title={t("projects.list.noResults.title")}
+          message={t("projects.list.noResults.message")}
+        >
+          <Button
+            variant="secondary"
+            label={t("projects.list.noResults.clear")}
+            onPress={() => setFilter(EMPTY_FILTER)}
+          />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={FolderOpen}
+          title={t("projects.list.empty.title")}
+          message={t("projects.list.empty.message")}
+        >
+          {newProjectButton}
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+
+  return (
+    <Screen>
+      <ProjectListHeader />
+      {unreadableProjectIds.length > 0 && (
+        <View className="px-5 pt-4">
+          <Notice
+            tone="warning"
+            message={t("projects.list.unreadable", { count: unreadableProjectIds.length })}
+          />
+        </View>
+      )}
+      {hasProjects && <ProjectFilterBar filter={filter} onChange={setFilter} />}
+      <ProjectList
+        projects={filterProjects(projects, filter)}
+        emptyState={emptyState}
+        paddingBottom={paddingBottom}
+      />
+      {hasProjects && (
+        <View
+          className="absolute rounded-control bg-surface"
+          style={[shadows.floating, { right: insets.right + 20, bottom: insets.bottom + 20 }]}
+        >
+          {newProjectButton}
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon } from "../../components/icons/Icon";
+import { Badge } from "../../components/ui/Badge";
+import { IconButton } from "../../components/ui/IconButton";
+import { RowCard } from "../../components/ui/RowCard";
+import type { ProjectSummary } from "../../storage";
+import { colors } from "../../theme";
+import { formatRelativeDate } from "./formatRelativeDate";
+import { SPECIES_ICONS } from "./speciesIcons";
+import { Thumbnail } from "./Thumbnail";
+
+interface ProjectRowProps {
+  project: ProjectSummary;
+  onOptionsPress: () => void;
+}
+
+export function ProjectRow({ project, onOptionsPress }: ProjectRowProps): ReactElement {
+  const { t } = useTranslation();
+  const subtitle = [
+    project.patientName,
+    t(`common.species.${project.species}`),
+    formatRelativeDate(project.updatedAt),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <RowCard
+      title={project.title}
+      subtitle={subtitle}
+      onPress={() => router.navigate(`/projects/${project.id}`)}
+      leading={
+        project.thumbnailUri === null ? (
+          <View className="size-[72px] items-center justify-center rounded-tile bg-accentTint">
+            <Icon icon={SPECIES_ICONS[project.species]} size={30} color={colors.accentStrong} />
+          </View>
+        ) : (
+          <Thumbnail
+            projectId={project.id}
+            thumbnailUri={project.thumbnailUri}
+            className="size-[72px] rounded-tile"
+          />
+        )
+      }
+      badges={
+        <>
+          <Badge tone="accent" label={t(`common.procedure.${project.procedure}`)} />
+          {project.limbSide !== "none" && (
+            <Badge label={t(`common.limbSide.${project.limbSide}`)} />
+          )}
+          {project.hasPostopImage && <Badge tone="success" label={t("common.phase.postop")} />}
+          {project.hasUncalibratedImage && (
+            <Badge tone="warning" label={t("projects.notCalibrated")} />
+          )}
+        </>
+      }
+      trailing={
+        <IconButton
+          icon={EllipsisVertical}
+          label={t("projects.options", { name: project.title })}
+          color="textSecondary"
+          onPress={onOptionsPress}
+        />
+      }
+    />
+  );
+}
