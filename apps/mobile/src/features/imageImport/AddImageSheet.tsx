@@ -1,0 +1,119 @@
+import { phaseSchema, type Phase } from "@kerf/planning";
+import Camera from "lucide-react-native/icons/camera";
+import Images from "lucide-react-native/icons/images";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { useAsyncAction } from "../../components/hooks/useAsyncAction";
+import { BottomSheet } from "../../components/ui/BottomSheet";
+import { IconTile } from "../../components/ui/IconTile";
+import { Notice } from "../../components/ui/Notice";
+import { RowCard } from "../../components/ui/RowCard";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import type { ImageOrigin, PickedImage } from "../../services/imagePicker";
+import { useServices } from "../../services/ServicesContext";
+import { useStorage } from "../../storage";
+import { openImportScreen } from "./importRequest";
+
+const ORIGIN_OPTIONS = [
+  { origin: "camera", icon: Camera },
+  { origin: "library", icon: Images },
+] as const;
+
+interface PickerProblem {
+  origin: ImageOrigin;
+  kind: "denied" | "failed";
+}
+
+interface AddImageSheetProps {
+  projectId: string;
+  isOpen: boolean;
+  onClose: () => void;
+  initialPhase?: Phase;
+}
+
+export function AddImageSheet({
+  projectId,
+  isOpen,
+  onClose,
+  initialPhase = "preop",
+}: AddImageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { imagePicker, linkOpener } = useServices();
+  const storage = useStorage();
+  const [phase, setPhase] = useState(initialPhase);
+  const [problem, setProblem] = useState<PickerProblem | null>(null);
+  const settingsAction = useAsyncAction(() => linkOpener.openAppSettings());
+
+  function closeSheet(): void {
+    setProblem(null);
+    onClose();
+  }
+
+  /** Android can destroy the app while the picker is open; `PendingCaptureRecovery` then resumes. */
+  async function pickRecoverableImage(origin: ImageOrigin): Promise<PickedImage | null> {
+    storage.setPreference("pendingCapture", { projectId, phase });
+    try {
+      return await imagePicker.pickImage(origin);
+    } finally {
+      storage.setPreference("pendingCapture", null);
+    }
+  }
+
+  const pickAction = useAsyncAction(async (origin: ImageOrigin) => {
+    setProblem(null);
+    try {
+      if (!(await imagePicker.requestPermission(origin))) {
+        setProblem({ origin, kind: "denied" });
+        return;
+      }
+      const pickedImage = await pickRecoverableImage(origin);
+      if (pickedImage === null) return;
+      closeSheet();
+      openImportScreen({ projectId, phase, pickedImage });
+    } catch {
+      setProblem({ origin, kind: "failed" });
+    }
+  });
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={closeSheet} title={t("imageImport.sheet.title")}>
+      <ScrollView alwaysBounceVertical={false}>
+        <View className="gap-3 px-5 pb-6 pt-1">
+          <SegmentedControl
+            label={t("imageImport.sheet.phase")}
+            options={phaseSchema.options.map((value) => ({
+              value,
+              label: t(`common.phase.${value}`),
+            }))}
+            value={phase}
+            onChange={setPhase}
+          />
+          {problem !== null && (
+            <Notice
+              tone={problem.kind === "denied" ? "warning" : "danger"}
+              title={t(`imageImport.sheet.${problem.origin}.${problem.kind}Title`)}
+              message={t(`imageImport.sheet.${problem.origin}.${problem.kind}Message`)}
+              action={
+                problem.kind === "denied"
+                  ? { label: t("imageImport.sheet.openSettings"), onPress: settingsAction.run }
+                  : undefined
+              }
+            />
+          )}
+          {ORIGIN_OPTIONS.map(({ origin, icon }) => (
+            <RowCard
+              key={origin}
+              title={t(`imageImport.sheet.${origin}.title`)}
+              subtitle={t(`imageImport.sheet.${origin}.hint`)}
+              leading={<IconTile icon={icon} />}
+              isDisabled={pickAction.isPending}
+              onPress={() => pickAction.run(origin)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+
+import { Icon, type IconComponent } from "../../components/icons/Icon";
+import { Text } from "../../components/ui/Text";
+import { usePalette } from "../../theme";
+
+interface CropButtonProps {
+  icon: IconComponent;
+  label: string;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function CropButton({
+  icon,
+  label,
+  isSelected,
+  isDisabled = false,
+  onPress,
+}: CropButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`min-h-[54px] flex-1 items-center justify-center gap-1 rounded-control py-1.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
+      style={isSelected && { backgroundColor: palette.primary }}
+    >
+      <Icon icon={icon} size={22} color={palette.heading} />
+      <Text variant="tab" maxFontSizeMultiplier={1.4} className="text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ImageOrientation, Phase } from "@kerf/planning";
+import { Redirect } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAsyncAction } from "../../components/hooks/useAsyncAction";
+import { useServices } from "../../services/ServicesContext";
+import { useProjectPlans, useStorage, type Project } from "../../storage";
+import { addProjectImage, createDefaultImageName } from "./addProjectImage";
+import { CropEditor } from "./CropEditor";
+import { createDefaultOrientation } from "./cropOrientation";
+import type { SourceImage } from "./writeSourceImage";
+
+interface CropStepProps {
+  project: Project;
+  phase: Phase;
+  source: SourceImage;
+}
+
+/** Crops a new image, adds it to the project and continues to its calibration. */
+export function CropStep({ project, phase, source }: CropStepProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const storage = useStorage();
+  const projectPlans = useProjectPlans(project.id);
+  const [addedImageId, setAddedImageId] = useState<string | null>(null);
+
+  const saveAction = useAsyncAction(async (orientation: ImageOrientation) => {
+    const plans = projectPlans.status === "ready" ? projectPlans.value.plans : [];
+    const existingNames = plans.map(({ image }) => image.name);
+    const name = createDefaultImageName(t, existingNames);
+    const plan = await addProjectImage(services, storage, {
+      project,
+      name,
+      phase,
+      source,
+      orientation,
+    });
+    setAddedImageId(plan.image.id);
+  });
+
+  // Rendered, not called, so that it does not navigate after the user has left the screen.
+  if (addedImageId !== null) {
+    return <Redirect href={`/images/${addedImageId}/calibrate?next=planner`} />;
+  }
+  return (
+    <CropEditor
+      source={source}
+      initialOrientation={createDefaultOrientation(source.size)}
+      isSaving={saveAction.isPending}
+      hasSaveFailed={saveAction.hasFailed}
+      onConfirm={saveAction.run}
+    />
+  );
+}

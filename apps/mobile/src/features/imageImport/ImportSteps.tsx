@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
+import { Text } from "../../components/ui/Text";
+import { useProject } from "../../storage";
+import { colors } from "../../theme";
+import { CropStep } from "./CropStep";
+import { ImportFailure } from "./ImportFailure";
+import type { ImportRequest } from "./importRequest";
+import { useSourceImage } from "./useSourceImage";
+
+/** Opens one picked image, then shows the crop editor or the reason that it failed. */
+export function ImportSteps({ request }: { request: ImportRequest }): ReactElement {
+  const { t } = useTranslation();
+  const project = useProject(request.projectId);
+  const sourceState = useSourceImage(request.pickedImage);
+
+  if (project.status !== "ready") {
+    return <UnavailableScreen subject="project" reason={project.status} />;
+  }
+  if (sourceState.status === "failed") {
+    return <ImportFailure request={request} reason={sourceState.reason} />;
+  }
+  return (
+    <Screen appearance="dark">
+      <ScreenHeader title={t("imageImport.crop.title")} subtitle={t("imageImport.crop.hint")} />
+      {sourceState.status === "ready" ? (
+        <CropStep project={project.value} phase={request.phase} source={sourceState.source} />
+      ) : (
+        <View className="flex-1 items-center justify-center gap-3">
+          <ActivityIndicator size="large" color={colors.dark.accentText} />
+          <Text color="textSecondary">{t("imageImport.opening")}</Text>
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { openSettings } from "expo-linking";
+
+import type { LinkOpener } from "../linkOpener";
+
+export function createNativeLinkOpener(): LinkOpener {
+  return { openAppSettings: () => openSettings() };
+}
