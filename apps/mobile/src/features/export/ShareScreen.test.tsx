@@ -1,0 +1,138 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { PixelRatio } from "react-native";
+
+import { createFakeServices } from "../../../../../dev/testing/createFakeServices";
+import { enableSkiaOffscreen } from "../../../../../dev/testing/enableSkiaOffscreen";
+import { renderApp } from "../../../../../dev/testing/renderApp";
+import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
+import { openStorage } from "../../storage";
+
+async function createSeededServices() {
+  const services = createFakeServices();
+  (await openStorage(services)).setPreference("isDisclaimerAccepted", true);
+  const project = await seedProject(services, { title: "Left TPLO", patientName: "Bella" });
+  const { image } = await seedImage(services, project.id);
+  return { services, initialUrl: `/images/${image.id}/share` };
+}
+
+const getShareButton = () => screen.getByRole("button", { name: "Share PNG" });
+
+async function openDisplayedPreview() {
+  const app = renderApp(await createSeededServices());
+  fireEvent(await screen.findByTestId("export-radiograph"), "display");
+  return app;
+}
+
+const pressShare = () => act(async () => fireEvent.press(getShareButton()));
+
+beforeAll(enableSkiaOffscreen);
+
+it("shows progress while the picture is prepared", async () => {
+  const options = await createSeededServices();
+  jest
+    .spyOn(options.services.fileSystem, "readBytes")
+    .mockReturnValue(new Promise(() => undefined));
+
+  renderApp(options);
+
+  expect(await screen.findByText("Preparing the picture")).toBeOnTheScreen();
+});
+
+it("cannot share before the radiograph is displayed", async () => {
+  renderApp(await createSeededServices());
+
+  await screen.findByTestId("export-radiograph");
+
+  expect(getShareButton()).toBeDisabled();
+});
+
+it("lays out the picture in physical pixels", async () => {
+  await openDisplayedPreview();
+
+  expect(screen.getByTestId("export-view")).toHaveStyle({ width: 1216 / PixelRatio.get() });
+});
+
+it("keeps the system font scale out of the caption", async () => {
+  await openDisplayedPreview();
+
+  expect(screen.getByText("Bella")).toHaveProp("allowFontScaling", false);
+});
+
+it("shares a file that is named after the plan", async () => {
+  const { services } = await openDisplayedPreview();
+
+  await pressShare();
+
+  expect(services.shareSheet.requests[0]?.path).toMatch(
+    /^exports\/[\w-]+\/Bella_Left-TPLO_Preop_\d{4}-\d\d-\d\d\.png$/,
+  );
+});
+
+it("shares the captured bytes", async () => {
+  const { services } = await openDisplayedPreview();
+  jest.spyOn(services.viewCapture, "capturePng").mockResolvedValue(Uint8Array.of(1, 2, 3));
+
+  await pressShare();
+
+  const path = services.shareSheet.requests[0]?.path ?? "";
+  expect(await services.fileSystem.readBytes(path)).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+it("opens one share sheet on a double tap", async () => {
+  const { services } = await openDisplayedPreview();
+
+  await act(async () => {
+    fireEvent.press(getShareButton());
+    fireEvent.press(getShareButton());
+  });
+
+  expect(services.shareSheet.requests).toHaveLength(1);
+});
+
+it("opens no share sheet when the screen is left during the capture", async () => {
+  const { services, unmount } = await openDisplayedPreview();
+
+  fireEvent.press(getShareButton());
+  unmount();
+
+  await waitFor(() => expect(services.fileSystem.listFilePaths()[0]).toMatch(/^exports\//));
+  expect(services.shareSheet.requests).toEqual([]);
+});
+
+it("shows a failed capture", async () => {
+  const { services } = await openDisplayedPreview();
+  jest.spyOn(services.viewCapture, "capturePng").mockRejectedValue(new Error("Out of memory"));
+
+  await pressShare();
+
+  expect(screen.getByText("Cannot share the picture")).toBeOnTheScreen();
+});
+
+it("prepares the picture again after a failed read", async () => {
+  const options = await createSeededServices();
+  const readBytes = jest.spyOn(options.services.fileSystem, "readBytes");
+  readBytes.mockRejectedValue(new Error("I/O error"));
+  renderApp(options);
+  await screen.findByText("Cannot prepare the picture");
+  readBytes.mockRestore();
+
+  fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+
+  expect(await screen.findByTestId("export-view")).toBeOnTheScreen();
+});
+
+it("shows a failure when the flattened picture cannot be displayed", async () => {
+  renderApp(await createSeededServices());
+
+  fireEvent(await screen.findByTestId("export-radiograph"), "error", { nativeEvent: {} });
+
+  expect(screen.getByText("Cannot prepare the picture")).toBeOnTheScreen();
+});
+
+it("says when the image no longer exists", async () => {
+  const { services } = await createSeededServices();
+
+  renderApp({ services, initialUrl: "/images/deleted/share" });
+
+  expect(await screen.findByText("Image not found")).toBeOnTheScreen();
+});

@@ -1,0 +1,66 @@
+import type { Annotation, PlanImage } from "@kerf/planning";
+
+import { createTestPlan, TEST_PLATE } from "../../../../../packages/planning/src/testing/fixtures";
+import { buildCaption } from "./caption";
+
+const SOURCE = {
+  project: { title: "Left stifle", patientName: "Bruno" },
+  plan: createTestPlan(),
+  omittedLabels: [],
+  date: new Date(2027, 0, 10),
+};
+
+const PLATE = { kind: "implant", implant: TEST_PLATE } as Annotation;
+
+function getBadgeLabels(overrides: Partial<PlanImage>) {
+  return buildCaption({ ...SOURCE, plan: createTestPlan(overrides) }).badges.map(
+    ({ label }) => label,
+  );
+}
+
+function getNotes(annotations: Annotation[]) {
+  return buildCaption({ ...SOURCE, plan: { ...SOURCE.plan, annotations } }).notes;
+}
+
+it("names the patient, the project, the image and the date", () => {
+  expect(buildCaption(SOURCE)).toMatchObject({
+    heading: "Bruno",
+    subheading: "Left stifle · Mediolateral",
+    date: "10 Jan 2027",
+  });
+});
+
+it("is headed by the project's title when the patient has no name", () => {
+  const project = { title: "Left stifle", patientName: null };
+
+  expect(buildCaption({ ...SOURCE, project })).toMatchObject({
+    heading: "Left stifle",
+    subheading: "Mediolateral",
+  });
+});
+
+it("shows the image's side and phase", () => {
+  expect(getBadgeLabels({ limbSide: "right", phase: "postop" })).toEqual(["Right limb", "Postop"]);
+});
+
+it("says Mirrored beside the side", () => {
+  expect(getBadgeLabels({ mirrored: true })).toEqual(["Left limb", "Mirrored", "Preop"]);
+});
+
+it("says that an image without a scale is not calibrated", () => {
+  expect(getBadgeLabels({ mmPerPx: null })).toContain("Not calibrated");
+});
+
+it("names an implant, with its size, as a generic template", () => {
+  expect(getNotes([PLATE])).toEqual(["Implant (generic template): 3.5 Test plate"]);
+});
+
+it("counts identical implants", () => {
+  expect(getNotes([PLATE, PLATE])).toEqual(["Implants (generic templates): 2 × 3.5 Test plate"]);
+});
+
+it("lists the labels that the figure has no room for", () => {
+  expect(buildCaption({ ...SOURCE, omittedLabels: ["1.0 mm", "2.0 mm"] }).notes).toEqual([
+    "Too close together to label: 1.0 mm · 2.0 mm",
+  ]);
+});

@@ -1,0 +1,67 @@
+import type { Plan } from "@kerf/planning";
+import { format } from "date-fns/format";
+
+import { i18n } from "../../i18n";
+import type { Project } from "../../storage";
+
+export interface CaptionBadge {
+  label: string;
+  isWarning: boolean;
+}
+
+export interface Caption {
+  heading: string;
+  subheading: string;
+  date: string;
+  badges: CaptionBadge[];
+  notes: string[];
+}
+
+interface CaptionSource {
+  project: Pick<Project, "title" | "patientName">;
+  plan: Plan;
+  omittedLabels: readonly string[];
+  date: Date;
+}
+
+const LIST_SEPARATOR = " · ";
+
+function buildBadges({ image }: Plan): CaptionBadge[] {
+  const badges = [{ label: i18n.t(`export.caption.limbSide.${image.limbSide}`), isWarning: false }];
+  if (image.mirrored) badges.push({ label: i18n.t("export.caption.mirrored"), isWarning: true });
+  badges.push({ label: i18n.t(`common.phase.${image.phase}`), isWarning: false });
+  if (image.mmPerPx === null) {
+    badges.push({ label: i18n.t("export.caption.notCalibrated"), isWarning: true });
+  }
+  return badges;
+}
+
+function buildImplantNotes({ annotations }: Plan): string[] {
+  const implants = annotations.filter((annotation) => annotation.kind === "implant");
+  if (implants.length === 0) return [];
+  const quantities = new Map<string, number>();
+  for (const { implant } of implants) {
+    const name = `${implant.size} ${implant.name}`;
+    quantities.set(name, (quantities.get(name) ?? 0) + 1);
+  }
+  const names = Array.from(quantities, ([name, quantity]) =>
+    quantity === 1 ? name : i18n.t("export.caption.repeatedImplant", { name, quantity }),
+  ).join(LIST_SEPARATOR);
+  return [i18n.t("export.caption.implants", { count: implants.length, names })];
+}
+
+export function buildCaption({ project, plan, omittedLabels, date }: CaptionSource): Caption {
+  const { patientName, title } = project;
+  const notes = buildImplantNotes(plan);
+  if (omittedLabels.length > 0) {
+    const labels = omittedLabels.join(LIST_SEPARATOR);
+    notes.push(i18n.t("export.caption.omittedLabels", { labels }));
+  }
+  return {
+    heading: patientName || title,
+    subheading: patientName ? title + LIST_SEPARATOR + plan.image.name : plan.image.name,
+    date: format(date, "d MMM yyyy"),
+    badges: buildBadges(plan),
+    notes,
+  };
+}

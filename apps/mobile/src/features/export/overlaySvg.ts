@@ -1,0 +1,166 @@
+import type { DisplayItem, Label, Shape } from "@kerf/planning";
+
+import { i18n } from "../../i18n";
+import { colors, fonts } from "../../theme";
+import { LABEL_FONT_SIZE_PT, layoutLabels, type Rectangle } from "../canvas/labelLayout";
+import { formatPolyline } from "../canvas/pathData";
+import { computeScaleBarLength } from "../canvas/scaleBarLength";
+import { buildShapePath, DASH_PATTERN_PT, OUTLINE_EXTRA_WIDTH_PT } from "../canvas/shapePath";
+import { clampValue, convertImageToScreen, type Viewport } from "../canvas/viewport";
+import { FIGURE_MARGIN_PT, type FigureLayout } from "./figureLayout";
+import { escapeXmlText } from "./xmlText";
+
+const SCALE_BAR_MAX_LENGTH_PT = 150;
+const SCALE_BAR_TEXT_WIDTH_PT = 70;
+const SCALE_BAR_END_HEIGHT_PT = 7;
+const SCALE_BAR_BOTTOM_PT = 16;
+/** A label that other labels have displaced this far is joined to its anchor. */
+const LEADER_MIN_LENGTH_PT = 24;
+/** From the middle of a digit to its baseline. */
+const BASELINE_OFFSET_PT = 0.33 * LABEL_FONT_SIZE_PT;
+
+type Attributes = Record<string, string | number>;
+
+export interface Overlay {
+  /** An SVG document whose user units are the figure's points. */
+  svg: string;
+  /** The text of labels for which there was no free position. */
+  omittedLabels: string[];
+}
+
+function serialiseElement(tag: string, attributes: Attributes, content = ""): string {
+  const attributeList = Object.entries(attributes)
+    .map(([name, value]) => ` ${name}="${escapeXmlText(String(value))}"`)
+    .join("");
+  return `<${tag}${attributeList}>${content}</${tag}>`;
+}
+
+function serialiseText(text: string, attributes: Attributes): string {
+  const font = { "font-family": fonts.bold, "font-size": LABEL_FONT_SIZE_PT };
+  return serialiseElement("text", { ...font, ...attributes }, escapeXmlText(text));
+}
+
+function serialiseShape(shape: Shape, viewport: Viewport): string {
+  const pathData = buildShapePath(shape.primitives, viewport);
+  const stroke = {
+    d: pathData,
+    fill: "none",
+    "stroke-linecap": "round",
+    "stroke-linejoin": "round",
+    ...(shape.isDashed && { "stroke-dasharray": DASH_PATTERN_PT.join(" ") }),
+  };
+  const fill = serialiseElement("path", {
+    d: pathData,
+    fill: shape.color,
+    "fill-opacity": shape.fillOpacity,
+    "fill-rule": "evenodd",
+  });
+  const outline = serialiseElement("path", {
+    ...stroke,
+    stroke: colors.canvas.outline,
+    "stroke-width": shape.strokeWidthPt + OUTLINE_EXTRA_WIDTH_PT,
+  });
+  const line = serialiseElement("path", {
+    ...stroke,
+    stroke: shape.color,
+    "stroke-width": shape.strokeWidthPt,
+  });
+  return (shape.fillOpacity > 0 ? fill : "") + (shape.strokeWidthPt > 0 ? outline + line : "");
+}
+
+function serialiseLeader(label: Label, rectangle: Rectangle, viewport: Viewport): string {
+  const anchor = convertImageToScreen(label.anchor, viewport);
+  const endRadius = rectangle.height / 2;
+  const end = {
+    x: clampValue(anchor.x, rectangle.x + endRadius, rectangle.x + rectangle.width - endRadius),
+    y: rectangle.y + endRadius,
+  };
+  if (Math.hypot(end.x - anchor.x, end.y - anchor.y) - endRadius < LEADER_MIN_LENGTH_PT) return "";
+  return serialiseElement("path", {
+    d: formatPolyline([anchor, end]),
+    stroke: label.color,
+    "stroke-width": 0.75,
+    "stroke-dasharray": "1.5 2",
+  });
+}
+
+function serialiseLabel(label: Label, rectangle: Rectangle): string {
+  const background = serialiseElement("rect", {
+    ...rectangle,
+    rx: rectangle.height / 2,
+    fill: colors.canvas.labelBackground,
+  });
+  const text = serialiseText(label.text, {
+    x: rectangle.x + rectangle.width / 2,
+    y: rectangle.y + rectangle.height / 2 + BASELINE_OFFSET_PT,
+    "text-anchor": "middle",
+    fill: label.color,
+  });
+  return background + text;
+}
+
+function buildScaleBar(
+  mmPerPx: number,
+  { size, viewport }: FigureLayout,
+): { markup: string; rectangle: Rectangle } {
+  const { lengthMm, lengthPt } = computeScaleBarLength(
+    mmPerPx,
+    viewport.scale,
+    SCALE_BAR_MAX_LENGTH_PT,
+  );
+  const left = FIGURE_MARGIN_PT;
+  const right = left + lengthPt;
+  const bottom = size.height - SCALE_BAR_BOTTOM_PT;
+  const top = bottom - SCALE_BAR_END_HEIGHT_PT;
+  const bar = serialiseElement("path", {
+    d: formatPolyline([
+      { x: left, y: top },
+      { x: left, y: bottom },
+      { x: right, y: bottom },
+      { x: right, y: top },
+    ]),
+    fill: "none",
+    stroke: colors.dark.heading,
+    "stroke-width": 1.5,
+  });
+  const text = serialiseText(i18n.t("canvas.scaleBarLength", { lengthMm }), {
+    x: right + 8,
+    y: bottom + 1,
+    fill: colors.dark.heading,
+  });
+  const rectangle = {
+    x: left,
+    y: bottom - LABEL_FONT_SIZE_PT,
+    width: lengthPt + SCALE_BAR_TEXT_WIDTH_PT,
+    height: LABEL_FONT_SIZE_PT + SCALE_BAR_BOTTOM_PT,
+  };
+  return { markup: bar + text, rectangle };
+}
+
+/** Serialises a display list with its labels, and a scale bar unless `mmPerPx` is null. */
+export function buildOverlay(
+  items: readonly DisplayItem[],
+  layout: FigureLayout,
+  mmPerPx: number | null,
+): Overlay {
+  const { size, viewport } = layout;
+  const scaleBar = mmPerPx === null ? null : buildScaleBar(mmPerPx, layout);
+  const labels = items.flatMap((item) => item.labels);
+  const obstacles = scaleBar ? [scaleBar.rectangle] : [];
+  const rectangles = layoutLabels(labels, viewport, { size, rightInset: 0, obstacles });
+  const placedLabels = labels.flatMap((label, index) => {
+    const rectangle = rectangles[index];
+    return rectangle ? [{ label, rectangle }] : [];
+  });
+
+  const content = [
+    ...items.flatMap((item) => item.shapes).map((shape) => serialiseShape(shape, viewport)),
+    ...placedLabels.map(({ label, rectangle }) => serialiseLeader(label, rectangle, viewport)),
+    ...placedLabels.map(({ label, rectangle }) => serialiseLabel(label, rectangle)),
+    scaleBar?.markup ?? "",
+  ].join("");
+  return {
+    svg: serialiseElement("svg", { viewBox: `0 0 ${size.width} ${size.height}` }, content),
+    omittedLabels: labels.filter((_, index) => !rectangles[index]).map((label) => label.text),
+  };
+}
