@@ -1,10 +1,12 @@
-export { DEFAULT_BLADE_RADII_MM, resizeCircularCut } from "./annotations/circularCut";
+export { resizeCircularCut } from "./annotations/circularCut";
 export type { AnnotationEdit, Measurement, MeasurementName } from "./annotations/definition";
 export { flipImplant, rotateImplant } from "./annotations/implant";
 export { measureAnnotation } from "./annotations/registry";
+export * from "./annotations/sawBlades";
 export { buildDisplayList } from "./display/displayList";
 export * from "./display/displayTypes";
 export { findHandleAtPoint } from "./display/hitTest";
+export * from "./editor/calibrationEditor";
 export * from "./editor/editorGraphics";
 export * from "./editor/editorState";
 export * from "./editor/reduceEditor";

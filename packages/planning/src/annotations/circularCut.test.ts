@@ -5,7 +5,7 @@ import { transformPoint } from "../geometry/matrix";
 import { isPointInPolygon } from "../geometry/polygon";
 import { EditorDriver } from "../testing/editorDriver";
 import { createTestPlan } from "../testing/fixtures";
-import { DEFAULT_BLADE_RADII_MM } from "./circularCut";
+import { DEFAULT_BLADE_RADII_MM } from "./sawBlades";
 
 const SNAPPING = { bladeRadiiMm: DEFAULT_BLADE_RADII_MM };
 

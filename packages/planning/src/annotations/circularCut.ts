@@ -14,6 +14,7 @@ import {
 } from "../geometry/point";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
 import type { CutFragment } from "../plan/planSchema";
+import { findNearestBladeRadiusMm } from "./sawBlades";
 import type {
   AnnotationDefinition,
   AnnotationEdit,
@@ -30,8 +31,6 @@ import {
 } from "./graphics";
 
 type CircularCut = AnnotationOfKind<"circularCut">;
-
-export const DEFAULT_BLADE_RADII_MM: readonly number[] = [12, 15, 18, 21, 24, 27, 30];
 
 /** Over 180°, so that the segment holds the saw's centre and the plateau that runs through it. */
 const DEFAULT_SWEEP_DEG = 210;
@@ -76,10 +75,7 @@ function snapRadius(
   if (mmPerPx === null || bladeRadiiMm.length === 0) {
     return { radiusPx: Math.max(MIN_RADIUS_PX, radiusPx), bladeRadiusMm: null };
   }
-  const radiusMm = radiusPx * mmPerPx;
-  const bladeRadiusMm = bladeRadiiMm.reduce((nearestMm, candidateMm) =>
-    Math.abs(candidateMm - radiusMm) < Math.abs(nearestMm - radiusMm) ? candidateMm : nearestMm,
-  );
+  const bladeRadiusMm = findNearestBladeRadiusMm(bladeRadiiMm, radiusPx * mmPerPx);
   return { radiusPx: bladeRadiusMm / mmPerPx, bladeRadiusMm };
 }
 

@@ -20,13 +20,8 @@ export function startSelectGesture(state: EditorState, point: Point, scale: numb
   if (selected === undefined) return { ...state, gesture: { ...progress, kind: "pan" } };
 
   const handle = findHandleAtPoint(buildHandles(plan, selected), point, scale);
-  if (handle !== null) {
-    return {
-      ...state,
-      gesture: { ...progress, kind: "dragHandle", handle },
-      selection: { annotationId: selected.id, handleId: handle.id },
-    };
-  }
+  if (handle !== null) return { ...state, gesture: { ...progress, kind: "dragHandle", handle } };
+
   const isOnSelection = findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id);
   return { ...state, gesture: { ...progress, kind: isOnSelection ? "dragBody" : "pan" } };
 }
@@ -46,8 +41,13 @@ export function finishSelectGesture(
   gesture: Gesture,
   scale: number,
 ): EditorState {
-  if (state.draft !== null) return commitPlan(state, state.draft);
-  if (gesture.isDragging || gesture.kind === "dragHandle") return cancelGesture(state);
+  if (gesture.isDragging || gesture.kind === "dragHandle") {
+    const handleId = gesture.kind === "dragHandle" ? gesture.handle.id : null;
+    return {
+      ...(state.draft === null ? cancelGesture(state) : commitPlan(state, state.draft)),
+      selection: state.selection && { ...state.selection, handleId },
+    };
+  }
 
   const [annotationId] = findAnnotationIdsAtPoint(state.history.present, gesture.startPoint, scale);
   const selection = annotationId === undefined ? null : { annotationId, handleId: null };

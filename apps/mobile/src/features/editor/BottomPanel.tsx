@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+
+import { ScreenFooter } from "../../components/layout/ScreenFooter";
+
+const MAX_WINDOW_FRACTION = 0.5;
+
+interface BottomPanelProps {
+  /** Receives the height to pass to the canvas as `bottomInset`. */
+  onHeightChange: (heightPt: number) => void;
+  children: ReactNode;
+}
+
+/** Lies over the bottom of a canvas, so that a change of its height never moves the image. */
+export function BottomPanel({ onHeightChange, children }: BottomPanelProps): ReactElement {
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0"
+      onLayout={({ nativeEvent }) => {
+        if (nativeEvent.layout.height > 0) onHeightChange(nativeEvent.layout.height);
+      }}
+    >
+      <ScreenFooter>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          className="-mx-5"
+          style={{ maxHeight }}
+        >
+          <View className="w-full max-w-[600px] gap-2.5 self-center px-5">{children}</View>
+        </ScrollView>
+      </ScreenFooter>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Badge } from "../../components/ui/Badge";
+import type { EditorStore } from "../editor/editorStore";
+
+interface ImageBadgesProps {
+  store: EditorStore;
+  onCalibratePress: () => void;
+}
+
+/** The limb side and any warnings. They give way to the magnifier, which uses the same corner. */
+export function ImageBadges({ store, onCalibratePress }: ImageBadgesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { limbSide, mirrored, mmPerPx } = useStore(store, (state) => state.history.present.image);
+  const isEditing = useStore(store, ({ gesture }) => gesture !== null && gesture.kind !== "pan");
+  if (isEditing) return null;
+
+  return (
+    <View
+      className="absolute left-3 right-16 top-1 min-h-11 flex-row flex-wrap items-center gap-x-1.5"
+      style={{ pointerEvents: "box-none" }}
+    >
+      <View className="flex-row gap-1.5" style={{ pointerEvents: "none" }}>
+        {limbSide !== "none" && <Badge label={t(`common.limbSide.${limbSide}`)} />}
+        {mirrored && <Badge label={t("planner.mirrored")} tone="warning" />}
+      </View>
+      {mmPerPx === null && (
+        <Pressable
+          role="button"
+          aria-label={t("planner.notCalibratedAction")}
+          onPress={onCalibratePress}
+          className="min-h-11 justify-center active:opacity-60"
+        >
+          <Badge label={t("planner.notCalibrated")} tone="warning" icon={TriangleAlert} />
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  DEFAULT_BLADE_RADII_MM,
+  findAdjacentBladeRadiusMm,
+  formatQuantity,
+  measureLength,
+  resizeCircularCut,
+  type AnnotationOfKind,
+} from "@kerf/planning";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Stepper } from "../../../components/ui/Stepper";
+import { usePreference } from "../../../storage";
+import { SawSnappingSwitch } from "../SawSnappingSwitch";
+import type { SelectionProps } from "./selectionTypes";
+
+const RADIUS_RANGES = {
+  mm: { min: 1, max: 100, step: 0.5 },
+  px: { min: 5, max: 2000, step: 1 },
+};
+
+export function BladeControls({
+  store,
+  plan,
+  annotation: cut,
+}: SelectionProps<AnnotationOfKind<"circularCut">>): ReactElement {
+  const { t } = useTranslation();
+  const { mmPerPx } = plan.image;
+  const isSnapping = usePreference("isSawSnappingEnabled") && mmPerPx !== null;
+  const radius = measureLength(cut.radiusPx, mmPerPx);
+
+  function setRadiusPx(radiusPx: number): void {
+    store.dispatch({
+      type: "editSelection",
+      createEdit: (_annotation, context) => resizeCircularCut(cut, radiusPx, context),
+    });
+  }
+
+  /** `value` is in the unit of `radius`. */
+  function setRadius(value: number): void {
+    setRadiusPx(value / (mmPerPx ?? 1));
+  }
+
+  function stepBlade(direction: -1 | 1): void {
+    const radiusMm = cut.bladeRadiusMm ?? radius.value;
+    setRadius(findAdjacentBladeRadiusMm(DEFAULT_BLADE_RADII_MM, radiusMm, direction));
+  }
+
+  return (
+    <>
+      <Stepper
+        label={t("planner.measurement.radius")}
+        value={radius.value}
+        formatValue={(value) => formatQuantity({ ...radius, value })}
+        {...RADIUS_RANGES[mmPerPx === null ? "px" : "mm"]}
+        onChange={setRadius}
+        onStep={isSnapping ? stepBlade : undefined}
+      />
+      <SawSnappingSwitch
+        isCalibrated={mmPerPx !== null}
+        onChange={() => setRadiusPx(cut.radiusPx)}
+      />
+    </>
+  );
+}

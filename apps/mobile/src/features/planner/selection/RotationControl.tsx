@@ -1,0 +1,51 @@
+import { formatAngle } from "@kerf/planning";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "../../../components/ui/IconButton";
+import { Stepper } from "../../../components/ui/Stepper";
+
+const ROTATION_STEP_DEG = 0.5;
+
+interface RotationControlProps {
+  /** Positive is clockwise on screen. */
+  rotationDeg: number;
+  onChange: (rotationDeg: number) => void;
+}
+
+/** Edits a rotation as surgeons state it: a size in degrees and a direction. */
+export function RotationControl({ rotationDeg, onChange }: RotationControlProps): ReactElement {
+  const { t } = useTranslation();
+  const [signAtZero, setSignAtZero] = useState(1);
+  const sign = Math.sign(rotationDeg) || signAtZero;
+
+  function changeRotation(nextSign: number, magnitudeDeg: number): void {
+    setSignAtZero(nextSign);
+    onChange(nextSign * magnitudeDeg);
+  }
+
+  return (
+    <View className="-ml-2.5 flex-row items-start">
+      <IconButton
+        icon={sign > 0 ? RotateCw : RotateCcw}
+        label={t("planner.rotation.reverse")}
+        color="accentText"
+        onPress={() => changeRotation(-sign, Math.abs(rotationDeg))}
+      />
+      <View className="flex-1">
+        <Stepper
+          label={t(sign > 0 ? "planner.rotation.clockwise" : "planner.rotation.anticlockwise")}
+          value={Math.abs(rotationDeg)}
+          formatValue={formatAngle}
+          step={ROTATION_STEP_DEG}
+          min={0}
+          max={180}
+          onChange={(magnitudeDeg) => changeRotation(sign, magnitudeDeg)}
+        />
+      </View>
+    </View>
+  );
+}
