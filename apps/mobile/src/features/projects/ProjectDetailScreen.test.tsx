@@ -1,0 +1,101 @@
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
+import { renderApp } from "../../../../../dev/testing/renderApp";
+import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function renderProjectDetail(imageNames = ["Lateral"]) {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  const imageIds = [];
+  for (const name of imageNames) {
+    imageIds.push((await seedImage(services, project.id, { name })).image.id);
+  }
+  const app = renderApp({ services, initialUrl: `/projects/${project.id}` });
+  await screen.findByText("Images");
+  return { app, imageIds };
+}
+
+it.each(["Postop", "Right"])("tags an image as %s", async (tag) => {
+  await renderProjectDetail();
+
+  await pressButton("Options for Lateral");
+  fireEvent.press(await screen.findByRole("radio", { name: tag }));
+
+  expect(await screen.findByRole("button", { name: tag })).toHaveTextContent(/Lateral/);
+});
+
+it("renames an image", async () => {
+  await renderProjectDetail();
+  await pressButton("Options for Lateral");
+  await pressButton("Rename");
+
+  fireEvent.changeText(await screen.findByLabelText("Name"), " Caudocranial ");
+  await pressButton("Save");
+
+  expect(await screen.findByLabelText("Options for Caudocranial")).toBeOnTheScreen();
+});
+
+it("rejects a blank image name", async () => {
+  await renderProjectDetail();
+  await pressButton("Options for Lateral");
+  await pressButton("Rename");
+
+  fireEvent.changeText(await screen.findByLabelText("Name"), "  ");
+  await pressButton("Save");
+
+  expect(await screen.findByText("Enter a name")).toBeOnTheScreen();
+});
+
+it("deletes an image after confirmation", async () => {
+  await renderProjectDetail();
+
+  await pressButton("Options for Lateral");
+  await pressButton("Delete image");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("No images yet")).toBeVisible();
+});
+
+it("disables sharing without an image", async () => {
+  await renderProjectDetail([]);
+
+  expect(screen.getByRole("button", { name: "Share" })).toBeDisabled();
+});
+
+it("shares the only image without asking", async () => {
+  const { app, imageIds } = await renderProjectDetail();
+
+  await pressButton("Share");
+
+  await waitFor(() => expect(app.getPathname()).toBe(`/images/${imageIds[0]}/share`));
+});
+
+it("asks which of several images to share", async () => {
+  await renderProjectDetail(["Lateral", "Caudocranial"]);
+
+  await pressButton("Share");
+
+  expect(await screen.findByText("Share which plan?")).toBeOnTheScreen();
+});
+
+it("reports an unreadable image", async () => {
+  const { app, imageIds } = await renderProjectDetail();
+  app.services.keyValueStore.setString(`image:${imageIds[0]}`, "{");
+
+  app.restart(app.getPathname());
+
+  expect(await screen.findByText(/1 image cannot be opened/)).toBeVisible();
+});
+
+it("reports a project that does not exist", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+
+  renderApp({ services, initialUrl: "/projects/unknown" });
+
+  expect(await screen.findByText("Project not found")).toBeVisible();
+});

@@ -1,0 +1,127 @@
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
+import { renderApp } from "../../../../../dev/testing/renderApp";
+import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function renderProjectList() {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services, { title: "Left stifle", patientName: "Zoë" });
+  await seedImage(services, project.id);
+  await seedProject(services, { title: "Femur", patientName: "Miso", procedure: "fracture" });
+  const app = renderApp({ services });
+  await screen.findByText("Left stifle");
+  return app;
+}
+
+it("shows the patient, species and date of the last edit", async () => {
+  await renderProjectList();
+
+  expect(screen.getByText("Zoë · Dog · Today")).toBeVisible();
+});
+
+it("marks a project that has an uncalibrated image", async () => {
+  await renderProjectList();
+
+  expect(screen.getByRole("button", { name: "Not calibrated" })).toHaveTextContent(/Left stifle/);
+});
+
+it("filters by the search text", async () => {
+  await renderProjectList();
+
+  fireEvent.changeText(screen.getByLabelText("Search by title or patient"), "ZOE");
+
+  expect(screen.getByText("Left stifle")).toBeVisible();
+  expect(screen.queryByText("Femur")).toBeNull();
+});
+
+it("filters by procedure", async () => {
+  await renderProjectList();
+
+  fireEvent.press(screen.getByRole("radio", { name: "Fracture" }));
+
+  expect(screen.getByText("Femur")).toBeVisible();
+  expect(screen.queryByText("Left stifle")).toBeNull();
+});
+
+it("clears a filter that matches nothing", async () => {
+  await renderProjectList();
+  fireEvent.press(screen.getByRole("radio", { name: "Arthrodesis" }));
+
+  await pressButton("Show all projects");
+
+  expect(screen.getByText("Femur")).toBeVisible();
+});
+
+it("duplicates a project", async () => {
+  await renderProjectList();
+
+  await pressButton("Options for Left stifle");
+  await pressButton("Duplicate");
+
+  expect(await screen.findByText("Left stifle (copy)")).toBeVisible();
+});
+
+it("reports a failed duplication", async () => {
+  const app = await renderProjectList();
+  app.services.fileSystem.faults.failWritesFrom(1);
+
+  await pressButton("Options for Left stifle");
+  await pressButton("Duplicate");
+
+  expect(await screen.findByText(/could not be duplicated/)).toBeVisible();
+});
+
+it("deletes a project after confirmation", async () => {
+  await renderProjectList();
+
+  await pressButton("Options for Femur");
+  await pressButton("Delete project");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(screen.queryByLabelText("Options for Femur")).toBeNull());
+});
+
+it("keeps a project when its deletion is cancelled", async () => {
+  const app = await renderProjectList();
+
+  await pressButton("Options for Femur");
+  await pressButton("Delete project");
+  await pressButton("Cancel");
+  app.restart();
+
+  expect(await screen.findByText("Femur")).toBeVisible();
+});
+
+it("reports a failed deletion", async () => {
+  const app = await renderProjectList();
+  app.services.fileSystem.faults.failWritesFrom(1);
+
+  await pressButton("Options for Femur");
+  await pressButton("Delete project");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("Nothing was deleted. Try again.")).toBeOnTheScreen();
+});
+
+it("reports an unreadable project", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  services.keyValueStore.setString(`project:${project.id}`, "{");
+
+  renderApp({ services });
+
+  expect(await screen.findByText(/1 project cannot be opened/)).toBeVisible();
+});
+
+it("returns to the list from an unknown link", async () => {
+  renderApp({ services: await createServicesWithAcceptedDisclaimer(), initialUrl: "/unknown" });
+
+  await pressButton("Back to projects");
+
+  expect(await screen.findByText("No projects yet")).toBeVisible();
+});
