@@ -9,14 +9,15 @@ import { createBrowserShareSheet } from "./services/browserShareSheet";
 import { createBrowserViewCapture } from "./services/browserViewCapture";
 
 export async function createBrowserServices(): Promise<Services> {
+  const fileSystem = await createBrowserFileSystem();
   return {
-    fileSystem: await createBrowserFileSystem(),
+    fileSystem,
     haptics: createBrowserHaptics(),
     imagePicker: createBrowserImagePicker(),
     imageProcessor: createBrowserImageProcessor(),
     keyValueStore: createBrowserKeyValueStore(),
     linkOpener: createBrowserLinkOpener(),
-    shareSheet: createBrowserShareSheet(),
+    shareSheet: createBrowserShareSheet(fileSystem),
     viewCapture: createBrowserViewCapture(),
   };
 }

@@ -20,11 +20,12 @@ export interface FakeServices extends Services {
 }
 
 export function createFakeServices(): FakeServices {
+  const fileSystem = createFakeFileSystem();
   return {
-    fileSystem: createFakeFileSystem(),
+    fileSystem,
     haptics: createFakeHaptics(),
-    imagePicker: createFakeImagePicker(),
-    imageProcessor: createFakeImageProcessor(),
+    imagePicker: createFakeImagePicker(fileSystem),
+    imageProcessor: createFakeImageProcessor(fileSystem),
     keyValueStore: createFakeKeyValueStore(),
     linkOpener: createFakeLinkOpener(),
     shareSheet: createFakeShareSheet(),

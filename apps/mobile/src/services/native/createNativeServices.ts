@@ -9,14 +9,15 @@ import { createNativeShareSheet } from "./nativeShareSheet";
 import { createNativeViewCapture } from "./nativeViewCapture";
 
 export function createNativeServices(): Services {
+  const fileSystem = createNativeFileSystem();
   return {
-    fileSystem: createNativeFileSystem(),
+    fileSystem,
     haptics: createNativeHaptics(),
     imagePicker: createNativeImagePicker(),
     imageProcessor: createNativeImageProcessor(),
     keyValueStore: createNativeKeyValueStore(),
     linkOpener: createNativeLinkOpener(),
-    shareSheet: createNativeShareSheet(),
+    shareSheet: createNativeShareSheet(fileSystem),
     viewCapture: createNativeViewCapture(),
   };
 }
