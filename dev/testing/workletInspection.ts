@@ -70,6 +70,12 @@ function inspectWorklet(factoryCall: NodePath, capturedNames: string[]): Compile
   return { code, globalNames: [...globalNames], callees };
 }
 
+/** The plugin also compiles the callbacks of a `runOnJS(true)` gesture, which never leave JS. */
+function isJsThreadGestureCallback({ parentPath }: NodePath): boolean {
+  if (!parentPath?.isCallExpression()) return false;
+  return parentPath.get("callee").toString().includes(".runOnJS(true)");
+}
+
 /** Returns the production source files under `directory` that could contain a worklet. */
 export function listWorkletSourcePaths(directory: string): string[] {
   return readdirSync(directory, { recursive: true, encoding: "utf8" })
@@ -89,7 +95,8 @@ export function compileWorklets(sourcePath: string): CompiledWorklet[] {
   traverse(parseCode(result?.code ?? ""), {
     CallExpression(call) {
       const capturedNames = getCapturedNames(call.node);
-      if (capturedNames.length > 0) worklets.push(inspectWorklet(call, capturedNames));
+      if (capturedNames.length === 0 || isJsThreadGestureCallback(call)) return;
+      worklets.push(inspectWorklet(call, capturedNames));
     },
   });
   return worklets;

@@ -35,7 +35,7 @@ export function CanvasFailure({ bottomInset, onRetry }: CanvasFailureProps): Rea
         title={t("canvas.failedTitle")}
         message={t("canvas.failedMessage")}
       >
-        <Button label={t("canvas.retry")} onPress={onRetry} />
+        <Button label={t("common.retry")} onPress={onRetry} />
       </EmptyState>
     </ScrollView>
   );
