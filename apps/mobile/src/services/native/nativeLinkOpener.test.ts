@@ -1,10 +1,10 @@
-import { openSettings } from "expo-linking";
+import { Linking } from "react-native";
 
 import { createNativeLinkOpener } from "./nativeLinkOpener";
 
-jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
-
 it("opens the app's system settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+
   await createNativeLinkOpener().openAppSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { createServicesWithAcceptedDisclaimer } from "./acceptDisclaimer";
+import type { FakeServices } from "./createFakeServices";
+import { createBlankImageFile } from "./fakeImageProcessor";
+import { renderApp } from "./renderApp";
+import { seedImage, seedProject } from "./seedProject";
+
+export const IMAGE_FILE = createBlankImageFile({ widthPx: 300, heightPx: 200 });
+
+/** Also waits for the promises that the press starts. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** Renders a right-limb project that has images with `imageNames`, and opens "Add image". */
+export async function renderAddImageSheet(
+  imageNames: string[] = [],
+): Promise<ReturnType<typeof renderApp> & { projectId: string }> {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const { id: projectId } = await seedProject(services, { limbSide: "right" });
+  for (const name of imageNames) await seedImage(services, projectId, { name });
+  const app = renderApp({ services, initialUrl: `/projects/${projectId}` });
+  fireEvent.press((await screen.findAllByRole("button", { name: "Add image" }))[0]!);
+  await screen.findByText("Take a photo");
+  return Object.assign(app, { projectId });
+}
+
+export async function chooseLibraryFile(services: FakeServices, bytes = IMAGE_FILE): Promise<void> {
+  services.imagePicker.setNextFile(bytes);
+  await pressButton(/Choose from library/);
+}
