@@ -1,19 +1,18 @@
 import { createPointerDispatcher } from "./pointerDispatcher";
 
 function createHarness() {
-  const dispatchEvent = createPointerDispatcher();
-  const target = {
-    onPointerEvent: jest.fn().mockReturnValue("pan"),
-    onPanStart: jest.fn(),
-    onDoubleTap: jest.fn(),
-  };
+  const { setHandlers, dispatchEvent } = createPointerDispatcher();
+  const handlers = { onPointerEvent: jest.fn().mockReturnValue("pan"), onDoubleTap: jest.fn() };
+  setHandlers(handlers);
+
   function tapAt(x: number, canDoubleTapAtDown = true) {
     const position = { point: { x, y: 0 }, scale: 2 };
-    const downTarget = canDoubleTapAtDown ? target : { ...target, onDoubleTap: undefined };
-    dispatchEvent({ type: "down", ...position }, downTarget);
-    dispatchEvent({ type: "up", ...position, isTap: true }, target);
+    setHandlers(canDoubleTapAtDown ? handlers : { ...handlers, onDoubleTap: undefined });
+    dispatchEvent({ type: "down", ...position }, jest.fn());
+    setHandlers(handlers);
+    dispatchEvent({ type: "up", ...position, isTap: true }, jest.fn());
   }
-  return { dispatchEvent, target, tapAt };
+  return { dispatchEvent, handlers, tapAt };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -21,38 +20,38 @@ afterEach(() => jest.useRealTimers());
 
 describe("createPointerDispatcher", () => {
   it("drops a move that was sent before the decision to pan arrived", () => {
-    const { dispatchEvent, target } = createHarness();
-    dispatchEvent({ type: "down", point: { x: 0, y: 0 }, scale: 1 }, target);
-    dispatchEvent({ type: "move", point: { x: 9, y: 0 }, scale: 1 }, target);
-    expect(target.onPointerEvent).toHaveBeenCalledTimes(1);
+    const { dispatchEvent, handlers } = createHarness();
+    dispatchEvent({ type: "down", point: { x: 0, y: 0 }, scale: 1 }, jest.fn());
+    dispatchEvent({ type: "move", point: { x: 9, y: 0 }, scale: 1 }, jest.fn());
+    expect(handlers.onPointerEvent).toHaveBeenCalledTimes(1);
   });
 
   it("reports two quick, close taps as a double tap", () => {
-    const { target, tapAt } = createHarness();
+    const { handlers, tapAt } = createHarness();
     tapAt(0);
     tapAt(5);
-    expect(target.onDoubleTap).toHaveBeenCalledTimes(1);
+    expect(handlers.onDoubleTap).toHaveBeenCalledTimes(1);
   });
 
   it("does not pair taps that are far apart on screen", () => {
-    const { target, tapAt } = createHarness();
+    const { handlers, tapAt } = createHarness();
     tapAt(0);
     tapAt(20);
-    expect(target.onDoubleTap).not.toHaveBeenCalled();
+    expect(handlers.onDoubleTap).not.toHaveBeenCalled();
   });
 
   it("does not pair taps that are half a second apart", () => {
-    const { target, tapAt } = createHarness();
+    const { handlers, tapAt } = createHarness();
     tapAt(0);
     jest.advanceTimersByTime(500);
     tapAt(0);
-    expect(target.onDoubleTap).not.toHaveBeenCalled();
+    expect(handlers.onDoubleTap).not.toHaveBeenCalled();
   });
 
   it("does not count a tap that began while a double tap had no meaning", () => {
-    const { target, tapAt } = createHarness();
+    const { handlers, tapAt } = createHarness();
     tapAt(0, false);
     tapAt(0);
-    expect(target.onDoubleTap).not.toHaveBeenCalled();
+    expect(handlers.onDoubleTap).not.toHaveBeenCalled();
   });
 });

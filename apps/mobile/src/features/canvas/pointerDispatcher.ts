@@ -8,20 +8,24 @@ const DOUBLE_TAP_TOLERANCE_PT = 32;
 /** Returning "pan" for a "down" gives that finger to the viewport. Other results are ignored. */
 export type PointerEventHandler = (event: PointerEvent) => "edit" | "pan" | void;
 
-interface PointerTarget {
-  onPointerEvent: PointerEventHandler | undefined;
-  onPanStart: () => void;
+interface PointerHandlers {
+  onPointerEvent?: PointerEventHandler;
   /** Undefined while a double tap has no meaning. */
-  onDoubleTap: (() => void) | undefined;
+  onDoubleTap?: () => void;
 }
 
-type PointerDispatcher = (event: FingerEvent, target: PointerTarget) => void;
+interface PointerDispatcher {
+  setHandlers: (handlers: PointerHandlers) => void;
+  /** Calls `onPanStart` when `event` is a "down" whose finger is to pan. */
+  dispatchEvent: (event: FingerEvent, onPanStart: () => void) => void;
+}
 
 /**
  * Returns the JS-thread half of one-finger input. The UI thread keeps sending moves until the
  * decision to pan reaches it, so they are filtered here too.
  */
 export function createPointerDispatcher(): PointerDispatcher {
+  let currentHandlers: PointerHandlers = {};
   let isPanning = false;
   let canDoubleTap = false;
   let previousTap: { point: Point; timeMs: number } | null = null;
@@ -36,7 +40,12 @@ export function createPointerDispatcher(): PointerDispatcher {
     return isDoubleTap;
   }
 
-  return (event, { onPointerEvent, onPanStart, onDoubleTap }) => {
+  function setHandlers(handlers: PointerHandlers): void {
+    currentHandlers = handlers;
+  }
+
+  function dispatchEvent(event: FingerEvent, onPanStart: () => void): void {
+    const { onPointerEvent, onDoubleTap } = currentHandlers;
     switch (event.type) {
       case "down":
         // Read at touch down, so that the tap that completes a shape never starts a double tap.
@@ -59,5 +68,7 @@ export function createPointerDispatcher(): PointerDispatcher {
         onPointerEvent?.(event);
         break;
     }
-  };
+  }
+
+  return { setHandlers, dispatchEvent };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useLayoutEffect, useMemo, useState } from "react";
 import { Gesture, type GestureTouchEvent, type PanGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -30,22 +30,17 @@ export function useCanvasGesture({
   // Each one-finger stroke has an id, so that a late decision to pan cannot apply to the next one.
   const strokeId = useSharedValue(0);
   const panningStrokeId = useSharedValue<number | null>(null);
-  const [dispatchEvent] = useState(createPointerDispatcher);
+  const [{ setHandlers, dispatchEvent }] = useState(createPointerDispatcher);
 
-  // A ref keeps the gesture unchanged while the screen renders on every move of an edit.
-  const latestOptions = useRef({ canDoubleTapFit, onPointerEvent });
+  // The handlers are kept out of the gesture, which then survives the renders of an edit.
   useLayoutEffect(() => {
-    latestOptions.current = { canDoubleTapFit, onPointerEvent };
-  });
+    setHandlers({ onPointerEvent, onDoubleTap: canDoubleTapFit ? fitImage : undefined });
+  }, [canDoubleTapFit, fitImage, onPointerEvent, setHandlers]);
 
   const handleFingerEvent = useCallback(
     (event: FingerEvent, eventStrokeId: number) =>
-      dispatchEvent(event, {
-        onPointerEvent: latestOptions.current.onPointerEvent,
-        onPanStart: () => panningStrokeId.set(eventStrokeId),
-        onDoubleTap: latestOptions.current.canDoubleTapFit ? fitImage : undefined,
-      }),
-    [dispatchEvent, fitImage, panningStrokeId],
+      dispatchEvent(event, () => panningStrokeId.set(eventStrokeId)),
+    [dispatchEvent, panningStrokeId],
   );
 
   return useMemo(() => {
