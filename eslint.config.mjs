@@ -34,11 +34,6 @@ const LAYER_ZONES = [
     message: "Only index.tsx imports the native adapters. Call useServices().",
   },
   {
-    target: resolveSourceDirectories("components"),
-    from: "packages/planning",
-    message: "The design system has no knowledge of plans.",
-  },
-  {
     target: ["apps", "packages"],
     from: ["dev", "e2e"],
     message: "Production code never imports dev/ or e2e/.",

@@ -1,3 +1,5 @@
+// Installs the loader that a dynamic import needs in an exported build.
+import "expo";
 import "../../apps/mobile/global.css";
 
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
