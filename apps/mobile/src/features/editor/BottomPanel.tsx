@@ -16,6 +16,7 @@ export function BottomPanel({ onHeightChange, children }: BottomPanelProps): Rea
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   return (
     <View
+      testID="bottom-panel"
       className="absolute inset-x-0 bottom-0"
       onLayout={({ nativeEvent }) => {
         if (nativeEvent.layout.height > 0) onHeightChange(nativeEvent.layout.height);

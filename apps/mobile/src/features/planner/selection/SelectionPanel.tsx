@@ -28,7 +28,9 @@ export function SelectionPanel({ store }: { store: EditorStore }): ReactElement 
 
   const tabs = getSelectionTabs({ store, plan, annotation });
   const title =
-    annotation.kind === "implant" ? annotation.implant.name : t(`planner.tool.${annotation.kind}`);
+    annotation.kind === "implant"
+      ? `${annotation.implant.size} ${annotation.implant.name}`
+      : t(`planner.tool.${annotation.kind}`);
 
   return (
     <>
