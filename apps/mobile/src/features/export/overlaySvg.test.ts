@@ -44,6 +44,12 @@ it("escapes the text of a label", () => {
   expect(svg).toContain(">&lt;b&gt;A &amp; B</text>");
 });
 
+it("joins a label to its anchor", () => {
+  expect(buildOverlay([buildLabelItem("9.0 mm")], LAYOUT, null).svg).toContain(
+    'd="M220 330L232 330',
+  );
+});
+
 it("draws a 20 mm scale bar 100 pt long at 5 pt per mm", () => {
   const { svg } = buildOverlay([], LAYOUT, 0.1);
 

@@ -1,9 +1,15 @@
-import type { DisplayItem, Label, Shape } from "@kerf/planning";
+import {
+  computeDirectionDeg,
+  computePolarPoint,
+  type DisplayItem,
+  type Label,
+  type Shape,
+} from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import { colors, fonts } from "../../theme";
 import { LABEL_FONT_SIZE_PT, layoutLabels, type Rectangle } from "../canvas/labelLayout";
-import { formatPolyline } from "../canvas/pathData";
+import { formatCircle, formatPolyline } from "../canvas/pathData";
 import { computeScaleBarLength } from "../canvas/scaleBarLength";
 import { buildShapePath, DASH_PATTERN_PT, OUTLINE_EXTRA_WIDTH_PT } from "../canvas/shapePath";
 import { clampValue, convertImageToScreen, type Viewport } from "../canvas/viewport";
@@ -14,8 +20,8 @@ const SCALE_BAR_MAX_LENGTH_PT = 150;
 const SCALE_BAR_TEXT_WIDTH_PT = 70;
 const SCALE_BAR_END_HEIGHT_PT = 7;
 const SCALE_BAR_BOTTOM_PT = 16;
-/** A label that other labels have displaced this far is joined to its anchor. */
-const LEADER_MIN_LENGTH_PT = 24;
+const LEADER_STROKE = { color: colors.dark.heading, strokeWidthPt: 0.6, isDashed: false };
+const LEADER_DOT_RADIUS_PT = 0.6;
 /** From the middle of a digit to its baseline. */
 const BASELINE_OFFSET_PT = 0.33 * LABEL_FONT_SIZE_PT;
 
@@ -40,48 +46,51 @@ function serialiseText(text: string, attributes: Attributes): string {
   return serialiseElement("text", { ...font, ...attributes }, escapeXmlText(text));
 }
 
-function serialiseShape(shape: Shape, viewport: Viewport): string {
-  const pathData = buildShapePath(shape.primitives, viewport);
-  const stroke = {
+function serialiseStroke(
+  pathData: string,
+  { color, strokeWidthPt, isDashed }: Pick<Shape, "color" | "strokeWidthPt" | "isDashed">,
+): string {
+  const path = {
     d: pathData,
     fill: "none",
     "stroke-linecap": "round",
     "stroke-linejoin": "round",
-    ...(shape.isDashed && { "stroke-dasharray": DASH_PATTERN_PT.join(" ") }),
+    ...(isDashed && { "stroke-dasharray": DASH_PATTERN_PT.join(" ") }),
   };
+  const outline = serialiseElement("path", {
+    ...path,
+    stroke: colors.canvas.outline,
+    "stroke-width": strokeWidthPt + OUTLINE_EXTRA_WIDTH_PT,
+  });
+  return (
+    outline + serialiseElement("path", { ...path, stroke: color, "stroke-width": strokeWidthPt })
+  );
+}
+
+function serialiseShape(shape: Shape, viewport: Viewport): string {
+  const pathData = buildShapePath(shape.primitives, viewport);
   const fill = serialiseElement("path", {
     d: pathData,
     fill: shape.color,
     "fill-opacity": shape.fillOpacity,
     "fill-rule": "evenodd",
   });
-  const outline = serialiseElement("path", {
-    ...stroke,
-    stroke: colors.canvas.outline,
-    "stroke-width": shape.strokeWidthPt + OUTLINE_EXTRA_WIDTH_PT,
-  });
-  const line = serialiseElement("path", {
-    ...stroke,
-    stroke: shape.color,
-    "stroke-width": shape.strokeWidthPt,
-  });
-  return (shape.fillOpacity > 0 ? fill : "") + (shape.strokeWidthPt > 0 ? outline + line : "");
+  const stroke = serialiseStroke(pathData, shape);
+  return (shape.fillOpacity > 0 ? fill : "") + (shape.strokeWidthPt > 0 ? stroke : "");
 }
 
+/** Joins a label to its anchor, since a picture has no selection to show what a label measures. */
 function serialiseLeader(label: Label, rectangle: Rectangle, viewport: Viewport): string {
   const anchor = convertImageToScreen(label.anchor, viewport);
-  const endRadius = rectangle.height / 2;
-  const end = {
-    x: clampValue(anchor.x, rectangle.x + endRadius, rectangle.x + rectangle.width - endRadius),
-    y: rectangle.y + endRadius,
+  const radius = rectangle.height / 2;
+  const nearestAxisPoint = {
+    x: clampValue(anchor.x, rectangle.x + radius, rectangle.x + rectangle.width - radius),
+    y: rectangle.y + radius,
   };
-  if (Math.hypot(end.x - anchor.x, end.y - anchor.y) - endRadius < LEADER_MIN_LENGTH_PT) return "";
-  return serialiseElement("path", {
-    d: formatPolyline([anchor, end]),
-    stroke: label.color,
-    "stroke-width": 0.75,
-    "stroke-dasharray": "1.5 2",
-  });
+  const directionDeg = computeDirectionDeg(nearestAxisPoint, anchor);
+  const edgePoint = computePolarPoint(nearestAxisPoint, radius, directionDeg);
+  const pathData = formatPolyline([anchor, edgePoint]) + formatCircle(anchor, LEADER_DOT_RADIUS_PT);
+  return serialiseStroke(pathData, LEADER_STROKE);
 }
 
 function serialiseLabel(label: Label, rectangle: Rectangle): string {
