@@ -14,6 +14,9 @@ interface ActiveTouch {
 
 const MOVE_STEP_COUNT = 8;
 
+/** A finger that lifts while moving starts a fling, during which Chromium discards the next tap. */
+const PAUSE_BEFORE_RELEASE_MS = 150;
+
 function interpolatePoint(start: ScreenPoint, end: ScreenPoint, fraction: number): ScreenPoint {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
@@ -46,6 +49,7 @@ export async function startTouch(page: Page, startPoints: ScreenPoint[]): Promis
       currentPoints = targetPoints;
     },
     async release() {
+      await page.waitForTimeout(PAUSE_BEFORE_RELEASE_MS);
       await dispatchTouchEvent("touchEnd", []);
       await session.detach();
     },
