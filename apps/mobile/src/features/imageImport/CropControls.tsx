@@ -1,5 +1,5 @@
 import { formatAngle, type ImageSize } from "@kerf/planning";
-import FlipHorizontal from "lucide-react-native/icons/flip-horizontal-2";
+import FlipHorizontal from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw-square";
 import RotateCw from "lucide-react-native/icons/rotate-cw-square";
 import Undo from "lucide-react-native/icons/undo-2";
