@@ -33,7 +33,7 @@ import {
 type CircularCut = AnnotationOfKind<"circularCut">;
 
 /** Over 180°, so that the segment holds the saw's centre and the plateau that runs through it. */
-const DEFAULT_SWEEP_DEG = 210;
+const DEFAULT_SWEEP_DEG = 196;
 const MIN_SWEEP_DEG = 20;
 const MAX_SWEEP_DEG = 340;
 const MIN_RADIUS_PX = 2;

@@ -8,7 +8,7 @@ import type { Plan } from "../plan/planSchema";
 import { createHistory, pushHistory, type History } from "./history";
 import type { ColorCategory, DrawingTool } from "./tools";
 
-export const DEFAULT_STROKE_WIDTH_PT = 1.5;
+export const DEFAULT_STROKE_WIDTH_PT = 2;
 
 /** What the reducer takes from outside the plan. */
 export interface EditorEnvironment {

@@ -1,5 +1,5 @@
 import { flipImplant, rotateImplant, type AnnotationOfKind } from "@kerf/planning";
-import FlipHorizontal2 from "lucide-react-native/icons/flip-horizontal-2";
+import FlipVertical2 from "lucide-react-native/icons/flip-vertical-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -25,7 +25,7 @@ export function ImplantControls({
       />
       <Button
         label={t("planner.flip")}
-        icon={FlipHorizontal2}
+        icon={FlipVertical2}
         variant="secondary"
         isCompact
         onPress={() =>

@@ -34,7 +34,7 @@ export function SelectionPanel({ store }: { store: EditorStore }): ReactElement 
 
   return (
     <>
-      <View className="-my-1 flex-row items-center gap-1">
+      <View className="-mb-1.5 flex-row items-center gap-1">
         <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
           {title}
         </Text>
