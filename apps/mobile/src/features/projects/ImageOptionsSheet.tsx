@@ -3,10 +3,11 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { BottomSheet } from "../../components/ui/BottomSheet";
+import { Card } from "../../components/ui/Card";
 import { Field } from "../../components/ui/Field";
 import { MenuRow } from "../../components/ui/MenuRow";
 import { Notice } from "../../components/ui/Notice";
@@ -39,7 +40,7 @@ export function ImageOptionsSheet({
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={image.name}>
-      <ScrollView contentContainerClassName="gap-4 px-5 pb-4">
+      <ScrollView contentContainerClassName="gap-4 px-5 pb-5">
         {update.hasFailed && <Notice tone="danger" message={t("projects.image.saveFailed")} />}
         <Field label={t("projects.image.phase")}>
           <SegmentedControl
@@ -50,7 +51,7 @@ export function ImageOptionsSheet({
           />
         </Field>
         <LimbSideField value={image.limbSide} onChange={(limbSide) => update.run({ limbSide })} />
-        <View>
+        <Card className="px-3.5 py-2">
           <MenuRow icon={Pencil} label={t("projects.image.rename")} onPress={onRename} />
           <MenuRow
             icon={Trash}
@@ -58,7 +59,7 @@ export function ImageOptionsSheet({
             isDestructive
             onPress={onDelete}
           />
-        </View>
+        </Card>
       </ScrollView>
     </BottomSheet>
   );

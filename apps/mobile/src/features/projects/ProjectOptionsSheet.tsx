@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import { BottomSheet } from "../../components/ui/BottomSheet";
+import { Card } from "../../components/ui/Card";
 import { MenuRow } from "../../components/ui/MenuRow";
 import type { Project } from "../../storage";
 
@@ -39,19 +40,21 @@ export function ProjectOptionsSheet({
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={project.title}>
-      <ScrollView contentContainerClassName="px-5 pb-4">
-        <MenuRow icon={Pencil} label={t("projects.actions.edit")} onPress={handleEditPress} />
-        <MenuRow
-          icon={Copy}
-          label={t("projects.actions.duplicate")}
-          onPress={handleDuplicatePress}
-        />
-        <MenuRow
-          icon={Trash}
-          label={t("projects.actions.delete")}
-          isDestructive
-          onPress={onDelete}
-        />
+      <ScrollView contentContainerClassName="px-5 pb-5 pt-1">
+        <Card className="px-3.5 py-2">
+          <MenuRow icon={Pencil} label={t("projects.actions.edit")} onPress={handleEditPress} />
+          <MenuRow
+            icon={Copy}
+            label={t("projects.actions.duplicate")}
+            onPress={handleDuplicatePress}
+          />
+          <MenuRow
+            icon={Trash}
+            label={t("projects.actions.delete")}
+            isDestructive
+            onPress={onDelete}
+          />
+        </Card>
       </ScrollView>
     </BottomSheet>
   );

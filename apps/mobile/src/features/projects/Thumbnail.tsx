@@ -11,6 +11,7 @@ interface ThumbnailProps {
   className: string;
 }
 
+/** Keeps the top of a tall image, where a limb radiograph has its proximal joint. */
 export function Thumbnail({ projectId, thumbnailUri, className }: ThumbnailProps): ReactElement {
   const uri = useProjectFileUri(projectId, thumbnailUri);
   return (
@@ -21,6 +22,7 @@ export function Thumbnail({ projectId, thumbnailUri, className }: ThumbnailProps
         recyclingKey={uri}
         cachePolicy="memory"
         contentFit="cover"
+        contentPosition="top"
         style={{ flex: 1 }}
       />
     </View>
