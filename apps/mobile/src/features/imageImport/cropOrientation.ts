@@ -19,10 +19,7 @@ export function createDefaultOrientation(sourceSize: ImageSize): ImageOrientatio
   return { mirrored: false, rotationDeg: 0, cropRect: createFullCropRect(sourceSize) };
 }
 
-export function isUncropped(
-  sourceSize: ImageSize,
-  { rotationDeg, cropRect }: ImageOrientation,
-): boolean {
+function isUncropped(sourceSize: ImageSize, { rotationDeg, cropRect }: ImageOrientation): boolean {
   const rotatedSize = computeRotatedSize(sourceSize, rotationDeg);
   return cropRect.w === rotatedSize.widthPx && cropRect.h === rotatedSize.heightPx;
 }
