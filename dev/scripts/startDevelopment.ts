@@ -51,7 +51,7 @@ Kerf is running. Press Ctrl+C to stop.
 
   Browser preview  Open http://localhost:${PREVIEW_PORT} at phone size. The first load takes a minute.
   Phone            Install the development build with "npm run ios" or "npm run android",
-                   open it, and choose this computer's server on port ${METRO_PORT}.
+                   open it, and enter http://<this computer's address>:${METRO_PORT}.
 `);
 }
 
