@@ -19,7 +19,7 @@ function RingHandle({ handle: { role, point, color }, viewport }: HandleProps): 
   const pathData = useDerivedValue(() =>
     buildHandlePath(role, convertImageToScreen(point, viewport.get())),
   );
-  return <OutlinedPath pathData={pathData} color={color} widthPt={1.5} />;
+  return <OutlinedPath pathData={pathData} color={color} widthPt={2} />;
 }
 
 function RotationHandle({ handle: { role, point, color }, viewport }: HandleProps): ReactElement {

@@ -19,7 +19,7 @@ function formatNumber(value: number): string {
   return String(Math.round(value * 100) / 100);
 }
 
-export function formatPoint({ x, y }: Point): string {
+function formatPoint({ x, y }: Point): string {
   "worklet";
   return `${formatNumber(x)} ${formatNumber(y)}`;
 }
