@@ -26,7 +26,13 @@ function findChromiumPath(): string {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromiumPath(),
-    // Skia needs WebGL, which SwiftShader provides without a GPU.
-    args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader", "--disable-quic"],
+    // Skia needs WebGL, which SwiftShader provides without a GPU. Compositing the page through it
+    // too would double the CPU time of a test.
+    args: [
+      "--use-angle=swiftshader",
+      "--enable-unsafe-swiftshader",
+      "--disable-gpu-compositing",
+      "--disable-quic",
+    ],
   };
 }
