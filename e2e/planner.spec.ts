@@ -8,7 +8,7 @@ import {
   openCalibratedPlanner,
   openCalibration,
 } from "./support/planner";
-import { pinchFingers } from "./support/touch";
+import { pinchFingers, startTouch } from "./support/touch";
 
 test("acceptance 2: a 400 px line reads 50.0 mm when 200 px is 25 mm", async ({ page }) => {
   const canvas = await openCalibration(page);
@@ -59,6 +59,7 @@ test("acceptance 9: an autosaved plan is restored after a restart", async ({ pag
   await tapButton(page, "Done");
   await tapButton(page, "Circular cut");
   await canvas.drag({ x: 450, y: 300 }, { x: 450, y: 480 });
+  await canvas.drag({ x: 450, y: 480 }, { x: 540, y: 455.88 });
   await tapButton(page, "Done");
   await chooseImplant(page, "tplo", /TPLO plate/);
   await expect(getImplantOutlines(page)).toHaveCount(1);
@@ -68,6 +69,7 @@ test("acceptance 9: an autosaved plan is restored after a restart", async ({ pag
 
   await expect(getCanvasLabel(page, "40.0 mm")).toBeVisible();
   await expect(getCanvasLabel(page, "R 18.0 mm")).toBeVisible();
+  await expect(getCanvasLabel(page, "30.0° · 9.3 mm")).toBeVisible();
   await expect(getImplantOutlines(page)).toHaveCount(1);
 });
 
@@ -92,4 +94,13 @@ test("recalibrating from the planner changes its measurements", async ({ page })
   await tapButton(page, "Set scale");
 
   await expect(getCanvasLabel(page, "60.0 mm")).toBeVisible();
+});
+
+test("the magnifier shows while a finger places a point", async ({ page }) => {
+  const canvas = await openCalibratedPlanner(page);
+  await tapButton(page, "Line");
+
+  await startTouch(page, [await canvas.convertToScreen({ x: 400, y: 500 })]);
+
+  await expect(page.getByTestId("magnifier")).toHaveCSS("opacity", "1");
 });

@@ -46,7 +46,7 @@ export async function renderEditor(
 }
 
 /** Converts an image pixel to a canvas point while the image is fitted. */
-export function convertImageToCanvas({ x, y }: Point): Point {
+function convertImageToCanvas({ x, y }: Point): Point {
   const visibleSize = { ...CANVAS_SIZE, height: CANVAS_SIZE.height - PANEL_HEIGHT_PT };
   const { scale, offsetX, offsetY } = computeFitViewport({ imageSize: IMAGE_SIZE, visibleSize });
   return { x: x * scale + offsetX, y: y * scale + offsetY };

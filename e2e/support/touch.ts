@@ -66,7 +66,6 @@ export async function dragFinger(page: Page, start: ScreenPoint, end: ScreenPoin
   await touch.release();
 }
 
-/** The gesture is recognised after about 45 px of travel, so the zoom ratio is approximate. */
 export async function pinchFingers(
   page: Page,
   centre: ScreenPoint,

@@ -1,5 +1,6 @@
 export { resizeCircularCut } from "./annotations/circularCut";
 export type { AnnotationEdit, Measurement, MeasurementName } from "./annotations/definition";
+export { createPolyline } from "./annotations/graphics";
 export { flipImplant, rotateImplant } from "./annotations/implant";
 export { measureAnnotation } from "./annotations/registry";
 export * from "./annotations/sawBlades";

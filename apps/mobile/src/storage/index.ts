@@ -1,4 +1,3 @@
-export { MissingRecordError } from "./errors";
 export * from "./hooks";
 export { openStorage } from "./openStorage";
 export { createTemporaryPath, EXPORTS_DIRECTORY, getProjectFilePath } from "./paths";

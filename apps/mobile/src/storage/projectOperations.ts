@@ -64,18 +64,37 @@ export async function createProject(
   return project;
 }
 
+/**
+ * Returns the project's plans with its corrected limb side. If any image has a side of its own, the
+ * surgeon has set them by hand, and none changes.
+ */
+function propagateLimbSide(database: Database, previous: Project, { limbSide }: Project): Plan[] {
+  if (limbSide === previous.limbSide) return [];
+  const result = readProjectPlans(database, previous.id);
+  const plans = result.status === "ready" ? result.value.plans : [];
+  if (plans.some(({ image }) => image.limbSide !== previous.limbSide)) return [];
+  return plans.map((plan) => ({ ...plan, image: { ...plan.image, limbSide } }));
+}
+
 export async function updateProject(
   database: Database,
   projectId: string,
   fields: ProjectFields,
 ): Promise<Project> {
+  const previous = requireProject(database, projectId);
   const project = {
-    ...requireProject(database, projectId),
+    ...previous,
     ...projectFieldsSchema.parse(fields),
     updatedAt: new Date().toISOString(),
   };
+  const changedPlans = propagateLimbSide(database, previous, project);
   return writeToProject(database, projectId, {
-    commit: () => database.projects.write(projectId, project),
+    commit() {
+      for (const plan of changedPlans) database.plans.write(plan.image.id, plan);
+      database.projects.write(projectId, project);
+      return project;
+    },
+    changedImageIds: changedPlans.map(({ image }) => image.id),
   });
 }
 

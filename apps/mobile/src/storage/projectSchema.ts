@@ -2,8 +2,8 @@ import { limbSideSchema } from "@kerf/planning";
 import { z } from "zod";
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_PATIENT_NAME_LENGTH = 80;
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_PATIENT_NAME_LENGTH = 80;
+const MAX_NOTES_LENGTH = 2000;
 export const MIN_BODY_WEIGHT_KG = 0.1;
 export const MAX_BODY_WEIGHT_KG = 200;
 

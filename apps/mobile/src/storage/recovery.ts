@@ -17,7 +17,7 @@ import { updateDerivedData } from "./projectWrite";
 import { readProjectPlans } from "./queries";
 import { getRecordCopy, listCopiedImageIds } from "./recordCopies";
 
-/** Decides from the keys and the small records alone, so a sound project's plans are not parsed. */
+/** Decides from the keys and the small records alone, so an intact project's plans are not parsed. */
 function needsRepair(database: Database, projectId: string, keys: Set<string>): boolean {
   const imageIds = database.imageLists.read(projectId);
   return (
@@ -64,7 +64,7 @@ async function deleteUnreferencedData(database: Database, projectId: string): Pr
 
 async function repairProject(database: Database, projectId: string): Promise<void> {
   await restoreMissingKeys(database, projectId);
-  // A directory without a project record is not ours to interpret, and is never deleted.
+  // A directory without a project record has unknown contents, so it is never deleted.
   if (database.projects.read(projectId).status === "missing") return;
 
   database.cleanupMarkers.write(projectId, true);

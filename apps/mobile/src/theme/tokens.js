@@ -64,7 +64,7 @@ const colors = {
     measurement: "#5FDCEC",
     cut: "#FFC857",
     implant: "#3FB8C9",
-    outline: "#0E1B2C",
+    outline: "rgba(14, 27, 44, 0.6)",
     labelBackground: "rgba(14, 27, 44, 0.88)",
   },
 };

@@ -21,6 +21,6 @@ export type TextVariant = keyof typeof typography;
 const BASELINE_OFFSET_EM = 0.18;
 
 /** Returns the points by which Tajawal's Latin glyphs sit above the centre of their line. */
-export function computeBaselineOffset(fontSize: number): number {
-  return fontSize * BASELINE_OFFSET_EM * PixelRatio.getFontScale();
+export function computeBaselineOffset(fontSize: number, maxFontScale = Infinity): number {
+  return fontSize * BASELINE_OFFSET_EM * Math.min(PixelRatio.getFontScale(), maxFontScale);
 }

@@ -8,7 +8,7 @@ import type { AnnotationDefinition } from "./definition";
 type AnchoredAnnotation = Annotation & { points: AnchoredPoint[] };
 
 /** Maps a tuple to a tuple of the same length. */
-export function mapPoints<Points extends readonly Point[], Result>(
+function mapPoints<Points extends readonly Point[], Result>(
   points: Points,
   mapPoint: (point: Points[number], index: number) => Result,
 ): { -readonly [Index in keyof Points]: Result } {

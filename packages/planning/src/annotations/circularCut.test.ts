@@ -5,9 +5,8 @@ import { transformPoint } from "../geometry/matrix";
 import { isPointInPolygon } from "../geometry/polygon";
 import { EditorDriver } from "../testing/editorDriver";
 import { createTestPlan } from "../testing/fixtures";
-import { DEFAULT_BLADE_RADII_MM } from "./sawBlades";
 
-const SNAPPING = { bladeRadiiMm: DEFAULT_BLADE_RADII_MM };
+const SNAPPING = { isSawSnappingEnabled: true };
 
 /** A 24 mm cut centred on (500, 500), with its arc below the centre. */
 function drawCut(editor = new EditorDriver()) {

@@ -1,3 +1,4 @@
+import type { Primitive } from "../display/displayTypes";
 import { formatAngle, formatLength, measureAngle, measureLength } from "../format/quantity";
 import { findFragmentIdAtPoint } from "../fragments/anchoring";
 import { convertToUncutPoint, getFragmentOfCut } from "../fragments/fragmentTree";
@@ -52,27 +53,29 @@ export function createCircularCut(
     ...context.base,
     kind: "circularCut",
     points: [uncutCentre],
-    ...snapRadius(computeDistance(centre, rimPoint), context),
+    ...snapRadius(computeDistance(centre, rimPoint), context.isSawSnappingEnabled, context),
     arcStartDeg: computeDirectionDeg(uncutCentre, uncutRimPoint) - DEFAULT_SWEEP_DEG / 2,
     arcSweepDeg: DEFAULT_SWEEP_DEG,
   };
   return fitFragment(cut, { id: context.fragmentId, parentId, rotDeg: 0 });
 }
 
-/** Sets the radius, snapped to the nearest of `context.bladeRadiiMm` if the image has a scale. */
+/** With `shouldSnap` and a scale, the radius becomes the nearest of `context.bladeRadiiMm`. */
 export function resizeCircularCut(
   cut: CircularCut,
   radiusPx: number,
   context: EditContext,
+  shouldSnap = cut.bladeRadiusMm !== null,
 ): AnnotationEdit<CircularCut> {
-  return reshapeCut(cut, snapRadius(radiusPx, context), context);
+  return reshapeCut(cut, snapRadius(radiusPx, shouldSnap, context), context);
 }
 
 function snapRadius(
   radiusPx: number,
+  shouldSnap: boolean,
   { mmPerPx, bladeRadiiMm }: EditContext,
 ): Pick<CircularCut, "radiusPx" | "bladeRadiusMm"> {
-  if (mmPerPx === null || bladeRadiiMm.length === 0) {
+  if (!shouldSnap || mmPerPx === null) {
     return { radiusPx: Math.max(MIN_RADIUS_PX, radiusPx), bladeRadiusMm: null };
   }
   const bladeRadiusMm = findNearestBladeRadiusMm(bladeRadiiMm, radiusPx * mmPerPx);
@@ -169,6 +172,28 @@ function moveHandle(
   }
 }
 
+/** An arrow inside the segment that shows how far, and which way, it has turned. */
+function createRotationArrow(arc: Arc, rotationDeg: number): Primitive[] {
+  if (rotationDeg === 0) return [];
+  const radiusPx = arc.radiusPx * 0.8;
+  const startDeg = arc.startDeg + arc.sweepDeg * (1 - RADIUS_HANDLE_FRACTION) - rotationDeg / 2;
+  const tipDeg = startDeg + rotationDeg;
+  const tip = computePolarPoint(arc.centre, radiusPx, tipDeg);
+  const tailDeg = tipDeg - Math.sign(rotationDeg) * 90;
+  const createBarb = (offsetDeg: number) =>
+    computePolarPoint(tip, radiusPx * 0.1, tailDeg + offsetDeg);
+  return [
+    {
+      kind: "arc",
+      centre: arc.centre,
+      radiusPx,
+      startDeg: Math.min(startDeg, tipDeg),
+      sweepDeg: Math.abs(rotationDeg),
+    },
+    createPolyline([createBarb(-30), tip, createBarb(30)]),
+  ];
+}
+
 export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
   getFragmentIds: (cut, tree) => [getFragmentOfCut(tree, cut.id).id],
 
@@ -207,7 +232,11 @@ export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
     return {
       shapes: [
         createDashedShape(cut, [{ kind: "arc", ...rotated }, createPolyline(closingEdge)]),
-        createShape(cut, [{ kind: "arc", ...fixed }, ...createCross(fixed.centre)]),
+        createShape(cut, [
+          { kind: "arc", ...fixed },
+          ...createCross(fixed.centre),
+          ...createRotationArrow(fixed, rotDeg),
+        ]),
       ],
       labels,
     };

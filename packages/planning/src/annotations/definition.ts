@@ -12,7 +12,6 @@ export interface PlanContext {
 }
 
 export interface EditContext extends PlanContext {
-  /** The radii that a circular cut snaps to; empty when snapping is off. */
   bladeRadiiMm: readonly number[];
 }
 
@@ -20,6 +19,7 @@ export interface CreationContext extends EditContext {
   base: AnnotationBase;
   /** The id for the fragment, if the new annotation is a cut. */
   fragmentId: string;
+  isSawSnappingEnabled: boolean;
 }
 
 /** The new value of an annotation and, for a cut, of its fragment. */

@@ -19,7 +19,8 @@ import { createPolyline, createShape } from "./graphics";
 
 type PlacedImplant = AnnotationOfKind<"implant">;
 
-const FILL_OPACITY = 0.4;
+const FILL_OPACITY = 0.35;
+const OUTLINE_WIDTH_PT = 1;
 /** The rotation handle's distance from the centre, as a fraction of the implant's length. */
 const ROTATION_HANDLE_FRACTION = 0.7;
 
@@ -31,6 +32,7 @@ export function createPlacedImplant(
   return {
     annotation: {
       ...base,
+      strokeWidth: OUTLINE_WIDTH_PT,
       kind: "implant",
       implantId: implant.id,
       implant,

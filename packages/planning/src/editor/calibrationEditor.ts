@@ -25,6 +25,7 @@ export function createCalibrationEditorState(
       ...createEditContext(plan, environment),
       base: createAnnotationBase(plan, environment.createId(), "measurement", environment),
       fragmentId: environment.createId(),
+      isSawSnappingEnabled: environment.isSawSnappingEnabled,
     });
     plan = applyAnnotationEdit(plan, line);
   }

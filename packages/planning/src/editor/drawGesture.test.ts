@@ -22,12 +22,13 @@ it("places the second point where the finger lifts", () => {
   expect(editor.getValues()).toEqual({ length: "15.0 mm" });
 });
 
-it("selects the new annotation and leaves the tool", () => {
+it("selects the new annotation", () => {
   const editor = startLine().drag([100, 100], [400, 500]);
-  expect(editor.state).toMatchObject({
-    drawing: null,
-    selection: { annotationId: editor.plan.annotations[0].id },
-  });
+  expect(editor.selected).toBe(editor.plan.annotations[0]);
+});
+
+it("returns to the select tool", () => {
+  expect(startLine().drag([100, 100], [400, 500]).state.drawing).toBeNull();
 });
 
 it("keeps the draft out of the committed plan until the finger lifts", () => {

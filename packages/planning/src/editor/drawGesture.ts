@@ -48,14 +48,16 @@ export function finishDrawGesture(
 /** Returns the points that the drawing would have if the finger lifted now. */
 function collectPoints(drawing: Drawing, gesture: Gesture, scale: number): readonly Point[] {
   const { startPoint, currentPoint } = gesture;
-  const isClearOf = (point: Point) =>
+  const exceedsMinSpacing = (point: Point) =>
     computeDistance(point, currentPoint) * scale >= MIN_POINT_SPACING_PT;
 
   const previousPoint = drawing.placedPoints.at(-1);
   if (previousPoint === undefined) {
-    return isClearOf(startPoint) ? [startPoint, currentPoint] : [currentPoint];
+    return exceedsMinSpacing(startPoint) ? [startPoint, currentPoint] : [currentPoint];
   }
-  return isClearOf(previousPoint) ? [...drawing.placedPoints, currentPoint] : drawing.placedPoints;
+  return exceedsMinSpacing(previousPoint)
+    ? [...drawing.placedPoints, currentPoint]
+    : drawing.placedPoints;
 }
 
 function createDraft(
@@ -70,6 +72,7 @@ function createDraft(
     ...createEditContext(plan, environment),
     base: createAnnotationBase(plan, drawing.annotationId, tool.colorCategory, environment),
     fragmentId: drawing.fragmentId,
+    isSawSnappingEnabled: environment.isSawSnappingEnabled,
   });
   return edit && applyAnnotationEdit(plan, edit);
 }

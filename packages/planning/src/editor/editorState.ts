@@ -15,8 +15,9 @@ export interface EditorEnvironment {
   createId(): string;
   getTimestamp(): string;
   colors: Record<ColorCategory, string>;
-  /** The radii that a circular cut snaps to; empty when snapping is off. */
   bladeRadiiMm: readonly number[];
+  /** Whether a new circular cut snaps to `bladeRadiiMm`. */
+  isSawSnappingEnabled: boolean;
 }
 
 export interface Selection {

@@ -42,7 +42,9 @@ export function finishSelectGesture(
   scale: number,
 ): EditorState {
   if (gesture.isDragging || gesture.kind === "dragHandle") {
-    const handleId = gesture.kind === "dragHandle" ? gesture.handle.id : null;
+    // A rotation handle is never selected, so that the nudge arrows always translate.
+    const isPointHandle = gesture.kind === "dragHandle" && gesture.handle.role !== "rotation";
+    const handleId = isPointHandle ? gesture.handle.id : null;
     return {
       ...(state.draft === null ? cancelGesture(state) : commitPlan(state, state.draft)),
       selection: state.selection && { ...state.selection, handleId },

@@ -10,7 +10,7 @@ export const MIN_CALIBRATION_LENGTH_MM = 1;
 export const MAX_CALIBRATION_LENGTH_MM = 500;
 
 // From a tight crop of one joint to the largest detector (43 cm) with a margin around it.
-const MIN_PLAUSIBLE_SIDE_CM = 3;
+const MIN_PLAUSIBLE_SIDE_CM = 5;
 const MAX_PLAUSIBLE_SIDE_CM = 50;
 
 export interface Calibration {

@@ -32,6 +32,12 @@ describe("a line across a cut", () => {
     expect(editor.getValues(0)).toEqual({ length: "31.6 mm" });
   });
 
+  it("keeps a point in the gap when the cut is nudged", () => {
+    const editor = rotateSegment(drawCut(new EditorDriver())).draw("line", [350, 600], [350, 900]);
+    editor.selectAnnotation(0).dispatch({ type: "nudgeSelection", offset: { x: 1, y: 0 } });
+    expect(editor.getValues(1)).toEqual({ length: "30.0 mm" });
+  });
+
   it("is released when the cut no longer holds its point", () => {
     const editor = drawLineThenRotate().dragHandle("centre", [500, 100]);
     expect(editor.getValues(0)).toEqual({ length: "31.6 mm" });

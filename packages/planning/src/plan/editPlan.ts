@@ -2,6 +2,7 @@ import type { AnnotationEdit, FindOwner } from "../annotations/definition";
 import { getDefinition } from "../annotations/registry";
 import { getFragmentTree } from "../fragments/fragmentTree";
 import { getRegion, isPointInRegion } from "../fragments/regions";
+import { isPointInPolygon } from "../geometry/polygon";
 import type { Annotation } from "./annotationSchema";
 import type { Plan } from "./planSchema";
 
@@ -23,7 +24,12 @@ export function applyAnnotationEdit(plan: Plan, { annotation, fragment }: Annota
     if (point.fragmentId !== fragment.id && point.fragmentId !== region.sourceId) {
       return point.fragmentId;
     }
-    return isPointInRegion(point, region) ? fragment.id : region.sourceId;
+    // A point that was placed in the gap left by the moved fragment was never on its bone.
+    const isInGap =
+      point.fragmentId === region.sourceId &&
+      previousFragment !== undefined &&
+      isPointInPolygon(point, previousFragment.polygon);
+    return !isInGap && isPointInRegion(point, region) ? fragment.id : region.sourceId;
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Implant } from "@kerf/shared";
 
+import { DEFAULT_BLADE_RADII_MM } from "../annotations/sawBlades";
 import type { EditorEnvironment } from "../editor/editorState";
 import { DEFAULT_IMAGE_ADJUSTMENTS, type PlanImage } from "../plan/imageSchema";
 import { createEmptyPlan, type Plan } from "../plan/planSchema";
@@ -46,7 +47,8 @@ export function createTestEnvironment(
     createId: () => formatSequentialId(idCount++),
     getTimestamp: () => TIMESTAMP,
     colors: { measurement: "#00FFFF", cut: "#FFCC00", implant: "#008080" },
-    bladeRadiiMm: [],
+    bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
+    isSawSnappingEnabled: false,
     ...overrides,
   };
 }

@@ -1,17 +1,21 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppearance, usePalette } from "../../theme";
 
+interface ScreenFooterProps extends Pick<ViewProps, "style" | "onLayout" | "testID"> {
+  children: ReactNode;
+}
+
 /** A pinned column that clears the home indicator and moves up with the keyboard. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ children, ...viewProps }: ScreenFooterProps): ReactElement {
   const palette = usePalette();
   const borderTopWidth = useAppearance() === "light" ? 1 : 0;
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView {...viewProps} offset={{ opened: insets.bottom }}>
       <View
         className="gap-3 px-5 pt-3"
         style={{

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import type { IconComponent } from "../icons/Icon";
-import { IconTile } from "./IconTile";
+import { FramedIcon } from "./FramedIcon";
 import { Text } from "./Text";
 
 interface MenuRowProps {
@@ -26,7 +26,7 @@ export function MenuRow({
       onPress={() => onPress()}
       className="flex-row items-center gap-3 py-1.5 active:opacity-60"
     >
-      <IconTile icon={icon} tone={isDestructive ? "danger" : "accent"} />
+      <FramedIcon icon={icon} tone={isDestructive ? "danger" : "accent"} />
       <Text variant="button" color={isDestructive ? "danger" : "heading"} className="flex-1">
         {label}
       </Text>

@@ -10,7 +10,7 @@ import { Text } from "./Text";
 interface RowCardProps {
   title: string;
   subtitle?: string;
-  /** A thumbnail or an `IconTile`. */
+  /** A thumbnail or an `FramedIcon`. */
   leading?: ReactNode;
   badges?: ReactNode;
   /** Replaces the chevron, and may be a control of its own. `null` shows nothing. */

@@ -1,21 +1,18 @@
-import { parseDecimal } from "@kerf/planning";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, TextInput, View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import { useAppearance, usePalette } from "../../theme";
+import { usePalette } from "../../theme";
 import { IconButton } from "./IconButton";
-import { getInputTextStyle } from "./inputStyle";
+import { NumberDialog } from "./NumberDialog";
 import { Text } from "./Text";
-
-// Neither platform's decimal pad has a minus key.
-const SIGNED_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
-const UNIT_PATTERN = /°|mm|px/i;
 
 interface StepperProps {
   label: string;
+  /** Shown in place of `label`, which screen readers still use. */
+  leading?: ReactElement;
   value: number;
   /** Returns the value with its unit, such as "5.0°". */
   formatValue: (value: number) => string;
@@ -31,6 +28,7 @@ interface StepperProps {
 /** A labelled row with a "− value +" control whose value can also be typed. */
 export function Stepper({
   label,
+  leading,
   value,
   formatValue,
   step,
@@ -40,68 +38,60 @@ export function Stepper({
   onStep,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const appearance = useAppearance();
   const palette = usePalette();
-  const [draftText, setDraftText] = useState<string | null>(null);
-  const [isEntryRejected, setIsEntryRejected] = useState(false);
+  // A dialog, because a tap on a button does not blur an inline input and its text would be lost.
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function handleStep(direction: -1 | 1): void {
-    setDraftText(null);
-    setIsEntryRejected(false);
     if (onStep) onStep(direction);
     else onChange(Math.min(max, Math.max(min, value + direction * step)));
   }
 
-  function commitDraftText(): void {
-    if (draftText === null) return;
-    const typedValue = parseDecimal(draftText, UNIT_PATTERN);
-    const isValid = typedValue !== null && typedValue >= min && typedValue <= max;
-    setDraftText(null);
-    setIsEntryRejected(!isValid);
-    if (isValid) onChange(typedValue);
+  function handleTypedValue(typedValue: number): void {
+    setIsDialogOpen(false);
+    onChange(typedValue);
   }
 
   return (
-    <View className="gap-1">
-      <View className="flex-row items-center gap-3">
-        <Text variant="button" className="flex-1">
-          {label}
-        </Text>
-        <View
-          className="flex-row items-center rounded-full"
-          style={{ backgroundColor: palette.surfaceMuted }}
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">{leading ?? <Text variant="button">{label}</Text>}</View>
+      <View
+        className="flex-row items-center rounded-full"
+        style={{ backgroundColor: palette.surfaceMuted }}
+      >
+        <IconButton
+          icon={Minus}
+          label={t("common.stepper.decrease", { label })}
+          isDisabled={value <= min}
+          onPress={() => handleStep(-1)}
+        />
+        <Pressable
+          role="button"
+          aria-label={t("common.stepper.edit", { label, value: formatValue(value) })}
+          onPress={() => setIsDialogOpen(true)}
+          className="h-11 w-[88px] items-center justify-center active:opacity-50"
         >
-          <IconButton
-            icon={Minus}
-            label={t("common.stepper.decrease", { label })}
-            isDisabled={value <= min}
-            onPress={() => handleStep(-1)}
-          />
-          <TextInput
-            aria-label={label}
-            value={draftText ?? formatValue(value)}
-            onChangeText={setDraftText}
-            onBlur={commitDraftText}
-            selectTextOnFocus
-            keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : "decimal-pad"}
-            keyboardAppearance={appearance}
-            returnKeyType="done"
-            maxFontSizeMultiplier={1.2}
-            className="h-11 w-[92px]"
-            style={[getInputTextStyle("header"), { color: palette.heading, textAlign: "center" }]}
-          />
-          <IconButton
-            icon={Plus}
-            label={t("common.stepper.increase", { label })}
-            isDisabled={value >= max}
-            onPress={() => handleStep(1)}
-          />
-        </View>
+          <Text variant="header" numberOfLines={1} adjustsFontSizeToFit>
+            {formatValue(value)}
+          </Text>
+        </Pressable>
+        <IconButton
+          icon={Plus}
+          label={t("common.stepper.increase", { label })}
+          isDisabled={value >= max}
+          onPress={() => handleStep(1)}
+        />
       </View>
-      {isEntryRejected && (
-        <Text role="alert" variant="secondary" color="danger" className="text-right">
-          {t("common.stepper.outOfRange", { min: formatValue(min), max: formatValue(max) })}
-        </Text>
+      {isDialogOpen && (
+        <NumberDialog
+          title={label}
+          placeholder={formatValue(value)}
+          formatValue={formatValue}
+          min={min}
+          max={max}
+          onConfirm={handleTypedValue}
+          onCancel={() => setIsDialogOpen(false)}
+        />
       )}
     </View>
   );

@@ -34,10 +34,11 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = "body", color, style, ...textProps }: TextProps): ReactElement {
   const palette = usePalette();
   const font = typography[variant];
+  const maxFontScale = textProps.allowFontScaling === false ? 1 : textProps.maxFontSizeMultiplier;
   const variantStyle = {
     ...font,
     color: palette[color ?? DEFAULT_COLOR_ROLES[variant]],
-    top: computeBaselineOffset(font.fontSize),
+    top: computeBaselineOffset(font.fontSize, maxFontScale ?? undefined),
   };
   return <NativeText {...textProps} style={[variantStyle, style]} />;
 }

@@ -1,4 +1,12 @@
-import { assessCalibration, type Calibration, type PlanImage, parseDecimal } from "@kerf/planning";
+import {
+  assessCalibration,
+  MAX_CALIBRATION_LENGTH_MM,
+  MIN_CALIBRATION_LENGTH_MM,
+  MIN_CALIBRATION_LINE_PX,
+  type Calibration,
+  type Plan,
+  parseDecimal,
+} from "@kerf/planning";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
@@ -11,10 +19,15 @@ import { TextField } from "../../components/ui/TextField";
 import { parseCalibrationInput } from "./calibrationInput";
 import { CalibrationSummary } from "./CalibrationSummary";
 
+const LIMITS = {
+  minLinePx: MIN_CALIBRATION_LINE_PX,
+  minLengthMm: MIN_CALIBRATION_LENGTH_MM,
+  maxLengthMm: MAX_CALIBRATION_LENGTH_MM,
+};
 const PRESET_LENGTHS_MM = [25, 25.4, 30, 100];
 
 interface CalibrationFormProps {
-  image: PlanImage;
+  plan: Plan;
   line: Pick<Calibration, "start" | "end">;
   lengthText: string;
   onLengthTextChange: (text: string) => void;
@@ -23,7 +36,7 @@ interface CalibrationFormProps {
 }
 
 export function CalibrationForm({
-  image,
+  plan,
   line,
   lengthText,
   onLengthTextChange,
@@ -34,7 +47,8 @@ export function CalibrationForm({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const saveAction = useAsyncAction(onSave);
   const input = parseCalibrationInput(line, lengthText);
-  const isErrorShown = input.status === "lineTooShort" || hasSubmitted;
+  const isErrorShown =
+    hasSubmitted || input.status === "lineTooShort" || input.status === "lengthNotNumber";
 
   function handleSavePress(): void {
     setHasSubmitted(true);
@@ -55,7 +69,7 @@ export function CalibrationForm({
         maxLength={16}
         errorMessage={
           isErrorShown && input.status !== "valid"
-            ? t(`calibration.error.${input.status}`)
+            ? t(`calibration.error.${input.status}`, LIMITS)
             : undefined
         }
       />
@@ -66,8 +80,11 @@ export function CalibrationForm({
         onChange={(lengthMm) => onLengthTextChange(String(lengthMm))}
       />
       <CalibrationSummary
-        assessment={input.status === "valid" ? assessCalibration(input.calibration, image) : null}
+        assessment={
+          input.status === "valid" ? assessCalibration(input.calibration, plan.image) : null
+        }
       />
+      {plan.annotations.length > 0 && <Notice message={t("calibration.rescales")} />}
       {saveAction.hasFailed && <Notice tone="danger" message={t("calibration.saveFailed")} />}
       <View className="flex-row gap-2.5">
         <Button label={t("calibration.redraw")} variant="secondary" onPress={onRedraw} />

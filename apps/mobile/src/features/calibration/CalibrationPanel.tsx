@@ -1,9 +1,4 @@
-import {
-  getCalibration,
-  getCalibrationLine,
-  type Calibration,
-  type PlanImage,
-} from "@kerf/planning";
+import { getCalibration, getCalibrationLine, type Calibration, type Plan } from "@kerf/planning";
 import RulerDimensionLine from "lucide-react-native/icons/ruler-dimension-line";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,18 +13,20 @@ import { CalibrationForm } from "./CalibrationForm";
 
 interface CalibrationPanelProps {
   store: EditorStore;
-  image: PlanImage;
+  plan: Plan;
   onSave: (calibration: Calibration) => Promise<void>;
 }
 
 /** Asks for the line, then for its real length. */
-export function CalibrationPanel({ store, image, onSave }: CalibrationPanelProps): ReactElement {
+export function CalibrationPanel({ store, plan, onSave }: CalibrationPanelProps): ReactElement {
   const { t } = useTranslation();
   const line = useStore(store, useShallow(getCalibrationLine));
   const drawing = useStore(store, (state) => state.drawing);
   const hasHandle = useStore(store, (state) => typeof state.selection?.handleId === "string");
   // No preset is chosen at first: one accepted without thought can triple every length.
-  const [lengthText, setLengthText] = useState(() => String(getCalibration(image)?.lengthMm ?? ""));
+  const [lengthText, setLengthText] = useState(() =>
+    String(getCalibration(plan.image)?.lengthMm ?? ""),
+  );
 
   if (drawing !== null || line === null) {
     const hasStart = Boolean(drawing?.placedPoints.length);
@@ -49,7 +46,7 @@ export function CalibrationPanel({ store, image, onSave }: CalibrationPanelProps
     <>
       {hasHandle && <NudgeControls store={store} />}
       <CalibrationForm
-        image={image}
+        plan={plan}
         line={line}
         lengthText={lengthText}
         onLengthTextChange={setLengthText}

@@ -78,7 +78,7 @@ function CalibrationEditor({
       />
       <EditorCanvas store={store} viewport={viewport} bottomInset={panelHeight} />
       <BottomPanel onHeightChange={setPanelHeight}>
-        <CalibrationPanel store={store} image={plan.image} onSave={saveCalibration} />
+        <CalibrationPanel store={store} plan={plan} onSave={saveCalibration} />
       </BottomPanel>
     </Screen>
   );

@@ -12,7 +12,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
-import { IconTile } from "../../components/ui/IconTile";
+import { FramedIcon } from "../../components/ui/FramedIcon";
 import { Text } from "../../components/ui/Text";
 import { colors, shadows } from "../../theme";
 
@@ -47,7 +47,7 @@ export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactE
         <Card className="gap-5 px-4 py-5">
           {STATEMENTS.map(({ key, icon }) => (
             <View key={key} className="flex-row gap-3.5">
-              <IconTile icon={icon} />
+              <FramedIcon icon={icon} />
               <View className="flex-1 gap-0.5">
                 <Text variant="title">{t(`common.disclaimer.${key}.title`)}</Text>
                 <Text color="textSecondary">{t(`common.disclaimer.${key}.message`)}</Text>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 
@@ -15,23 +15,25 @@ interface BottomPanelProps {
 export function BottomPanel({ onHeightChange, children }: BottomPanelProps): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   return (
-    <View
+    <ScreenFooter
       testID="bottom-panel"
-      className="absolute inset-x-0 bottom-0"
+      style={styles.panel}
       onLayout={({ nativeEvent }) => {
         if (nativeEvent.layout.height > 0) onHeightChange(nativeEvent.layout.height);
       }}
     >
-      <ScreenFooter>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          className="-mx-5"
-          style={{ maxHeight }}
-        >
-          <View className="w-full max-w-[600px] gap-2.5 self-center px-5">{children}</View>
-        </ScrollView>
-      </ScreenFooter>
-    </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        className="-mx-5"
+        style={{ maxHeight }}
+      >
+        <View className="w-full max-w-[600px] gap-2.5 self-center px-5">{children}</View>
+      </ScrollView>
+    </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { position: "absolute", left: 0, right: 0, bottom: 0 },
+});

@@ -10,6 +10,7 @@ export function createEditorEnvironment(storage: Storage): EditorEnvironment {
     createId: () => createUuid(),
     getTimestamp: () => new Date().toISOString(),
     colors: colors.canvas,
-    bladeRadiiMm: storage.getPreference("isSawSnappingEnabled") ? DEFAULT_BLADE_RADII_MM : [],
+    bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
+    isSawSnappingEnabled: storage.getPreference("isSawSnappingEnabled"),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, Text, View } from "react-native";
+import { Text, View } from "react-native";
 
 import { Icon } from "../../components/icons/Icon";
 import { KerfMarkIcon } from "../../components/icons/KerfMarkIcon";
@@ -29,7 +29,7 @@ function CaptionText({ variant, color, scale, children }: CaptionTextProps): Rea
     fontFamily,
     fontSize: fontSize * scale,
     lineHeight: lineHeight * scale,
-    top: computeBaselineOffset(fontSize * scale) / PixelRatio.getFontScale(),
+    top: computeBaselineOffset(fontSize * scale, 1),
   };
   return (
     <Text allowFontScaling={false} style={style}>

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 
 import { i18n } from "../../i18n";
 import type { Project } from "../../storage";
+import { formatImplantName } from "../implants/implantName";
 
 export interface CaptionBadge {
   label: string;
@@ -41,7 +42,7 @@ function buildImplantNotes({ annotations }: Plan): string[] {
   if (implants.length === 0) return [];
   const quantities = new Map<string, number>();
   for (const { implant } of implants) {
-    const name = `${implant.size} ${implant.name}`;
+    const name = formatImplantName(implant);
     quantities.set(name, (quantities.get(name) ?? 0) + 1);
   }
   const names = Array.from(quantities, ([name, quantity]) =>

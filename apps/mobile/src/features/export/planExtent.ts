@@ -1,6 +1,6 @@
 import {
   computeBounds,
-  computePolarPoint,
+  sampleArc,
   getImageCorners,
   transformPoints,
   type Bounds,
@@ -11,21 +11,14 @@ import {
   type Primitive,
 } from "@kerf/planning";
 
-/** The sampled bounds of an arc fall short by under 0.004% of its radius. */
-const ARC_SAMPLE_COUNT = 360;
-
 function listPrimitivePoints(primitive: Primitive): readonly Point[] {
   switch (primitive.kind) {
     case "polyline":
       return primitive.points;
     case "tickMark":
       return [primitive.centre];
-    case "arc": {
-      const { centre, radiusPx, startDeg, sweepDeg } = primitive;
-      return Array.from({ length: ARC_SAMPLE_COUNT + 1 }, (_, index) =>
-        computePolarPoint(centre, radiusPx, startDeg + (sweepDeg * index) / ARC_SAMPLE_COUNT),
-      );
-    }
+    case "arc":
+      return sampleArc(primitive);
   }
 }
 

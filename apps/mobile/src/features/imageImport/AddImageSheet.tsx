@@ -7,7 +7,7 @@ import { ScrollView, View } from "react-native";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { BottomSheet } from "../../components/ui/BottomSheet";
-import { IconTile } from "../../components/ui/IconTile";
+import { FramedIcon } from "../../components/ui/FramedIcon";
 import { Notice } from "../../components/ui/Notice";
 import { RowCard } from "../../components/ui/RowCard";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
@@ -21,7 +21,7 @@ const ORIGIN_OPTIONS = [
   { origin: "library", icon: Images },
 ] as const;
 
-interface PickerProblem {
+interface PickerError {
   origin: ImageOrigin;
   kind: "denied" | "failed";
 }
@@ -43,7 +43,7 @@ export function AddImageSheet({
   const { imagePicker, linkOpener } = useServices();
   const storage = useStorage();
   const [phase, setPhase] = useState(initialPhase);
-  const [problem, setProblem] = useState<PickerProblem | null>(null);
+  const [problem, setProblem] = useState<PickerError | null>(null);
   const settingsAction = useAsyncAction(() => linkOpener.openAppSettings());
 
   function closeSheet(): void {
@@ -71,7 +71,7 @@ export function AddImageSheet({
       const pickedImage = await pickRecoverableImage(origin);
       if (pickedImage === null) return;
       closeSheet();
-      openImportScreen({ projectId, phase, pickedImage });
+      openImportScreen({ projectId, phase, origin, pickedImage });
     } catch {
       setProblem({ origin, kind: "failed" });
     }
@@ -107,7 +107,7 @@ export function AddImageSheet({
               key={origin}
               title={t(`imageImport.sheet.${origin}.title`)}
               subtitle={t(`imageImport.sheet.${origin}.hint`)}
-              leading={<IconTile icon={icon} />}
+              leading={<FramedIcon icon={icon} />}
               isDisabled={pickAction.isPending}
               onPress={() => pickAction.run(origin)}
             />

@@ -9,7 +9,7 @@ import { View } from "react-native";
 
 import { Slider } from "../../components/ui/Slider";
 import { Stepper } from "../../components/ui/Stepper";
-import { CropButton } from "./CropButton";
+import { ToolButton } from "../../components/ui/ToolButton";
 import { isDefaultOrientation } from "./cropOrientation";
 import type { CropEditorState } from "./useCropEditor";
 
@@ -43,23 +43,23 @@ export function CropControls({ editor, sourceSize }: CropControlsProps): ReactEl
         onChange={editor.slideRotation}
       />
       <View className="flex-row gap-1">
-        <CropButton
+        <ToolButton
           icon={RotateCcw}
           label={t("imageImport.crop.turnLeft")}
-          onPress={() => editor.turnImage(-90)}
+          onPress={() => editor.rotateByQuarterTurn(-90)}
         />
-        <CropButton
+        <ToolButton
           icon={RotateCw}
           label={t("imageImport.crop.turnRight")}
-          onPress={() => editor.turnImage(90)}
+          onPress={() => editor.rotateByQuarterTurn(90)}
         />
-        <CropButton
+        <ToolButton
           icon={FlipHorizontal}
           label={t("imageImport.crop.mirror")}
           isSelected={orientation.mirrored}
           onPress={editor.mirrorImage}
         />
-        <CropButton
+        <ToolButton
           icon={Undo}
           label={t("imageImport.crop.reset")}
           isDisabled={isDefaultOrientation(sourceSize, orientation)}

@@ -1,29 +1,34 @@
-import type { ImageOrientation, Phase } from "@kerf/planning";
+import type { ImageOrientation } from "@kerf/planning";
 import { Redirect } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
+import { useUnsavedChangesGuard } from "../../components/hooks/useUnsavedChangesGuard";
+import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
 import { useServices } from "../../services/ServicesContext";
 import { useProjectPlans, useStorage, type Project } from "../../storage";
 import { addProjectImage, createDefaultImageName } from "./addProjectImage";
 import { CropEditor } from "./CropEditor";
 import { createDefaultOrientation } from "./cropOrientation";
+import type { ImportRequest } from "./importRequest";
 import type { SourceImage } from "./writeSourceImage";
 
 interface CropStepProps {
   project: Project;
-  phase: Phase;
+  request: ImportRequest;
   source: SourceImage;
 }
 
 /** Crops a new image, adds it to the project and continues to its calibration. */
-export function CropStep({ project, phase, source }: CropStepProps): ReactElement {
+export function CropStep({ project, request, source }: CropStepProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const storage = useStorage();
   const projectPlans = useProjectPlans(project.id);
   const [addedImageId, setAddedImageId] = useState<string | null>(null);
+  // A photo from the camera has no other copy.
+  const guard = useUnsavedChangesGuard(request.origin === "camera" && addedImageId === null);
 
   const saveAction = useAsyncAction(async (orientation: ImageOrientation) => {
     const plans = projectPlans.status === "ready" ? projectPlans.value.plans : [];
@@ -32,7 +37,7 @@ export function CropStep({ project, phase, source }: CropStepProps): ReactElemen
     const plan = await addProjectImage(services, storage, {
       project,
       name,
-      phase,
+      phase: request.phase,
       source,
       orientation,
     });
@@ -44,12 +49,24 @@ export function CropStep({ project, phase, source }: CropStepProps): ReactElemen
     return <Redirect href={`/images/${addedImageId}/calibrate?next=planner`} />;
   }
   return (
-    <CropEditor
-      source={source}
-      initialOrientation={createDefaultOrientation(source.size)}
-      isSaving={saveAction.isPending}
-      hasSaveFailed={saveAction.hasFailed}
-      onConfirm={saveAction.run}
-    />
+    <>
+      {" "}
+      <CropEditor
+        source={source}
+        initialOrientation={createDefaultOrientation(source.size)}
+        isSaving={saveAction.isPending}
+        hasSaveFailed={saveAction.hasFailed}
+        onConfirm={saveAction.run}
+      />
+      <ConfirmDialog
+        isOpen={guard.isConfirmationOpen}
+        title={t("imageImport.discard.title")}
+        message={t("imageImport.discard.message")}
+        confirmLabel={t("imageImport.discard.confirm")}
+        isDestructive
+        onConfirm={guard.confirmNavigation}
+        onCancel={guard.cancelNavigation}
+      />
+    </>
   );
 }

@@ -29,7 +29,7 @@ export function ImportSteps({ request }: { request: ImportRequest }): ReactEleme
     <Screen appearance="dark">
       <ScreenHeader title={t("imageImport.crop.title")} subtitle={t("imageImport.crop.hint")} />
       {sourceState.status === "ready" ? (
-        <CropStep project={project.value} phase={request.phase} source={sourceState.source} />
+        <CropStep project={project.value} request={request} source={sourceState.source} />
       ) : (
         <View className="flex-1 items-center justify-center gap-3">
           <ActivityIndicator size="large" color={colors.dark.accentText} />

@@ -24,7 +24,7 @@ export function PendingCaptureRecovery(): ReactElement | null {
       .then((pickedImage) => {
         if (pickedImage === null) return;
         router.navigate(`/projects/${capture.projectId}`);
-        openImportScreen({ ...capture, pickedImage });
+        openImportScreen({ ...capture, origin: "camera", pickedImage });
       })
       .catch(() => setFailedProjectId(capture.projectId));
   }, [imagePicker, storage]);

@@ -1,4 +1,5 @@
 import {
+  createPolyline,
   getImageCorners,
   type DisplayItem,
   type Handle,
@@ -13,10 +14,6 @@ import { CROP_ANCHORS, getAnchorPoint, type CropRect } from "./cropRect";
 const FRAME_COLOR = colors.canvas.measurement;
 const SURROUND_OPACITY = 0.62;
 const GRID_FRACTIONS = [1 / 3, 2 / 3];
-
-function createPolyline(points: Point[], isClosed: boolean): Primitive {
-  return { kind: "polyline", points, isClosed };
-}
 
 /** Returns the dimmed surround, a grid to align the bone with, and the frame. */
 export function buildCropItem({ x, y, w, h }: CropRect, bounds: ImageSize): DisplayItem {

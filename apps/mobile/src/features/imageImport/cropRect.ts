@@ -1,5 +1,7 @@
 import type { ImageOrientation, ImageSize, Point } from "@kerf/planning";
 
+import { clampValue } from "../canvas/viewport";
+
 export type CropRect = ImageOrientation["cropRect"];
 
 /** The edges that a handle moves on each axis: 0 is left or top, 1 right or bottom, 0.5 neither. */
@@ -21,10 +23,6 @@ export const CROP_ANCHORS: readonly CropAnchor[] = [
 ];
 
 const MIN_CROP_SIDE_PX = 32;
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(value, maximum));
-}
 
 export function createFullCropRect({ widthPx, heightPx }: ImageSize): CropRect {
   return { x: 0, y: 0, w: widthPx, h: heightPx };

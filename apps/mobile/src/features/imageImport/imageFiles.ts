@@ -19,7 +19,7 @@ export function fitWithinSide({ widthPx, heightPx }: ImageSize, maxSidePx: numbe
 }
 
 /** Passes the image to `consumeImage` and releases it afterwards, also on failure. */
-export async function withImage<Result>(
+export async function consumeAndReleaseImage<Result>(
   pendingImage: Promise<DecodedImage>,
   consumeImage: (image: DecodedImage) => Promise<Result>,
 ): Promise<Result> {
@@ -46,7 +46,7 @@ export function writeImageFile(
 
   if (Math.max(image.size.widthPx, image.size.heightPx) <= maxSidePx) return saveImage(image);
   const size = fitWithinSide(image.size, maxSidePx);
-  return withImage(image.applyOperations([{ kind: "resize", size }]), saveImage);
+  return consumeAndReleaseImage(image.applyOperations([{ kind: "resize", size }]), saveImage);
 }
 
 /** Never rejects: start-up empties the temporary directory of whatever remains. */

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 
-import type { PickedImage } from "../../services/imagePicker";
+import type { ImageOrigin, PickedImage } from "../../services/imagePicker";
 import type { PendingCapture } from "../../storage";
 
 export interface ImportRequest extends PendingCapture {
+  origin: ImageOrigin;
   pickedImage: PickedImage;
 }
 

@@ -22,7 +22,7 @@ export interface CropEditorState {
   setRotation: (rotationDeg: number) => void;
   /** Like `setRotation`, with a snap at each multiple of 90°. */
   slideRotation: (rotationDeg: number) => void;
-  turnImage: (turnDeg: 90 | -90) => void;
+  rotateByQuarterTurn: (turnDeg: 90 | -90) => void;
   mirrorImage: () => void;
   resetOrientation: () => void;
 }
@@ -79,7 +79,8 @@ export function useCropEditor(
     handlePointerEvent,
     slideRotation,
     setRotation,
-    turnImage: (turnDeg) => setOrientation(rotateByQuarterTurn(sourceSize, orientation, turnDeg)),
+    rotateByQuarterTurn: (turnDeg) =>
+      setOrientation(rotateByQuarterTurn(sourceSize, orientation, turnDeg)),
     mirrorImage: () => setOrientation(mirrorOrientation(sourceSize, orientation)),
     resetOrientation: () => setOrientation(createDefaultOrientation(sourceSize)),
   };

@@ -4,7 +4,12 @@ import type { DecodedImage, ImageOperation } from "../../services/imageProcessor
 import { createTemporaryPath } from "../../storage";
 import { isDefaultOrientation } from "./cropOrientation";
 import { clampCropRect, type CropRect } from "./cropRect";
-import { deleteTemporaryFiles, withImage, writeImageFile, type ImageServices } from "./imageFiles";
+import {
+  deleteTemporaryFiles,
+  consumeAndReleaseImage,
+  writeImageFile,
+  type ImageServices,
+} from "./imageFiles";
 import type { SourceImage } from "./writeSourceImage";
 
 const THUMBNAIL_SIDE_PX = 640;
@@ -47,7 +52,7 @@ export async function writeOrientedImage(
   function writeCroppedFiles(rotatedImage: DecodedImage): Promise<OrientedImage> {
     const cropRect = clampCropRect(orientation.cropRect, rotatedImage.size);
     const pendingImage = rotatedImage.applyOperations([{ kind: "crop", rect: cropRect }]);
-    return withImage(pendingImage, async (croppedImage) => {
+    return consumeAndReleaseImage(pendingImage, async (croppedImage) => {
       const size = await writeProcessedFile(croppedImage);
       await writeImageFile(fileSystem, croppedImage, thumbnailPath, THUMBNAIL_SIDE_PX);
       return { processedPath, thumbnailPath, size, cropRect };
@@ -55,11 +60,11 @@ export async function writeOrientedImage(
   }
 
   try {
-    const pendingRotatedImage = withImage(
+    const pendingRotatedImage = consumeAndReleaseImage(
       imageProcessor.decodeImage(fileSystem.getUri(source.path)),
       (sourceImage) => sourceImage.applyOperations(listRotationOperations(orientation)),
     );
-    return await withImage(pendingRotatedImage, writeCroppedFiles);
+    return await consumeAndReleaseImage(pendingRotatedImage, writeCroppedFiles);
   } catch (error) {
     await deleteTemporaryFiles(fileSystem, [processedPath, thumbnailPath]);
     throw error;

@@ -2,7 +2,12 @@ import { MAX_IMAGE_SIDE_PX, type ImageSize } from "@kerf/planning";
 
 import type { PickedImage } from "../../services/imagePicker";
 import { createTemporaryPath } from "../../storage";
-import { deleteTemporaryFiles, withImage, writeImageFile, type ImageServices } from "./imageFiles";
+import {
+  deleteTemporaryFiles,
+  consumeAndReleaseImage,
+  writeImageFile,
+  type ImageServices,
+} from "./imageFiles";
 
 /** An upright file without metadata, at most `MAX_IMAGE_SIDE_PX` a side. */
 export interface SourceImage {
@@ -33,7 +38,7 @@ export async function writeSourceImage(
       .catch((cause: unknown) => {
         throw new UnreadableImageError(`Cannot decode ${pickedImage.uri}`, { cause });
       });
-    const size = await withImage(pendingImage, (image) =>
+    const size = await consumeAndReleaseImage(pendingImage, (image) =>
       writeImageFile(fileSystem, image, path, MAX_IMAGE_SIDE_PX),
     );
     return { path, size };

@@ -33,7 +33,7 @@ export function PlannerHeader({ session, onSharePress }: PlannerHeaderProps): Re
 
   return (
     <ScreenHeader
-      title={`${name} · ${t(`common.phase.${image.phase}`)}`}
+      title={`${t(`common.phase.${image.phase}`)} · ${name}`}
       subtitle={`${scaleStatus} · ${t(`planner.saveStatus.${saveStatus}`)}`}
       actions={
         <>

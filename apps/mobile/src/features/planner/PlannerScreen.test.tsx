@@ -44,8 +44,9 @@ describe("circular cut", () => {
     await renderEditor("", CALIBRATED_IMAGE);
     await drawCircularCut();
 
-    fireEvent.changeText(screen.getByLabelText("Clockwise"), "20,5");
-    fireEvent(screen.getByLabelText("Clockwise"), "blur");
+    await pressButton(/Type a value/);
+    fireEvent.changeText(screen.getByLabelText("New value"), "20,5");
+    await pressButton("Set");
 
     expect(screen.getByLabelText("Chord: 6.2 mm")).toBeOnTheScreen();
   });

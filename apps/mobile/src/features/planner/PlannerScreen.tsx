@@ -10,7 +10,7 @@ import { useViewport } from "../canvas/useViewport";
 import { BottomPanel } from "../editor/BottomPanel";
 import { EditorCanvas } from "../editor/EditorCanvas";
 import { CANVAS_BUTTONS_INSET_PT, CanvasButtons } from "./CanvasButtons";
-import { ImageBadges } from "./ImageBadges";
+import { CanvasBadges } from "./CanvasBadges";
 import { ImplantPlacement } from "./ImplantPlacement";
 import { PlannerHeader } from "./PlannerHeader";
 import { PlannerPanel } from "./PlannerPanel";
@@ -51,7 +51,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
         bottomInset={panelHeight}
         rightInset={CANVAS_BUTTONS_INSET_PT}
       >
-        <ImageBadges store={store} onCalibratePress={openCalibration} />
+        <CanvasBadges store={store} onCalibratePress={openCalibration} />
         <CanvasButtons onFitPress={viewport.fitImage} onCalibratePress={openCalibration} />
       </EditorCanvas>
       <BottomPanel onHeightChange={setPanelHeight}>

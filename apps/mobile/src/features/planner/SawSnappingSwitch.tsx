@@ -7,12 +7,14 @@ import { usePreference, useStorage } from "../../storage";
 
 interface SawSnappingSwitchProps {
   isCalibrated: boolean;
-  /** Called after the preference is stored. */
-  onChange?: () => void;
+  /** The state of the selected cut. Without it, the switch shows the preference for new cuts. */
+  isSnapped?: boolean;
+  onChange?: (shouldSnap: boolean) => void;
 }
 
 export function SawSnappingSwitch({
   isCalibrated,
+  isSnapped,
   onChange,
 }: SawSnappingSwitchProps): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function SawSnappingSwitch({
   const isEnabled = usePreference("isSawSnappingEnabled");
   const saveAction = useAsyncAction((value: boolean) => {
     storage.setPreference("isSawSnappingEnabled", value);
-    onChange?.();
+    onChange?.(value);
   });
 
   function getDescription(): string | undefined {
@@ -32,7 +34,7 @@ export function SawSnappingSwitch({
     <SwitchRow
       label={t("planner.snapping.label")}
       description={getDescription()}
-      value={isEnabled && isCalibrated}
+      value={(isSnapped ?? isEnabled) && isCalibrated}
       isDisabled={!isCalibrated}
       onChange={saveAction.run}
     />

@@ -1,8 +1,6 @@
 import type { Plan } from "@kerf/planning";
 import { createStore, type StoreApi } from "zustand";
 
-import { MissingRecordError } from "../../storage";
-
 const AUTOSAVE_DELAY_MS = 2000;
 const RETRY_DELAY_MS = 5000;
 
@@ -40,9 +38,7 @@ export function createAutosaver(savePlan: (plan: Plan) => Promise<void>): Autosa
     clearTimeout(timer);
     try {
       await savePlan(plan);
-    } catch (error) {
-      // A deleted image cannot be saved by a retry.
-      if (error instanceof MissingRecordError) markSaved();
+    } catch {
       if (unsavedPlan === plan) {
         statusStore.setState("failed");
         startTimer(RETRY_DELAY_MS);

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Badge } from "../../components/ui/Badge";
 import { Card } from "../../components/ui/Card";
-import { IconTile } from "../../components/ui/IconTile";
+import { FramedIcon } from "../../components/ui/FramedIcon";
 import { Text } from "../../components/ui/Text";
 import type { Project } from "../../storage";
 import { SPECIES_ICONS } from "./speciesIcons";
@@ -13,7 +13,7 @@ export function PatientCard({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card className="flex-row items-center gap-3 p-3.5">
-      <IconTile icon={SPECIES_ICONS[project.species]} />
+      <FramedIcon icon={SPECIES_ICONS[project.species]} />
       <View className="flex-1 gap-1.5">
         <Text variant="title">{project.patientName ?? t("projects.detail.unnamedPatient")}</Text>
         <View className="flex-row flex-wrap gap-1.5">

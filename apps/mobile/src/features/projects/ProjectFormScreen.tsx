@@ -16,10 +16,10 @@ import { Notice } from "../../components/ui/Notice";
 import { useStorage, type Project, type ProjectFields } from "../../storage";
 import { ProjectFormFields } from "./ProjectFormFields";
 import { createFormValues, getProjectFormError, projectFormSchema } from "./projectFormSchema";
-import { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";
+import { useUnsavedChangesGuard } from "../../components/hooks/useUnsavedChangesGuard";
 
 /** The footer above the keyboard, plus a field's error line. */
-const KEYBOARD_CLEARANCE = 120;
+const KEYBOARD_CLEARANCE_PT = 120;
 
 /** Creates a project when `project` is null. */
 export function ProjectFormScreen({ project }: { project: Project | null }): ReactElement {
@@ -51,7 +51,7 @@ export function ProjectFormScreen({ project }: { project: Project | null }): Rea
     <Screen>
       <ScreenHeader title={t(project ? "projects.form.editTitle" : "projects.form.newTitle")} />
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_CLEARANCE_PT}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
       >

@@ -19,7 +19,7 @@ import { ProjectList } from "./ProjectList";
 import { ProjectListHeader } from "./ProjectListHeader";
 
 const EMPTY_FILTER: ProjectFilter = { query: "", procedure: null };
-const FLOATING_BUTTON_CLEARANCE = 96;
+const FLOATING_BUTTON_CLEARANCE_PT = 96;
 
 export function ProjectListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function ProjectListScreen(): ReactElement {
   const { projects, unreadableProjectIds } = useProjectList();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const hasProjects = projects.length > 0;
-  const paddingBottom = insets.bottom + FLOATING_BUTTON_CLEARANCE;
+  const paddingBottom = insets.bottom + FLOATING_BUTTON_CLEARANCE_PT;
 
   function handleNewProjectPress(): void {
     // A filter that is left in place could hide the new project.

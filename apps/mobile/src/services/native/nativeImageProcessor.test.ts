@@ -1,12 +1,12 @@
 import { createNativeImageProcessor } from "./nativeImageProcessor";
 
-jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
-const { loadAsync } = jest.requireMock("expo-image").Image;
+const { loadAsync, clearDiskCache } = jest.requireMock("expo-image").Image;
 const { manipulate } = jest.requireMock("expo-image-manipulator").ImageManipulator;
 const processor = createNativeImageProcessor();
 const URI = "file:///cache/a.jpg";
@@ -95,4 +95,11 @@ it("releases the native image", async () => {
   (await processor.decodeImage(URI)).release();
 
   expect(imageRef.release).toHaveBeenCalledTimes(1);
+});
+
+it("clears the disk cache after a downsampled decode", async () => {
+  mockLibraries();
+  clearDiskCache.mockClear();
+  await processor.decodeDownsampledImage(URI, 4096);
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });

@@ -62,7 +62,11 @@ export function createNativeImageProcessor(): ImageProcessor {
 
     // The manipulator always decodes at full size; expo-image can downsample.
     async decodeDownsampledImage(uri, maxSidePx) {
-      const loadedImage = await Image.loadAsync(uri, { maxWidth: maxSidePx, maxHeight: maxSidePx });
+      // On iOS `loadAsync` always writes to the disk cache, where a copy would outlive its project.
+      const loadedImage = await Image.loadAsync(uri, {
+        maxWidth: maxSidePx,
+        maxHeight: maxSidePx,
+      }).finally(() => Image.clearDiskCache());
       try {
         return await renderImage(loadedImage, []);
       } finally {

@@ -10,7 +10,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Stepper } from "../../../components/ui/Stepper";
-import { usePreference } from "../../../storage";
 import { SawSnappingSwitch } from "../SawSnappingSwitch";
 import type { SelectionProps } from "./selectionTypes";
 
@@ -26,13 +25,13 @@ export function BladeControls({
 }: SelectionProps<AnnotationOfKind<"circularCut">>): ReactElement {
   const { t } = useTranslation();
   const { mmPerPx } = plan.image;
-  const isSnapping = usePreference("isSawSnappingEnabled") && mmPerPx !== null;
+  const isSnapping = cut.bladeRadiusMm !== null;
   const radius = measureLength(cut.radiusPx, mmPerPx);
 
-  function setRadiusPx(radiusPx: number): void {
+  function setRadiusPx(radiusPx: number, shouldSnap?: boolean): void {
     store.dispatch({
       type: "editSelection",
-      createEdit: (_annotation, context) => resizeCircularCut(cut, radiusPx, context),
+      createEdit: (_annotation, context) => resizeCircularCut(cut, radiusPx, context, shouldSnap),
     });
   }
 
@@ -58,7 +57,8 @@ export function BladeControls({
       />
       <SawSnappingSwitch
         isCalibrated={mmPerPx !== null}
-        onChange={() => setRadiusPx(cut.radiusPx)}
+        isSnapped={isSnapping}
+        onChange={(shouldSnap) => setRadiusPx(cut.radiusPx, shouldSnap)}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { flipImplant, rotateImplant, type AnnotationOfKind } from "@kerf/planning";
-import FlipVertical2 from "lucide-react-native/icons/flip-vertical-2";
+import FlipHorizontal from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -25,7 +25,7 @@ export function ImplantControls({
       />
       <Button
         label={t("planner.flip")}
-        icon={FlipVertical2}
+        icon={FlipHorizontal}
         variant="secondary"
         isCompact
         onPress={() =>

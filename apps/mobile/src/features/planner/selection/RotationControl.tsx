@@ -3,9 +3,8 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { IconButton } from "../../../components/ui/IconButton";
+import { Button } from "../../../components/ui/Button";
 import { Stepper } from "../../../components/ui/Stepper";
 
 const ROTATION_STEP_DEG = 0.5;
@@ -28,24 +27,23 @@ export function RotationControl({ rotationDeg, onChange }: RotationControlProps)
   }
 
   return (
-    <View className="-ml-2.5 flex-row items-start">
-      <IconButton
-        icon={sign > 0 ? RotateCw : RotateCcw}
-        label={t("planner.rotation.reverse")}
-        color="accentText"
-        onPress={() => changeRotation(-sign, Math.abs(rotationDeg))}
-      />
-      <View className="flex-1">
-        <Stepper
+    <Stepper
+      label={t("planner.measurement.rotation")}
+      leading={
+        <Button
           label={t(sign > 0 ? "planner.rotation.clockwise" : "planner.rotation.anticlockwise")}
-          value={Math.abs(rotationDeg)}
-          formatValue={formatAngle}
-          step={ROTATION_STEP_DEG}
-          min={0}
-          max={180}
-          onChange={(magnitudeDeg) => changeRotation(sign, magnitudeDeg)}
+          icon={sign > 0 ? RotateCw : RotateCcw}
+          variant="secondary"
+          isCompact
+          onPress={() => changeRotation(-sign, Math.abs(rotationDeg))}
         />
-      </View>
-    </View>
+      }
+      value={Math.abs(rotationDeg)}
+      formatValue={formatAngle}
+      step={ROTATION_STEP_DEG}
+      min={0}
+      max={180}
+      onChange={(magnitudeDeg) => changeRotation(sign, magnitudeDeg)}
+    />
   );
 }

@@ -16,6 +16,7 @@ import { IconButton } from "../../../components/ui/IconButton";
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { Text } from "../../../components/ui/Text";
 import type { EditorStore } from "../../editor/editorStore";
+import { formatImplantName } from "../../implants/implantName";
 import { getSelectionTabs } from "./selectionTabs";
 
 /** The selected annotation's live values, and its controls one tab at a time. */
@@ -29,7 +30,7 @@ export function SelectionPanel({ store }: { store: EditorStore }): ReactElement 
   const tabs = getSelectionTabs({ store, plan, annotation });
   const title =
     annotation.kind === "implant"
-      ? `${annotation.implant.size} ${annotation.implant.name}`
+      ? formatImplantName(annotation.implant)
       : t(`planner.tool.${annotation.kind}`);
 
   return (

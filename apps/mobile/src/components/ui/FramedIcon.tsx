@@ -5,12 +5,12 @@ import { usePalette } from "../../theme";
 import { Icon, type IconComponent } from "../icons/Icon";
 import { TONE_COLORS, type Tone } from "./tones";
 
-interface IconTileProps {
+interface FramedIconProps {
   icon: IconComponent;
   tone?: Tone;
 }
 
-export function IconTile({ icon, tone = "accent" }: IconTileProps): ReactElement {
+export function FramedIcon({ icon, tone = "accent" }: FramedIconProps): ReactElement {
   const palette = usePalette();
   const { background, foreground } = TONE_COLORS[tone];
   return (

@@ -7,13 +7,13 @@ import { useStore } from "zustand";
 import { Badge } from "../../components/ui/Badge";
 import type { EditorStore } from "../editor/editorStore";
 
-interface ImageBadgesProps {
+interface CanvasBadgesProps {
   store: EditorStore;
   onCalibratePress: () => void;
 }
 
 /** The limb side and any warnings. They give way to the magnifier, which uses the same corner. */
-export function ImageBadges({ store, onCalibratePress }: ImageBadgesProps): ReactElement | null {
+export function CanvasBadges({ store, onCalibratePress }: CanvasBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const { limbSide, mirrored, mmPerPx } = useStore(store, (state) => state.history.present.image);
   const isEditing = useStore(store, ({ gesture }) => gesture !== null && gesture.kind !== "pan");

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
-import { Icon, type IconComponent } from "../../components/icons/Icon";
-import { Text } from "../../components/ui/Text";
+import { Icon, type IconComponent } from "../icons/Icon";
+import { Text } from "./Text";
 import { usePalette } from "../../theme";
 
-interface CropButtonProps {
+interface ToolButtonProps {
   icon: IconComponent;
   label: string;
   isSelected?: boolean;
@@ -13,13 +13,13 @@ interface CropButtonProps {
   onPress: () => void;
 }
 
-export function CropButton({
+export function ToolButton({
   icon,
   label,
   isSelected,
   isDisabled = false,
   onPress,
-}: CropButtonProps): ReactElement {
+}: ToolButtonProps): ReactElement {
   const palette = usePalette();
   return (
     <Pressable
