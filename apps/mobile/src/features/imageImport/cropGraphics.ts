@@ -4,8 +4,6 @@ import {
   type DisplayItem,
   type Handle,
   type ImageSize,
-  type Point,
-  type Primitive,
 } from "@kerf/planning";
 
 import { colors } from "../../theme";
