@@ -1,12 +1,23 @@
 export { resizeCircularCut } from "./annotations/circularCut";
-export type { AnnotationEdit, Measurement, MeasurementName } from "./annotations/definition";
+export type {
+  AnnotationEdit,
+  HandleMode,
+  Measurement,
+  MeasurementName,
+} from "./annotations/definition";
 export { createPolyline } from "./annotations/graphics";
 export { flipImplant, rotateImplant } from "./annotations/implant";
-export { measureAnnotation } from "./annotations/registry";
+export { measureAnnotation, resetFragment } from "./annotations/registry";
 export * from "./annotations/sawBlades";
+export { setWedgeAngle, swapWedgeSide, updateWedge } from "./annotations/wedgeEdits";
+export {
+  computeWedgeAngleDeg,
+  MAX_WEDGE_ANGLE_DEG,
+  MIN_WEDGE_ANGLE_DEG,
+} from "./annotations/wedgeGeometry";
 export { buildDisplayList } from "./display/displayList";
 export * from "./display/displayTypes";
-export { findHandleAtPoint } from "./display/hitTest";
+export { findAnnotationIdsAtPoint, findCutIdAtPoint } from "./display/hitTest";
 export * from "./editor/calibrationEditor";
 export * from "./editor/editorGraphics";
 export * from "./editor/editorState";
@@ -14,6 +25,7 @@ export * from "./editor/reduceEditor";
 export * from "./editor/tools";
 export * from "./format/parseDecimal";
 export * from "./format/quantity";
+export { hasFragmentMoved, setFragmentRotation } from "./fragments/fragmentMotion";
 export { getFragmentOfCut, getFragmentTree } from "./fragments/fragmentTree";
 export * from "./fragments/pixelLayers";
 export * from "./geometry/angle";
@@ -27,3 +39,5 @@ export { findAnnotation } from "./plan/editPlan";
 export * from "./plan/imageSchema";
 export * from "./plan/orientation";
 export * from "./plan/planSchema";
+export * from "./plan/reorientPlan";
+export * from "./plan/uncutPlan";

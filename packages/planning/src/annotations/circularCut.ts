@@ -1,16 +1,22 @@
 import type { Primitive } from "../display/displayTypes";
 import { formatAngle, formatLength, measureAngle, measureLength } from "../format/quantity";
 import { findFragmentIdAtPoint } from "../fragments/anchoring";
+import { resetFragmentMotion, rotateFragmentByDrag } from "../fragments/fragmentMotion";
 import { convertToUncutPoint, getFragmentOfCut } from "../fragments/fragmentTree";
-import { normaliseAngleDeg, roundRotationDeg } from "../geometry/angle";
+import { normaliseAngleDeg } from "../geometry/angle";
 import { computeArcPoint, computeChordLength, sampleArc, type Arc } from "../geometry/arc";
-import { transformDirectionDeg, transformPoint, type Matrix } from "../geometry/matrix";
+import {
+  computeMatrixScale,
+  isReflection,
+  transformDirectionDeg,
+  transformPoint,
+  type Matrix,
+} from "../geometry/matrix";
 import {
   addPoints,
   computeDirectionDeg,
   computeDistance,
   computePolarPoint,
-  computeSignedAngleDeg,
   type Point,
 } from "../geometry/point";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
@@ -116,7 +122,18 @@ function fitFragment(
   const polygon = [...sampleArc(arc), ...computeClosingPoints(arc)];
   return {
     annotation: cut,
-    fragment: { id, cutId: cut.id, parentId, polygon, pivot: arc.centre, rotDeg, dx: 0, dy: 0 },
+    fragment: {
+      id,
+      cutId: cut.id,
+      parentId,
+      polygon,
+      excisedPolygon: null,
+      sharesPixels: false,
+      pivot: arc.centre,
+      rotDeg,
+      dx: 0,
+      dy: 0,
+    },
   };
 }
 
@@ -139,9 +156,7 @@ function rotateSegment(
   context: PlanContext,
 ): AnnotationEdit<CircularCut> {
   const fragment = getFragmentOfCut(context.tree, cut.id);
-  const { centre } = getPlannedArcs(cut, context).fixed;
-  const rotDeg = roundRotationDeg(fragment.rotDeg + computeSignedAngleDeg(start, centre, end));
-  return { annotation: cut, fragment: { ...fragment, rotDeg } };
+  return { annotation: cut, fragment: rotateFragmentByDrag(context.tree, fragment, start, end) };
 }
 
 function moveHandle(
@@ -195,6 +210,8 @@ function createRotationArrow(arc: Arc, rotationDeg: number): Primitive[] {
 }
 
 export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
+  initialHandleMode: "fragment",
+
   getFragmentIds: (cut, tree) => [getFragmentOfCut(tree, cut.id).id],
 
   getMeasurements(cut, { tree, mmPerPx }) {
@@ -261,6 +278,22 @@ export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
   },
 
   dragBody: rotateSegment,
+
+  transform(cut, matrix) {
+    // A reflection reverses the arc, so its end becomes its start.
+    const startDeg = cut.arcStartDeg + (isReflection(matrix) ? cut.arcSweepDeg : 0);
+    return {
+      ...cut,
+      points: [transformPoint(matrix, cut.points[0])],
+      radiusPx: cut.radiusPx * computeMatrixScale(matrix),
+      arcStartDeg: transformDirectionDeg(matrix, startDeg),
+    };
+  },
+
+  resetFragment: (cut, { tree }) => ({
+    annotation: cut,
+    fragment: resetFragmentMotion(getFragmentOfCut(tree, cut.id)),
+  }),
 
   applyScale(cut, context) {
     if (cut.bladeRadiusMm === null || context.mmPerPx === null) return { annotation: cut };

@@ -1,17 +1,24 @@
 import type { DisplayItem, Handle } from "../display/displayTypes";
 import type { Quantity } from "../format/quantity";
 import type { FragmentTree } from "../fragments/fragmentTree";
+import type { Matrix } from "../geometry/matrix";
 import type { Point } from "../geometry/point";
 import type { Annotation, AnnotationBase } from "../plan/annotationSchema";
+import type { ImageSize } from "../plan/orientation";
 import type { CutFragment } from "../plan/planSchema";
 import type { AnchoredPoint } from "../plan/pointSchema";
 
 export interface PlanContext {
   tree: FragmentTree;
   mmPerPx: number | null;
+  imageSize: ImageSize;
 }
 
+/** What the handles and a drag act on: the drawn shape, a cut's fragment, or its outline. */
+export type HandleMode = "shape" | "fragment" | "outline";
+
 export interface EditContext extends PlanContext {
+  handleMode: HandleMode;
   bladeRadiiMm: readonly number[];
 }
 
@@ -28,11 +35,29 @@ export interface AnnotationEdit<Kind extends Annotation = Annotation> {
   fragment?: CutFragment;
 }
 
-export type MeasurementName = "length" | "radius" | "rotation" | "chord";
+export type MeasurementName =
+  | "length"
+  | "radius"
+  | "diameter"
+  | "angle"
+  | "supplement"
+  | "firstArm"
+  | "secondArm"
+  | "firstAngle"
+  | "secondAngle"
+  | "thirdAngle"
+  | "wedgeAngle"
+  | "base"
+  | "gap"
+  | "rotation"
+  | "displacement"
+  | "chord";
 
 export interface Measurement extends Quantity {
   name: MeasurementName;
 }
+
+export type HandleGeometry = Omit<Handle, "color">;
 
 export type Graphics = Omit<DisplayItem, "id">;
 
@@ -41,11 +66,13 @@ export type FindOwner = (point: AnchoredPoint) => string | null;
 
 /** The behaviour of one annotation kind. Points passed in and out are planned positions. */
 export interface AnnotationDefinition<Kind extends Annotation> {
+  /** By default "shape". */
+  initialHandleMode?: HandleMode;
   /** The fragments whose movement changes this annotation's graphics. */
   getFragmentIds(annotation: Kind, tree: FragmentTree): (string | null)[];
   getMeasurements(annotation: Kind, context: PlanContext): Measurement[];
   getGraphics(annotation: Kind, context: PlanContext): Graphics;
-  getHandles(annotation: Kind, context: PlanContext): Omit<Handle, "color">[];
+  getHandles(annotation: Kind, context: PlanContext, handleMode: HandleMode): HandleGeometry[];
   moveHandle(
     annotation: Kind,
     handleId: string,
@@ -53,6 +80,10 @@ export interface AnnotationDefinition<Kind extends Annotation> {
     context: EditContext,
   ): AnnotationEdit<Kind>;
   translate(annotation: Kind, offset: Point, context: EditContext): AnnotationEdit<Kind>;
+  /** Applies a similarity transform to the stored pixels, for a new crop of the image. */
+  transform(annotation: Kind, matrix: Matrix): Kind;
+  /** For cuts: undoes what the surgeon did to the fragment by hand. */
+  resetFragment?(annotation: Kind, context: PlanContext): AnnotationEdit<Kind>;
   /** Handles a drag that starts off the handles. Without it, such a drag translates. */
   dragBody?(annotation: Kind, start: Point, end: Point, context: EditContext): AnnotationEdit<Kind>;
   /** For kinds that follow the bone. Returns `annotation` itself when no owner changes. */

@@ -1,8 +1,14 @@
 import type { Label, Primitive, Shape } from "../display/displayTypes";
-import type { Point } from "../geometry/point";
+import {
+  computeDirectionDeg,
+  computeDistance,
+  computeSignedAngleDeg,
+  type Point,
+} from "../geometry/point";
 import type { AnnotationBase } from "../plan/annotationSchema";
 
 const TICK_MARK_LENGTH_PT = 10;
+const ANGLE_ARC_FRACTION = 0.3;
 
 export function createShape(
   { color, strokeWidth }: AnnotationBase,
@@ -34,6 +40,19 @@ export function createTickMark(centre: Point, directionDeg: number): Primitive {
 
 export function createCross(centre: Point): Primitive[] {
   return [createTickMark(centre, 0), createTickMark(centre, 90)];
+}
+
+/** Creates the small arc that marks the angle at `vertex`. */
+export function createAngleArc(start: Point, vertex: Point, end: Point): Primitive {
+  const angleDeg = computeSignedAngleDeg(start, vertex, end);
+  const armLengthPx = Math.min(computeDistance(vertex, start), computeDistance(vertex, end));
+  return {
+    kind: "arc",
+    centre: vertex,
+    radiusPx: armLengthPx * ANGLE_ARC_FRACTION,
+    startDeg: computeDirectionDeg(vertex, angleDeg >= 0 ? start : end),
+    sweepDeg: Math.abs(angleDeg),
+  };
 }
 
 export function createLabel(

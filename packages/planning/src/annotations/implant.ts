@@ -1,13 +1,15 @@
 import type { Implant } from "@kerf/shared";
 
 import type { Primitive } from "../display/displayTypes";
-import { roundRotationDeg } from "../geometry/angle";
+import { normaliseSignedAngleDeg, roundRotationDeg } from "../geometry/angle";
 import {
   composeMatrices,
   computeMatrixScale,
   createRotationMatrix,
   createScaleMatrix,
   createTranslationMatrix,
+  isReflection,
+  transformDirectionDeg,
   transformPoint,
   transformPoints,
   type Matrix,
@@ -103,6 +105,16 @@ export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
   // The handle lies on the positive y axis, at 90°, when the rotation is 0.
   moveHandle: (placed, _handleId, target) =>
     rotateImplant(placed, computeDirectionDeg(getCentre(placed), target) - 90),
+
+  transform(placed, matrix) {
+    const { x, y } = transformPoint(matrix, getCentre(placed));
+    const longAxisDeg = transformDirectionDeg(matrix, placed.transform.rotDeg + 90);
+    return {
+      ...placed,
+      transform: { dx: x, dy: y, rotDeg: normaliseSignedAngleDeg(longAxisDeg - 90) },
+      isFlipped: placed.isFlipped !== isReflection(matrix),
+    };
+  },
 
   translate(placed, offset) {
     const { dx, dy, rotDeg } = placed.transform;

@@ -1,5 +1,4 @@
 import { formatLength, measureLength } from "../format/quantity";
-import { anchorPoint } from "../fragments/anchoring";
 import {
   computeDirectionDeg,
   computeDistance,
@@ -7,7 +6,7 @@ import {
   type Point,
 } from "../geometry/point";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
-import { createAnchoredPointsBehaviour, resolvePoints } from "./anchoredPoints";
+import { anchorPoints, createAnchoredPointsBehaviour, resolvePoints } from "./anchoredPoints";
 import type { AnnotationDefinition, AnnotationEdit, CreationContext } from "./definition";
 import { createLabel, createPolyline, createShape, createTickMark } from "./graphics";
 
@@ -22,7 +21,7 @@ export function createLine(
     annotation: {
       ...base,
       kind: "line",
-      points: [anchorPoint(tree, start), anchorPoint(tree, end)],
+      points: anchorPoints(tree, [start, end] as const),
     },
   };
 }

@@ -1,13 +1,25 @@
 import { getFragmentTree } from "../fragments/fragmentTree";
 import type { Annotation, AnnotationKind, AnnotationOfKind } from "../plan/annotationSchema";
 import type { Plan } from "../plan/planSchema";
+import { angleDefinition } from "./angle";
+import { circleDefinition } from "./circle";
 import { circularCutDefinition } from "./circularCut";
-import type { AnnotationDefinition, Measurement, PlanContext } from "./definition";
+import type { AnnotationDefinition, AnnotationEdit, Measurement, PlanContext } from "./definition";
+import { freeCutDefinition } from "./freeCut";
+import { freeDrawDefinition } from "./freeDraw";
 import { implantDefinition } from "./implant";
 import { lineDefinition } from "./line";
+import { lineAngleDefinition } from "./lineAngle";
+import { wedgeCutDefinition } from "./wedgeCut";
 
 const DEFINITIONS: { [Kind in AnnotationKind]: AnnotationDefinition<AnnotationOfKind<Kind>> } = {
   line: lineDefinition,
+  circle: circleDefinition,
+  angle: angleDefinition,
+  lineAngle: lineAngleDefinition,
+  freeDraw: freeDrawDefinition,
+  freeCut: freeCutDefinition,
+  wedgeCut: wedgeCutDefinition,
   circularCut: circularCutDefinition,
   implant: implantDefinition,
 };
@@ -17,9 +29,18 @@ export function getDefinition(annotation: Annotation): AnnotationDefinition<Anno
 }
 
 export function createPlanContext(plan: Plan): PlanContext {
-  return { tree: getFragmentTree(plan.fragments), mmPerPx: plan.image.mmPerPx };
+  return {
+    tree: getFragmentTree(plan.fragments),
+    mmPerPx: plan.image.mmPerPx,
+    imageSize: plan.image,
+  };
 }
 
 export function measureAnnotation(plan: Plan, annotation: Annotation): Measurement[] {
   return getDefinition(annotation).getMeasurements(annotation, createPlanContext(plan));
+}
+
+/** Undoes what the surgeon did to a cut's fragment by hand. Other annotations are unchanged. */
+export function resetFragment(annotation: Annotation, context: PlanContext): AnnotationEdit {
+  return getDefinition(annotation).resetFragment?.(annotation, context) ?? { annotation };
 }

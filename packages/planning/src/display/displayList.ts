@@ -1,29 +1,49 @@
-import type { PlanContext } from "../annotations/definition";
+import type { Graphics, HandleMode, PlanContext } from "../annotations/definition";
 import { createPlanContext, getDefinition } from "../annotations/registry";
 import { createDependencyCache } from "../dependencyCache";
 import type { Annotation } from "../plan/annotationSchema";
 import type { Plan } from "../plan/planSchema";
-import type { DisplayItem, Handle } from "./displayTypes";
+import type { DisplayItem, Handle, Label } from "./displayTypes";
 
 const cacheDisplayItem = createDependencyCache<Annotation, DisplayItem>();
 
-/** Returns one item for each annotation, in drawing order. */
+/** Returns one item for each annotation that is not hidden, in drawing order. */
 export function buildDisplayList(plan: Plan): DisplayItem[] {
   const context = createPlanContext(plan);
-  return plan.annotations.map((annotation) => buildDisplayItem(annotation, context));
+  return plan.annotations
+    .filter(({ isHidden }) => !isHidden)
+    .map((annotation) => buildDisplayItem(annotation, context));
 }
 
 function buildDisplayItem(annotation: Annotation, context: PlanContext): DisplayItem {
   const definition = getDefinition(annotation);
   const matrices = definition.getFragmentIds(annotation, context.tree).map(context.tree.getMatrix);
-  return cacheDisplayItem(annotation, [context.mmPerPx, ...matrices], () => ({
-    id: annotation.id,
-    ...definition.getGraphics(annotation, context),
-  }));
+  return cacheDisplayItem(annotation, [context.mmPerPx, ...matrices], () => {
+    const graphics = definition.getGraphics(annotation, context);
+    return {
+      id: annotation.id,
+      shapes: graphics.shapes,
+      labels: addTextLabel(annotation, graphics),
+    };
+  });
 }
 
-export function buildHandles(plan: Plan, annotation: Annotation): Handle[] {
+/** Puts the surgeon's text before the first value, or beside the shape if it shows none. */
+function addTextLabel(
+  { label, color }: Annotation,
+  { shapes, labels }: Graphics,
+): readonly Label[] {
+  if (label === null) return labels;
+  const [first, ...others] = labels;
+  if (first !== undefined) return [{ ...first, text: `${label} · ${first.text}` }, ...others];
+  const primitive = shapes[0]?.primitives[0];
+  const anchor = primitive?.kind === "polyline" ? primitive.points[0] : primitive?.centre;
+  return anchor ? [{ text: label, color, anchor, directionDeg: -45 }] : [];
+}
+
+export function buildHandles(plan: Plan, annotation: Annotation, handleMode: HandleMode): Handle[] {
+  if (annotation.isHidden) return [];
   return getDefinition(annotation)
-    .getHandles(annotation, createPlanContext(plan))
+    .getHandles(annotation, createPlanContext(plan), handleMode)
     .map((handle) => ({ ...handle, color: annotation.color }));
 }

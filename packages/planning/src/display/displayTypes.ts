@@ -36,7 +36,8 @@ export interface DisplayItem {
 
 export interface Handle {
   id: string;
-  role: "point" | "rotation" | "pivot";
+  /** Dragging a `midpoint` inserts a vertex into an outline. */
+  role: "point" | "midpoint" | "rotation" | "pivot";
   point: Point;
   color: string;
 }

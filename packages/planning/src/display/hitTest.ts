@@ -8,6 +8,7 @@ import {
   isPointInBounds,
   isPointInPolygon,
 } from "../geometry/polygon";
+import { findAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { buildDisplayList } from "./displayList";
 import type { DisplayItem, Handle, Primitive } from "./displayTypes";
@@ -33,7 +34,7 @@ export function findHandleAtPoint(
   return nearestHandle;
 }
 
-/** Returns the annotations within touch distance, nearest first, then the cut of the bone there. */
+/** Returns the annotations within touch distance, nearest first. */
 export function findAnnotationIdsAtPoint(plan: Plan, point: Point, scale: number): string[] {
   const tolerancePx = TOUCH_RADIUS_PT / scale;
   const hits: { id: string; distancePx: number }[] = [];
@@ -42,15 +43,19 @@ export function findAnnotationIdsAtPoint(plan: Plan, point: Point, scale: number
     if (distancePx <= tolerancePx) hits.push({ id: item.id, distancePx });
   }
   // Reversed first, so that the topmost wins a tie.
-  const annotationIds = hits
+  return hits
     .reverse()
     .sort((first, second) => first.distancePx - second.distancePx)
     .map((hit) => hit.id);
+}
 
+/** Returns the cut whose fragment is drawn at `point`, unless that cut is hidden. */
+export function findCutIdAtPoint(plan: Plan, point: Point): string | null {
   const tree = getFragmentTree(plan.fragments);
   const fragmentId = findFragmentIdAtPoint(tree, point);
-  if (fragmentId !== null) annotationIds.push(tree.getFragment(fragmentId).cutId);
-  return annotationIds;
+  const cut =
+    fragmentId === null ? undefined : findAnnotation(plan, tree.getFragment(fragmentId).cutId);
+  return cut && !cut.isHidden ? cut.id : null;
 }
 
 function computeDistanceToItem(point: Point, item: DisplayItem, tolerancePx: number): number {

@@ -22,7 +22,7 @@ export function createCalibrationEditorState(
   const calibration = getCalibration(image);
   if (calibration !== null) {
     const line = createLine(calibration.start, calibration.end, {
-      ...createEditContext(plan, environment),
+      ...createEditContext(createEditorState(plan), environment),
       base: createAnnotationBase(plan, environment.createId(), "measurement", environment),
       fragmentId: environment.createId(),
       isSawSnappingEnabled: environment.isSawSnappingEnabled,

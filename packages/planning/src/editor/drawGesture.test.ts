@@ -65,5 +65,5 @@ it("removes the last placed point on undo", () => {
 
 it("magnifies the point under the finger", () => {
   const editor = startLine().sendPointer("down", [100, 100]).sendPointer("move", [130, 120]);
-  expect(getMagnifierPoint(editor.state.gesture, [])).toEqual({ x: 130, y: 120 });
+  expect(getMagnifierPoint(editor.state.gesture)).toEqual({ x: 130, y: 120 });
 });

@@ -1,16 +1,26 @@
+import { createPolyline } from "../annotations/graphics";
 import { buildHandles } from "../display/displayList";
-import type { Handle } from "../display/displayTypes";
-import type { Point } from "../geometry/point";
+import type { DisplayItem, Handle } from "../display/displayTypes";
+import { addPoints, subtractPoints, type Point } from "../geometry/point";
 import { findAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
-import type { EditorEnvironment, EditorState, Gesture } from "./editorState";
+import { collectPoints, isTracing } from "./drawGesture";
+import {
+  DEFAULT_STROKE_WIDTH_PT,
+  type Drawing,
+  type EditorEnvironment,
+  type EditorState,
+  type Gesture,
+} from "./editorState";
 import { DRAWING_TOOLS } from "./tools";
+
+type Colors = EditorEnvironment["colors"];
 
 /** Returns the points placed so far while drawing, or else the handles of the selection. */
 export function buildEditorHandles(
   plan: Plan,
   { drawing, selection }: Pick<EditorState, "drawing" | "selection">,
-  colors: EditorEnvironment["colors"],
+  colors: Colors,
 ): Handle[] {
   if (drawing !== null) {
     const color = colors[DRAWING_TOOLS[drawing.tool].colorCategory];
@@ -22,15 +32,40 @@ export function buildEditorHandles(
     }));
   }
   const selected = selection && findAnnotation(plan, selection.annotationId);
-  return selected ? buildHandles(plan, selected) : [];
+  return selected ? buildHandles(plan, selected, selection.handleMode) : [];
+}
+
+/** Returns the lines of an annotation that `plan` does not hold yet, for too few points. */
+export function buildDrawingPreview(
+  plan: Plan,
+  { drawing, gesture }: Pick<EditorState, "drawing" | "gesture">,
+  colors: Colors,
+): DisplayItem | null {
+  if (drawing === null || findAnnotation(plan, drawing.annotationId)) return null;
+  const shape = {
+    primitives: getPreviewPaths(drawing, gesture).map((path) => createPolyline(path)),
+    color: colors[DRAWING_TOOLS[drawing.tool].colorCategory],
+    strokeWidthPt: DEFAULT_STROKE_WIDTH_PT,
+    isDashed: false,
+    fillOpacity: 0,
+  };
+  return { id: drawing.annotationId, shapes: [shape], labels: [] };
+}
+
+function getPreviewPaths(drawing: Drawing, gesture: Gesture | null): (readonly Point[])[] {
+  if (gesture?.kind === "draw" && isTracing(drawing, gesture)) return [gesture.path];
+  const points = gesture?.kind === "draw" ? collectPoints(drawing, gesture) : drawing.placedPoints;
+  if (points.length < 2 || drawing.tool === "circleFromRim") return [];
+  const isConnected = drawing.tool !== "lineAngle" && drawing.tool !== "wedgeCut";
+  return [isConnected ? points : points.slice(0, 2)];
 }
 
 /** Returns the point that is being placed or dragged, which the finger hides. */
-export function getMagnifierPoint(
-  gesture: Gesture | null,
-  handles: readonly Handle[],
-): Point | null {
+export function getMagnifierPoint(gesture: Gesture | null): Point | null {
   if (gesture?.kind === "draw") return gesture.currentPoint;
   if (gesture?.kind !== "dragHandle" || gesture.handle.role === "rotation") return null;
-  return handles.find(({ id }) => id === gesture.handle.id)?.point ?? null;
+  const { handle, isDragging, startPoint, currentPoint } = gesture;
+  return isDragging
+    ? addPoints(handle.point, subtractPoints(currentPoint, startPoint))
+    : handle.point;
 }

@@ -1,5 +1,5 @@
-import type { EditContext } from "../annotations/definition";
-import { createPlanContext } from "../annotations/registry";
+import type { EditContext, HandleMode } from "../annotations/definition";
+import { createPlanContext, getDefinition } from "../annotations/registry";
 import type { Handle } from "../display/displayTypes";
 import type { Point } from "../geometry/point";
 import type { Annotation, AnnotationBase } from "../plan/annotationSchema";
@@ -23,6 +23,7 @@ export interface EditorEnvironment {
 export interface Selection {
   annotationId: string;
   handleId: string | null;
+  handleMode: HandleMode;
 }
 
 /** The annotation that a drawing tool is building. Its ids stay the same across drafts. */
@@ -31,22 +32,27 @@ export interface Drawing {
   annotationId: string;
   fragmentId: string;
   placedPoints: readonly Point[];
+  /** Whether the last input made no annotation, such as an outline with no area. */
+  isRejected: boolean;
 }
 
-interface GestureProgress {
+export interface DrawGesture {
+  kind: "draw";
+  startPoint: Point;
+  currentPoint: Point;
+  path: readonly Point[];
+  /** Screen points per image pixel. */
+  scale: number;
+}
+
+export type SelectGesture = {
   startPoint: Point;
   currentPoint: Point;
   /** Whether the finger has passed the drag threshold. */
   isDragging: boolean;
-}
+} & ({ kind: "pan" } | { kind: "dragBody" } | { kind: "dragHandle"; handle: Handle });
 
-export type Gesture = GestureProgress &
-  (
-    | { kind: "draw" }
-    | { kind: "pan" }
-    | { kind: "dragBody" }
-    | { kind: "dragHandle"; handle: Handle }
-  );
+export type Gesture = DrawGesture | SelectGesture;
 
 export interface EditorState {
   history: History<Plan>;
@@ -87,8 +93,24 @@ export function commitPlan(state: EditorState, plan: Plan): EditorState {
   return { ...cancelGesture(state), history: pushHistory(state.history, plan) };
 }
 
-export function createEditContext(plan: Plan, environment: EditorEnvironment): EditContext {
-  return { ...createPlanContext(plan), bladeRadiiMm: environment.bladeRadiiMm };
+/** Leaves any drawing tool. An id that is null, or not in the plan, selects nothing. */
+export function selectAnnotation(state: EditorState, annotationId: string | null): EditorState {
+  const annotation =
+    annotationId === null ? undefined : findAnnotation(state.history.present, annotationId);
+  const selection = annotation && {
+    annotationId: annotation.id,
+    handleId: null,
+    handleMode: getDefinition(annotation).initialHandleMode ?? "shape",
+  };
+  return { ...cancelGesture(state), drawing: null, selection: selection ?? null };
+}
+
+export function createEditContext(state: EditorState, environment: EditorEnvironment): EditContext {
+  return {
+    ...createPlanContext(state.history.present),
+    handleMode: state.selection?.handleMode ?? "shape",
+    bladeRadiiMm: environment.bladeRadiiMm,
+  };
 }
 
 export function createAnnotationBase(
@@ -103,6 +125,7 @@ export function createAnnotationBase(
     color: environment.colors[colorCategory],
     strokeWidth: DEFAULT_STROKE_WIDTH_PT,
     label: null,
+    isHidden: false,
     z: (plan.annotations.at(-1)?.z ?? 0) + 1,
     updatedAt: environment.getTimestamp(),
   };

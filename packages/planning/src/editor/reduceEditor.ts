@@ -1,26 +1,33 @@
 import type { Implant } from "@kerf/shared";
 
+import type { HandleMode } from "../annotations/definition";
 import { createPlacedImplant } from "../annotations/implant";
 import type { PointerEvent } from "../display/displayTypes";
 import type { Point } from "../geometry/point";
 import { applyAnnotationEdit, deleteAnnotation, findAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
+import { finishDrawing } from "./drawGesture";
 import {
   cancelGesture,
   commitPlan,
   createAnnotationBase,
+  selectAnnotation,
   type EditorEnvironment,
   type EditorState,
 } from "./editorState";
 import { redoHistory, undoHistory, type History } from "./history";
 import { reducePointerEvent } from "./reducePointerEvent";
 import { editSelection, nudgeSelection, type CreateEdit } from "./selectionEdits";
-import type { Tool } from "./tools";
+import { MIN_OUTLINE_POINT_COUNT, type Tool } from "./tools";
 
 export type EditorAction =
   | { type: "pointer"; event: PointerEvent }
   | { type: "selectTool"; tool: Tool }
   | { type: "selectAnnotation"; annotationId: string | null }
+  | { type: "setHandleMode"; handleMode: HandleMode }
+  /** Closes a tapped outline. `scale` is in screen points per image pixel. */
+  | { type: "finishOutline"; scale: number }
+  | { type: "setHidden"; annotationId: string; isHidden: boolean }
   | { type: "editSelection"; createEdit: CreateEdit }
   | { type: "nudgeSelection"; offset: Point }
   | { type: "deleteSelection" }
@@ -41,6 +48,12 @@ export function reduceEditor(
       return selectTool(state, action.tool, environment);
     case "selectAnnotation":
       return selectAnnotation(state, action.annotationId);
+    case "setHandleMode":
+      return setHandleMode(state, action.handleMode);
+    case "finishOutline":
+      return finishOutline(state, action.scale, environment);
+    case "setHidden":
+      return setHidden(state, action.annotationId, action.isHidden);
     case "editSelection":
       return editSelection(state, action.createEdit, environment);
     case "nudgeSelection":
@@ -62,12 +75,36 @@ function selectTool(state: EditorState, tool: Tool, environment: EditorEnvironme
   const deselectedState = selectAnnotation(state, null);
   if (tool === "select") return deselectedState;
   const ids = { annotationId: environment.createId(), fragmentId: environment.createId() };
-  return { ...deselectedState, drawing: { tool, ...ids, placedPoints: [] } };
+  return { ...deselectedState, drawing: { tool, ...ids, placedPoints: [], isRejected: false } };
 }
 
-function selectAnnotation(state: EditorState, annotationId: string | null): EditorState {
-  const selection = annotationId === null ? null : { annotationId, handleId: null };
-  return { ...cancelGesture(state), drawing: null, selection };
+function setHandleMode(state: EditorState, handleMode: HandleMode): EditorState {
+  const selection = state.selection && { ...state.selection, handleMode, handleId: null };
+  return { ...cancelGesture(state), selection };
+}
+
+function finishOutline(
+  state: EditorState,
+  scale: number,
+  environment: EditorEnvironment,
+): EditorState {
+  const { drawing } = state;
+  if (drawing?.tool !== "freeCut" || drawing.placedPoints.length < MIN_OUTLINE_POINT_COUNT)
+    return state;
+  return finishDrawing(state, drawing, drawing.placedPoints, scale, environment);
+}
+
+function setHidden(state: EditorState, annotationId: string, isHidden: boolean): EditorState {
+  const plan = state.history.present;
+  const annotation = findAnnotation(plan, annotationId);
+  if (annotation === undefined || annotation.isHidden === isHidden) return state;
+  const hiddenState = commitPlan(
+    state,
+    applyAnnotationEdit(plan, { annotation: { ...annotation, isHidden } }),
+  );
+  return state.selection?.annotationId === annotationId
+    ? selectAnnotation(hiddenState, null)
+    : hiddenState;
 }
 
 function deleteSelection(state: EditorState): EditorState {
@@ -94,7 +131,7 @@ function undoPlacedPoint(state: EditorState): EditorState | null {
   const { drawing } = state;
   if (drawing === null || drawing.placedPoints.length === 0) return null;
   const placedPoints = drawing.placedPoints.slice(0, -1);
-  return { ...cancelGesture(state), drawing: { ...drawing, placedPoints } };
+  return { ...cancelGesture(state), drawing: { ...drawing, placedPoints, isRejected: false } };
 }
 
 function restoreHistory(state: EditorState, history: History<Plan>): EditorState {

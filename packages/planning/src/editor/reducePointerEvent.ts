@@ -3,9 +3,10 @@ import { computeDistance, type Point } from "../geometry/point";
 import { finishDrawGesture, updateDrawGesture } from "./drawGesture";
 import {
   cancelGesture,
+  type DrawGesture,
   type EditorEnvironment,
   type EditorState,
-  type Gesture,
+  type SelectGesture,
 } from "./editorState";
 import { finishSelectGesture, startSelectGesture, updateSelectGesture } from "./selectGesture";
 
@@ -18,31 +19,39 @@ export function reducePointerEvent(
   environment: EditorEnvironment,
 ): EditorState {
   if (event.type === "cancel") return cancelGesture(state);
-  const { point, scale } = event;
-  const { drawing } = state;
+  const { type, point, scale } = event;
+  const { drawing, gesture } = state;
 
-  if (event.type === "down") {
+  if (type === "down") {
     if (drawing === null) return startSelectGesture(cancelGesture(state), point, scale);
-    const gesture: Gesture = {
+    const drawGesture: DrawGesture = {
       kind: "draw",
       startPoint: point,
       currentPoint: point,
-      isDragging: false,
+      path: [point],
+      scale,
     };
-    return updateDrawGesture(state, drawing, gesture, scale, environment);
+    return updateDrawGesture(state, drawing, drawGesture, environment);
   }
+  if (gesture === null) return state;
 
-  if (state.gesture === null) return state;
-  const gesture = advanceGesture(state.gesture, point, scale);
-  if (drawing === null) {
-    const movedState = updateSelectGesture(state, gesture, environment);
-    return event.type === "up" ? finishSelectGesture(movedState, gesture, scale) : movedState;
+  if (gesture.kind !== "draw") {
+    const selectGesture = advanceSelectGesture(gesture, point, scale);
+    const movedState = updateSelectGesture(state, selectGesture, environment);
+    return type === "up" ? finishSelectGesture(movedState, selectGesture, scale) : movedState;
   }
-  const movedState = updateDrawGesture(state, drawing, gesture, scale, environment);
-  return event.type === "up" ? finishDrawGesture(movedState, drawing, gesture, scale) : movedState;
+  if (drawing === null) return cancelGesture(state);
+  const drawGesture = { ...gesture, currentPoint: point, path: [...gesture.path, point] };
+  return type === "up"
+    ? finishDrawGesture(state, drawing, drawGesture, environment)
+    : updateDrawGesture(state, drawing, drawGesture, environment);
 }
 
-function advanceGesture(gesture: Gesture, currentPoint: Point, scale: number): Gesture {
+function advanceSelectGesture(
+  gesture: SelectGesture,
+  currentPoint: Point,
+  scale: number,
+): SelectGesture {
   // The canvas reports only the taps of a panning finger, with its own threshold.
   if (gesture.kind === "pan") return gesture;
   const distancePt = computeDistance(gesture.startPoint, currentPoint) * scale;

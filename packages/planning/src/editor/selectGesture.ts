@@ -1,14 +1,15 @@
 import { getDefinition } from "../annotations/registry";
 import { buildHandles } from "../display/displayList";
-import { findAnnotationIdsAtPoint, findHandleAtPoint } from "../display/hitTest";
+import { findAnnotationIdsAtPoint, findCutIdAtPoint, findHandleAtPoint } from "../display/hitTest";
 import { addPoints, subtractPoints, type Point } from "../geometry/point";
 import {
   cancelGesture,
   commitPlan,
   getSelectedAnnotation,
+  selectAnnotation,
   type EditorEnvironment,
   type EditorState,
-  type Gesture,
+  type SelectGesture,
 } from "./editorState";
 import { computeEditedPlan, type CreateEdit } from "./selectionEdits";
 
@@ -17,18 +18,27 @@ export function startSelectGesture(state: EditorState, point: Point, scale: numb
   const progress = { startPoint: point, currentPoint: point, isDragging: false };
   const plan = state.history.present;
   const selected = getSelectedAnnotation(state);
-  if (selected === undefined) return { ...state, gesture: { ...progress, kind: "pan" } };
+  const { selection } = state;
+  if (selected === undefined || selection === null)
+    return { ...state, gesture: { ...progress, kind: "pan" } };
 
-  const handle = findHandleAtPoint(buildHandles(plan, selected), point, scale);
+  const handle = findHandleAtPoint(
+    buildHandles(plan, selected, selection.handleMode),
+    point,
+    scale,
+  );
   if (handle !== null) return { ...state, gesture: { ...progress, kind: "dragHandle", handle } };
 
-  const isOnSelection = findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id);
+  const isOnSelection =
+    (selection.handleMode !== "outline" &&
+      findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id)) ||
+    (selection.handleMode === "fragment" && findCutIdAtPoint(plan, point) === selected.id);
   return { ...state, gesture: { ...progress, kind: isOnSelection ? "dragBody" : "pan" } };
 }
 
 export function updateSelectGesture(
   state: EditorState,
-  gesture: Gesture,
+  gesture: SelectGesture,
   environment: EditorEnvironment,
 ): EditorState {
   if (gesture.kind === "pan" || !gesture.isDragging) return { ...state, gesture };
@@ -38,12 +48,13 @@ export function updateSelectGesture(
 
 export function finishSelectGesture(
   state: EditorState,
-  gesture: Gesture,
+  gesture: SelectGesture,
   scale: number,
 ): EditorState {
   if (gesture.isDragging || gesture.kind === "dragHandle") {
-    // A rotation handle is never selected, so that the nudge arrows always translate.
-    const isPointHandle = gesture.kind === "dragHandle" && gesture.handle.role !== "rotation";
+    // Only handles that the nudge arrows can move by a pixel are selected.
+    const isPointHandle =
+      gesture.kind === "dragHandle" && ["point", "pivot"].includes(gesture.handle.role);
     const handleId = isPointHandle ? gesture.handle.id : null;
     return {
       ...(state.draft === null ? cancelGesture(state) : commitPlan(state, state.draft)),
@@ -51,12 +62,20 @@ export function finishSelectGesture(
     };
   }
 
-  const [annotationId] = findAnnotationIdsAtPoint(state.history.present, gesture.startPoint, scale);
-  const selection = annotationId === undefined ? null : { annotationId, handleId: null };
-  return { ...cancelGesture(state), selection };
+  const plan = state.history.present;
+  const [annotationId = findCutIdAtPoint(plan, gesture.startPoint)] = findAnnotationIdsAtPoint(
+    plan,
+    gesture.startPoint,
+    scale,
+  );
+  // A tap on the selection keeps its handle mode, and releases its selected handle.
+  if (state.selection !== null && state.selection.annotationId === annotationId) {
+    return { ...cancelGesture(state), selection: { ...state.selection, handleId: null } };
+  }
+  return selectAnnotation(state, annotationId);
 }
 
-function createDragEdit(gesture: Gesture): CreateEdit {
+function createDragEdit(gesture: SelectGesture): CreateEdit {
   const { startPoint, currentPoint } = gesture;
   const offset = subtractPoints(currentPoint, startPoint);
   return (annotation, context) => {

@@ -27,7 +27,7 @@ export function computeEditedPlan(
   const selected = state.selection && findAnnotation(plan, state.selection.annotationId);
   if (!selected) return null;
 
-  const context = createEditContext(plan, environment);
+  const context = createEditContext(state, environment);
   const { annotation, fragment } = createEdit(selected, context);
   const isUnchanged =
     dequal(annotation, selected) &&
@@ -57,7 +57,7 @@ export function nudgeSelection(
     state,
     (annotation, context) => {
       const definition = getDefinition(annotation);
-      const handle = buildHandles(state.history.present, annotation).find(
+      const handle = buildHandles(state.history.present, annotation, context.handleMode).find(
         ({ id }) => id === state.selection?.handleId,
       );
       return handle

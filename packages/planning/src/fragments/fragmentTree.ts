@@ -61,7 +61,7 @@ function buildFragmentTree(fragments: readonly CutFragment[]): FragmentTree {
 }
 
 /** Returns the fragment's movement relative to its parent. */
-function computeLocalMatrix({ rotDeg, pivot, dx, dy }: CutFragment): Matrix {
+export function computeLocalMatrix({ rotDeg, pivot, dx, dy }: CutFragment): Matrix {
   return composeMatrices(
     createRotationMatrix(rotDeg, pivot),
     createTranslationMatrix({ x: dx, y: dy }),

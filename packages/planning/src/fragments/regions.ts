@@ -19,6 +19,8 @@ interface RegionNode extends Region {
   /** The fragment that this one took its pixels from; null is the image. */
   sourceId: string | null;
   excludePolygons: Polygon[];
+  /** The entries of `excludePolygons` that a later child with `sharesPixels` may overlap. */
+  sharedPolygons: Set<Polygon>;
 }
 
 type RegionMap = ReadonlyMap<string | null, RegionNode>;
@@ -45,7 +47,12 @@ function getRegions(tree: FragmentTree): RegionMap {
   return cacheRegionsByTree(tree, [], () =>
     cacheRegionsByOutlines(
       tree.fragments[0]?.polygon ?? tree,
-      tree.fragments.flatMap(({ id, parentId, polygon }) => [id, parentId, polygon]),
+      tree.fragments.flatMap(({ id, parentId, polygon, excisedPolygon }) => [
+        id,
+        parentId,
+        polygon,
+        excisedPolygon,
+      ]),
       () => computeRegions(tree),
     ),
   );
@@ -53,25 +60,40 @@ function getRegions(tree: FragmentTree): RegionMap {
 
 /** Replays the cuts in order of creation: each takes its pixels from what its source still holds. */
 function computeRegions(tree: FragmentTree): RegionMap {
-  const regions = new Map<string | null, RegionNode>([
-    [null, { sourceId: null, includePolygons: [], excludePolygons: [] }],
-  ]);
+  const imageRegion: RegionNode = {
+    sourceId: null,
+    includePolygons: [],
+    excludePolygons: [],
+    sharedPolygons: new Set(),
+  };
+  const regions = new Map<string | null, RegionNode>([[null, imageRegion]]);
   for (const fragment of tree.fragments) {
-    const source = regions.get(fragment.parentId);
-    if (source === undefined) throw new Error(`parentId ${fragment.parentId} is not in the plan`);
-    regions.set(fragment.id, cutRegion(source, fragment));
+    // A wedge that adopted this fragment is newer than it, and is not where its pixels came from.
+    let sourceId = fragment.parentId;
+    while (sourceId !== null && !regions.has(sourceId))
+      sourceId = tree.getFragment(sourceId).parentId;
+    const source = regions.get(sourceId) ?? imageRegion;
+
+    regions.set(fragment.id, {
+      ...cutRegion(source, fragment),
+      sourceId,
+      sharedPolygons: new Set(),
+    });
     source.excludePolygons.push(fragment.polygon);
+    if (fragment.excisedPolygon !== null) source.excludePolygons.push(fragment.excisedPolygon);
+    if (fragment.sharesPixels) source.sharedPolygons.add(fragment.polygon);
   }
   return regions;
 }
 
-function cutRegion(source: Region, fragment: CutFragment): RegionNode {
+function cutRegion(source: RegionNode, fragment: CutFragment): Pick<RegionNode, keyof Region> {
   const bounds = getPolygonBounds(fragment.polygon);
   return {
-    sourceId: fragment.parentId,
     includePolygons: [...source.includePolygons, fragment.polygon],
-    excludePolygons: source.excludePolygons.filter((polygon) =>
-      doBoundsOverlap(bounds, getPolygonBounds(polygon)),
+    excludePolygons: source.excludePolygons.filter(
+      (polygon) =>
+        doBoundsOverlap(bounds, getPolygonBounds(polygon)) &&
+        !(fragment.sharesPixels && source.sharedPolygons.has(polygon)),
     ),
   };
 }

@@ -53,3 +53,21 @@ export function computeSignedAngleDeg(start: Point, vertex: Point, end: Point): 
     computeDirectionDeg(vertex, end) - computeDirectionDeg(vertex, start),
   );
 }
+
+/** Returns the angle at `vertex` in 0..180, or 0 when an arm has no length. */
+export function computeVertexAngleDeg(start: Point, vertex: Point, end: Point): number {
+  const firstArm = subtractPoints(start, vertex);
+  const secondArm = subtractPoints(end, vertex);
+  const sine = Math.abs(computeCrossProduct(firstArm, secondArm));
+  return convertRadiansToDegrees(Math.atan2(sine, computeDotProduct(firstArm, secondArm) + 0));
+}
+
+/** Returns the point at `fraction` of the way from `start` to `end`. */
+export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+  return addPoints(start, scalePoint(subtractPoints(end, start), fraction));
+}
+
+/** `points` must not be empty. */
+export function computeMeanPoint(points: readonly Point[]): Point {
+  return scalePoint(points.reduce(addPoints), 1 / points.length);
+}

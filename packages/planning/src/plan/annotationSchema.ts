@@ -11,6 +11,8 @@ const baseSchema = z.object({
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
   strokeWidth: z.number().positive().max(10),
   label: z.string().max(MAX_LABEL_LENGTH).nullable(),
+  /** Hides the lines and labels. A hidden cut still moves its bone. */
+  isHidden: z.boolean(),
   z: z.int(),
   updatedAt: z.iso.datetime(),
 });
@@ -18,6 +20,53 @@ const baseSchema = z.object({
 const lineSchema = baseSchema.extend({
   kind: z.literal("line"),
   points: z.tuple([anchoredPointSchema, anchoredPointSchema]),
+});
+
+const circleSchema = baseSchema.extend({
+  kind: z.literal("circle"),
+  /** The centre and a rim point, or three rim points. */
+  points: z.union([
+    z.tuple([anchoredPointSchema, anchoredPointSchema]),
+    z.tuple([anchoredPointSchema, anchoredPointSchema, anchoredPointSchema]),
+  ]),
+});
+
+const angleSchema = baseSchema.extend({
+  kind: z.literal("angle"),
+  /** The vertex is the second point. */
+  points: z.tuple([anchoredPointSchema, anchoredPointSchema, anchoredPointSchema]),
+  isTriangle: z.boolean(),
+});
+
+const lineAngleSchema = baseSchema.extend({
+  kind: z.literal("lineAngle"),
+  /** The ends of the first line, then of the second. */
+  points: z.tuple([
+    anchoredPointSchema,
+    anchoredPointSchema,
+    anchoredPointSchema,
+    anchoredPointSchema,
+  ]),
+});
+
+const freeDrawSchema = baseSchema.extend({
+  kind: z.literal("freeDraw"),
+  points: z.array(anchoredPointSchema).min(2),
+});
+
+/** Its outline is the polygon of its fragment. */
+const freeCutSchema = baseSchema.extend({ kind: z.literal("freeCut") });
+
+const wedgeCutSchema = baseSchema.extend({
+  kind: z.literal("wedgeCut"),
+  /** The apex, the end of the proximal arm and the end of the distal arm. */
+  points: z.tuple([pointSchema, pointSchema, pointSchema]),
+  /** `closing` removes the wedge; `opening` cuts along the proximal arm and opens the angle. */
+  correction: z.enum(["none", "closing", "opening"]),
+  /** Whether a closed wedge slides along the cut until the ends of its arms meet. */
+  areEndsAligned: z.boolean(),
+  /** Until the outline is edited, the fragment is everything beyond the cut. */
+  isOutlineEdited: z.boolean(),
 });
 
 const circularCutSchema = baseSchema.extend({
@@ -45,6 +94,12 @@ const implantAnnotationSchema = baseSchema.extend({
 
 export const annotationSchema = z.discriminatedUnion("kind", [
   lineSchema,
+  circleSchema,
+  angleSchema,
+  lineAngleSchema,
+  freeDrawSchema,
+  freeCutSchema,
+  wedgeCutSchema,
   circularCutSchema,
   implantAnnotationSchema,
 ]);

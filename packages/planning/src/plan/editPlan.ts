@@ -2,9 +2,10 @@ import type { AnnotationEdit, FindOwner } from "../annotations/definition";
 import { getDefinition } from "../annotations/registry";
 import { getFragmentTree } from "../fragments/fragmentTree";
 import { getRegion, isPointInRegion } from "../fragments/regions";
+import { addPoints } from "../geometry/point";
 import { isPointInPolygon } from "../geometry/polygon";
 import type { Annotation } from "./annotationSchema";
-import type { Plan } from "./planSchema";
+import type { CutFragment, Plan } from "./planSchema";
 
 export function findAnnotation(plan: Plan, annotationId: string): Annotation | undefined {
   return plan.annotations.find((annotation) => annotation.id === annotationId);
@@ -15,10 +16,12 @@ export function applyAnnotationEdit(plan: Plan, { annotation, fragment }: Annota
   const annotations = upsertById(plan.annotations, annotation);
   if (fragment === undefined) return { ...plan, annotations };
 
-  const editedPlan = { ...plan, annotations, fragments: upsertById(plan.fragments, fragment) };
+  let fragments = upsertById(plan.fragments, fragment);
   const previousFragment = getFragmentTree(plan.fragments).findFragmentOfCut(annotation.id);
-  if (previousFragment?.polygon === fragment.polygon) return editedPlan;
+  if (previousFragment?.polygon === fragment.polygon) return { ...plan, annotations, fragments };
 
+  if (annotation.kind === "wedgeCut") fragments = adoptDistalFragments(fragments, fragment);
+  const editedPlan = { ...plan, annotations, fragments };
   const region = getRegion(getFragmentTree(editedPlan.fragments), fragment.id);
   return reassignOwners(editedPlan, (point) => {
     if (point.fragmentId !== fragment.id && point.fragmentId !== region.sourceId) {
@@ -46,6 +49,19 @@ export function deleteAnnotation(plan: Plan, annotationId: string): Plan {
   return reassignOwners({ ...plan, annotations, fragments }, (point) =>
     point.fragmentId === id ? parentId : point.fragmentId,
   );
+}
+
+/** A wedge carries the earlier fragments beside it whose pivot is on its distal side. */
+function adoptDistalFragments(fragments: CutFragment[], wedge: CutFragment): CutFragment[] {
+  const wedgeIndex = fragments.indexOf(wedge);
+  return fragments.map((fragment, index) => {
+    const isCandidate =
+      index < wedgeIndex && [wedge.id, wedge.parentId].includes(fragment.parentId);
+    if (!isCandidate) return fragment;
+    const pivot = addPoints(fragment.pivot, { x: fragment.dx, y: fragment.dy });
+    const parentId = isPointInPolygon(pivot, wedge.polygon) ? wedge.id : wedge.parentId;
+    return parentId === fragment.parentId ? fragment : { ...fragment, parentId };
+  });
 }
 
 function reassignOwners(plan: Plan, findOwner: FindOwner): Plan {

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 export const MAX_IMAGE_SIDE_PX = 4096;
+export const MIN_GAMMA = 0.25;
+export const MAX_GAMMA = 4;
 export const MAX_IMAGE_NAME_LENGTH = 60;
 
 export const limbSideSchema = z.enum(["left", "right", "none"]);
@@ -33,6 +35,8 @@ export const planImageSchema = z.object({
 
   brightness: adjustmentSchema,
   contrast: adjustmentSchema,
+  /** Above 1 brightens the mid-tones. */
+  gamma: z.number().min(MIN_GAMMA).max(MAX_GAMMA),
   greyscale: z.boolean(),
   inverted: z.boolean(),
 
@@ -50,12 +54,13 @@ export type PlanImage = z.infer<typeof planImageSchema>;
 export type ImageOrientation = Pick<PlanImage, "mirrored" | "rotationDeg" | "cropRect">;
 export type ImageAdjustments = Pick<
   PlanImage,
-  "brightness" | "contrast" | "greyscale" | "inverted"
+  "brightness" | "contrast" | "gamma" | "greyscale" | "inverted"
 >;
 
 export const DEFAULT_IMAGE_ADJUSTMENTS: ImageAdjustments = {
   brightness: 0,
   contrast: 0,
+  gamma: 1,
   greyscale: false,
   inverted: false,
 };

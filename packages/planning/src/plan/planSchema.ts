@@ -11,6 +11,10 @@ const cutFragmentSchema = z.object({
   parentId: z.uuid().nullable(),
   /** In uncut-image pixels, like `pivot`. */
   polygon: z.array(pointSchema).min(3),
+  /** Bone that the cut removes, such as a closed wedge. */
+  excisedPolygon: z.array(pointSchema).min(3).nullable(),
+  /** Siblings that both have this keep the pixels where they overlap, as broken bone does. */
+  sharesPixels: z.boolean(),
   // The fragment is rotated by `rotDeg` about `pivot`, then translated by `dx` and `dy`.
   pivot: pointSchema,
   rotDeg: z.number(),

@@ -74,7 +74,11 @@ export class EditorDriver {
   }
 
   getHandlePoint(handleId: string): Point {
-    const handle = buildHandles(this.plan, this.selected).find(({ id }) => id === handleId);
+    const handle = buildHandles(
+      this.plan,
+      this.selected,
+      this.state.selection?.handleMode ?? "shape",
+    ).find(({ id }) => id === handleId);
     if (handle === undefined) throw new Error(`handleId ${handleId} is not on the selection`);
     return handle.point;
   }

@@ -1,5 +1,6 @@
 import {
   buildDisplayList,
+  buildDrawingPreview,
   buildEditorHandles,
   buildPixelLayers,
   getDisplayedPlan,
@@ -38,7 +39,10 @@ export function EditorCanvas({ store, ...canvasProps }: EditorCanvasProps): Reac
   );
   const { plan, drawing, selection, gesture } = view;
   const layers = useMemo(() => buildPixelLayers(plan), [plan]);
-  const items = useMemo(() => buildDisplayList(plan), [plan]);
+  const items = useMemo(() => {
+    const preview = buildDrawingPreview(plan, { drawing, gesture }, colors.canvas);
+    return preview ? [...buildDisplayList(plan), preview] : buildDisplayList(plan);
+  }, [plan, drawing, gesture]);
   const handles = useMemo(
     () => buildEditorHandles(plan, { drawing, selection }, colors.canvas),
     [plan, drawing, selection],
@@ -62,7 +66,7 @@ export function EditorCanvas({ store, ...canvasProps }: EditorCanvasProps): Reac
       items={items}
       handles={handles}
       selectedHandleId={selection?.handleId}
-      magnifierPoint={getMagnifierPoint(gesture, handles)}
+      magnifierPoint={getMagnifierPoint(gesture)}
       mmPerPx={image.mmPerPx}
       canDoubleTapFit={drawing === null}
       onPointerEvent={handlePointerEvent}
