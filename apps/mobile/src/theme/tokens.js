@@ -56,14 +56,25 @@ const darkPalette = {
   backdrop: "rgba(0, 0, 0, 0.6)",
 };
 
+/** Annotation colours. With the dark outline, each is visible on white bone and on black air. */
+const swatches = {
+  cyan: "#5FDCEC",
+  teal: "#3FB8C9",
+  green: "#8BE28B",
+  amber: "#FFC857",
+  coral: "#FF8A7A",
+  violet: "#C9A2FF",
+};
+
 const colors = {
   ...lightPalette,
   dark: darkPalette,
   canvas: {
     background: "#000000",
-    measurement: "#5FDCEC",
-    cut: "#FFC857",
-    implant: "#3FB8C9",
+    measurement: swatches.cyan,
+    cut: swatches.amber,
+    implant: swatches.teal,
+    swatches,
     outline: "rgba(14, 27, 44, 0.6)",
     labelBackground: "rgba(14, 27, 44, 0.88)",
   },
