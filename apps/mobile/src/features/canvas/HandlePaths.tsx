@@ -4,7 +4,12 @@ import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 
 import { colors } from "../../theme";
 import { AnimatedPath, OutlinedPath } from "./AnimatedPath";
-import { buildHandlePath, buildRotationArrowPath, HANDLE_RADII_PT } from "./handlePath";
+import {
+  buildHandlePath,
+  buildPlusPath,
+  buildRotationArrowPath,
+  HANDLE_RADII_PT,
+} from "./handlePath";
 import { formatCircle } from "./pathData";
 import { convertImageToScreen, type Viewport } from "./viewport";
 
@@ -22,18 +27,20 @@ function RingHandle({ handle: { role, point, color }, viewport }: HandleProps): 
   return <OutlinedPath pathData={pathData} color={color} widthPt={2} />;
 }
 
-function RotationHandle({ handle: { role, point, color }, viewport }: HandleProps): ReactElement {
+/** A filled handle with a symbol: an arrow to rotate, or a plus to insert a vertex. */
+function DiscHandle({ handle: { role, point, color }, viewport }: HandleProps): ReactElement {
   const discPathData = useDerivedValue(() =>
     buildHandlePath(role, convertImageToScreen(point, viewport.get())),
   );
-  const arrowPathData = useDerivedValue(() =>
-    buildRotationArrowPath(convertImageToScreen(point, viewport.get())),
-  );
+  const symbolPathData = useDerivedValue(() => {
+    const centre = convertImageToScreen(point, viewport.get());
+    return role === "midpoint" ? buildPlusPath(centre) : buildRotationArrowPath(centre);
+  });
   const { outline } = colors.canvas;
   return (
     <>
       <AnimatedPath pathData={discPathData} fill={color} stroke={outline} strokeWidth={1} />
-      <AnimatedPath pathData={arrowPathData} stroke={outline} strokeWidth={1.8} />
+      <AnimatedPath pathData={symbolPathData} stroke={outline} strokeWidth={1.8} />
     </>
   );
 }
@@ -50,10 +57,11 @@ export function HandlePaths({
   isSelected,
   ...props
 }: HandleProps & { isSelected: boolean }): ReactElement {
+  const isDisc = props.handle.role === "rotation" || props.handle.role === "midpoint";
   return (
     <>
       {isSelected && <SelectionRing {...props} />}
-      {props.handle.role === "rotation" ? <RotationHandle {...props} /> : <RingHandle {...props} />}
+      {isDisc ? <DiscHandle {...props} /> : <RingHandle {...props} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { formatArc, formatCircle, formatCross, formatPolyline } from "./pathData
 
 export const HANDLE_RADII_PT: Record<Handle["role"], number> = {
   point: 9,
+  midpoint: 7,
   pivot: 10,
   rotation: 15,
 };
@@ -11,6 +12,7 @@ export const HANDLE_RADII_PT: Record<Handle["role"], number> = {
 const ARROW_RADIUS_PT = 6.5;
 const ARROWHEAD_LENGTH_PT = 4;
 const PIVOT_CROSS_GAP_PT = 3;
+const PLUS_ARM_LENGTH_PT = 3.5;
 
 /** Returns the rim of a handle whose centre is at the screen point `centre`. */
 export function buildHandlePath(role: Handle["role"], centre: Point): string {
@@ -18,6 +20,11 @@ export function buildHandlePath(role: Handle["role"], centre: Point): string {
   const radiusPt = HANDLE_RADII_PT[role];
   const rim = formatCircle(centre, radiusPt);
   return role === "pivot" ? rim + formatCross(centre, PIVOT_CROSS_GAP_PT, radiusPt) : rim;
+}
+
+export function buildPlusPath(centre: Point): string {
+  "worklet";
+  return formatCross(centre, 0, PLUS_ARM_LENGTH_PT);
 }
 
 /** Returns an anticlockwise arrow that ends at the upper left of `centre`. */

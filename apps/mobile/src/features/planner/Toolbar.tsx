@@ -6,7 +6,18 @@ import { View } from "react-native";
 import { ToolButton } from "../../components/ui/ToolButton";
 import { TOOL_ICONS } from "./toolIcons";
 
-const TOOLBAR_ENTRIES = ["select", "line", "circularCut", "implant"] as const;
+const COLUMN_COUNT = 5;
+const TOOLBAR_ENTRIES = [
+  "select",
+  "line",
+  "circle",
+  "angle",
+  "freeDraw",
+  "freeCut",
+  "wedgeCut",
+  "circularCut",
+  "implant",
+] as const;
 
 interface ToolbarProps {
   onToolPress: (tool: Tool) => void;
@@ -17,15 +28,16 @@ interface ToolbarProps {
 export function Toolbar({ onToolPress, onImplantPress }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="toolbar" className="-mx-2.5 flex-row flex-wrap">
+    <View role="toolbar" className="-mx-2.5 flex-row flex-wrap gap-y-1">
       {TOOLBAR_ENTRIES.map((entry) => (
-        <ToolButton
-          key={entry}
-          icon={TOOL_ICONS[entry]}
-          label={t(`planner.tool.${entry}`)}
-          isSelected={entry === "select"}
-          onPress={() => (entry === "implant" ? onImplantPress() : onToolPress(entry))}
-        />
+        <View key={entry} className="flex-row" style={{ width: `${100 / COLUMN_COUNT}%` }}>
+          <ToolButton
+            icon={TOOL_ICONS[entry]}
+            label={t(`planner.tool.${entry}`)}
+            isSelected={entry === "select"}
+            onPress={() => (entry === "implant" ? onImplantPress() : onToolPress(entry))}
+          />
+        </View>
       ))}
     </View>
   );

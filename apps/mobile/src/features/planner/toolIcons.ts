@@ -1,14 +1,31 @@
 import type { Tool } from "@kerf/planning";
+import Circle from "lucide-react-native/icons/circle";
+import CircleDot from "lucide-react-native/icons/circle-dot";
 import MousePointer2 from "lucide-react-native/icons/mouse-pointer-2";
+import Pencil from "lucide-react-native/icons/pencil";
 import Ruler from "lucide-react-native/icons/ruler";
+import Triangle from "lucide-react-native/icons/triangle";
 
+import { AngleIcon } from "../../components/icons/AngleIcon";
 import { CircularCutIcon } from "../../components/icons/CircularCutIcon";
+import { FreeCutIcon } from "../../components/icons/FreeCutIcon";
 import type { IconComponent } from "../../components/icons/Icon";
+import { LineAngleIcon } from "../../components/icons/LineAngleIcon";
 import { PlateIcon } from "../../components/icons/PlateIcon";
+import { WedgeCutIcon } from "../../components/icons/WedgeCutIcon";
 
+/** Every annotation kind is also a key. */
 export const TOOL_ICONS: Record<Tool | "implant", IconComponent> = {
   select: MousePointer2,
   line: Ruler,
+  circle: CircleDot,
+  circleFromRim: Circle,
+  angle: AngleIcon,
+  triangle: Triangle,
+  lineAngle: LineAngleIcon,
+  freeDraw: Pencil,
+  freeCut: FreeCutIcon,
+  wedgeCut: WedgeCutIcon,
   circularCut: CircularCutIcon,
   implant: PlateIcon,
 };

@@ -1,23 +1,53 @@
 import { NudgeControls } from "../../editor/NudgeControls";
 import { BladeControls } from "./BladeControls";
-import { FragmentRotationControl } from "./FragmentRotationControl";
+import { FragmentControls } from "./FragmentControls";
 import { ImplantControls } from "./ImplantControls";
+import { OutlineHint } from "./OutlineHint";
 import type { SelectionProps, SelectionTab } from "./selectionTypes";
+import { StyleControls } from "./StyleControls";
+import { WedgeControls } from "./WedgeControls";
 
 export function getSelectionTabs(props: SelectionProps): SelectionTab[] {
-  return [...getKindTabs(props), { name: "nudge", content: <NudgeControls store={props.store} /> }];
+  return [
+    ...getKindTabs(props),
+    { name: "nudge", content: <NudgeControls store={props.store} /> },
+    { name: "style", areFiguresHidden: true, content: <StyleControls {...props} /> },
+  ];
 }
 
-function getKindTabs({ annotation, ...props }: SelectionProps): SelectionTab[] {
+function getKindTabs(props: SelectionProps): SelectionTab[] {
+  const { annotation } = props;
   switch (annotation.kind) {
     case "line":
+    case "circle":
+    case "angle":
+    case "lineAngle":
+    case "freeDraw":
       return [];
+    case "freeCut":
+      return getFragmentTabs(props);
+    case "wedgeCut":
+      return [
+        {
+          name: "wedge",
+          handleMode: "shape",
+          content: <WedgeControls {...props} annotation={annotation} />,
+        },
+        ...getFragmentTabs(props),
+      ];
     case "circularCut":
       return [
-        { name: "rotate", content: <FragmentRotationControl {...props} annotation={annotation} /> },
+        { name: "rotate", content: <FragmentControls {...props} /> },
         { name: "blade", content: <BladeControls {...props} annotation={annotation} /> },
       ];
     case "implant":
       return [{ name: "rotate", content: <ImplantControls {...props} annotation={annotation} /> }];
   }
+}
+
+function getFragmentTabs(props: SelectionProps): SelectionTab[] {
+  return [
+    { name: "move", handleMode: "fragment", content: <FragmentControls {...props} /> },
+    { name: "outline", handleMode: "outline", areFiguresHidden: true, content: <OutlineHint /> },
+  ];
 }

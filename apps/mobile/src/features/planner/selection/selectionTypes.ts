@@ -1,4 +1,4 @@
-import type { Annotation, Plan } from "@kerf/planning";
+import type { Annotation, HandleMode, Plan } from "@kerf/planning";
 import type { ReactNode } from "react";
 
 import type { EditorStore } from "../../editor/editorStore";
@@ -11,6 +11,9 @@ export interface SelectionProps<Kind extends Annotation = Annotation> {
 
 /** One page of controls in the selection panel. */
 export interface SelectionTab {
-  name: "rotate" | "blade" | "nudge";
+  name: "wedge" | "move" | "outline" | "rotate" | "blade" | "nudge" | "style";
+  /** Without it, the tab keeps the current handles and the selected one. */
+  handleMode?: HandleMode;
+  areFiguresHidden?: boolean;
   content: ReactNode;
 }

@@ -1,0 +1,45 @@
+import {
+  getFragmentOfCut,
+  getFragmentTree,
+  hasFragmentMoved,
+  resetFragment,
+  setFragmentRotation,
+} from "@kerf/planning";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "../../../components/ui/Button";
+import { Text } from "../../../components/ui/Text";
+import { RotationControl } from "./RotationControl";
+import type { SelectionProps } from "./selectionTypes";
+
+/** Rotates and resets the fragment of the selected cut. */
+export function FragmentControls({ store, plan, annotation }: SelectionProps): ReactElement {
+  const { t } = useTranslation();
+  const fragment = getFragmentOfCut(getFragmentTree(plan.fragments), annotation.id);
+  const hintName = annotation.kind === "circularCut" ? "arcHint" : "moveHint";
+
+  function handleRotationChange(rotationDeg: number): void {
+    const edit = { annotation, fragment: setFragmentRotation(fragment, rotationDeg) };
+    store.dispatch({ type: "editSelection", createEdit: () => edit });
+  }
+
+  return (
+    <>
+      <RotationControl rotationDeg={fragment.rotDeg} onChange={handleRotationChange} />
+      <View className="flex-row items-center gap-3">
+        <Text variant="secondary" className="flex-1">
+          {t(`planner.fragment.${hintName}`)}
+        </Text>
+        <Button
+          label={t("planner.fragment.reset")}
+          variant="secondary"
+          isCompact
+          isDisabled={!hasFragmentMoved(fragment)}
+          onPress={() => store.dispatch({ type: "editSelection", createEdit: resetFragment })}
+        />
+      </View>
+    </>
+  );
+}
