@@ -1,0 +1,94 @@
+import { describe, expect, it } from "vitest";
+
+import { buildPixelLayers } from "../fragments/pixelLayers";
+import { transformPoint } from "../geometry/matrix";
+import { computeSignedArea } from "../geometry/outline";
+import { EditorDriver } from "../testing/editorDriver";
+import { resetFragment } from "./registry";
+
+const SQUARE = [
+  [100, 100],
+  [300, 100],
+  [300, 300],
+  [100, 300],
+];
+
+function tapOutline(...positions) {
+  return new EditorDriver()
+    .draw("freeCut", ...positions)
+    .dispatch({ type: "finishOutline", scale: 1 });
+}
+
+function getArea({ plan }) {
+  return Math.abs(computeSignedArea(plan.fragments[0].polygon));
+}
+
+function getPlannedPosition({ plan }, x, y) {
+  const point = transformPoint(buildPixelLayers(plan)[1].matrix, { x, y });
+  return [Math.round(point.x), Math.round(point.y)];
+}
+
+describe("outline", () => {
+  it("closes on a tap at its first point", () => {
+    expect(getArea(new EditorDriver().draw("freeCut", ...SQUARE, [105, 103]))).toBe(40_000);
+  });
+
+  it("cannot be finished with two points", () => {
+    expect(tapOutline([100, 100], [300, 100]).plan.fragments).toEqual([]);
+  });
+
+  it("is rejected when it has no area", () => {
+    expect(tapOutline([100, 100], [200, 101], [300, 100]).state.drawing.isRejected).toBe(true);
+  });
+
+  it("is the whole square when its corners are tapped in a crossing order", () => {
+    expect(getArea(tapOutline([100, 100], [300, 300], [300, 100], [100, 300]))).toBe(40_000);
+  });
+
+  it("loses the tails of a trace that overshoots its start", () => {
+    const editor = new EditorDriver().selectTool("freeCut");
+    editor.drag([60, 100], [300, 100], [300, 300], [100, 300], [100, 60]);
+    expect(Math.min(...editor.plan.fragments[0].polygon.map(({ x }) => x))).toBeCloseTo(100, -1);
+  });
+
+  it("is edited in the fragment's own pixels after a move", () => {
+    const editor = tapOutline(...SQUARE).drag([150, 230], [550, 230]);
+    editor
+      .dispatch({ type: "setHandleMode", handleMode: "outline" })
+      .dragHandle("vertex-0", [480, 90]);
+    expect(editor.plan.fragments[0].polygon[0]).toEqual({ x: 80, y: 90 });
+  });
+
+  it("gains a vertex when the middle of an edge is dragged", () => {
+    const editor = tapOutline(...SQUARE).dispatch({ type: "setHandleMode", handleMode: "outline" });
+    expect(getArea(editor.dragHandle("edge-0", [200, 50]))).toBe(45_000);
+  });
+});
+
+describe("fragment", () => {
+  it("shows its displacement after a drag", () => {
+    const editor = tapOutline(...SQUARE).drag([150, 230], [180, 270]);
+    expect(editor.getValues()).toEqual({ rotation: "0.0°", displacement: "5.0 mm" });
+  });
+
+  it("rotates about a pivot that was moved", () => {
+    const editor = tapOutline(...SQUARE)
+      .dragHandle("pivot", [300, 300])
+      .dragHandle("rotation", [500, 100]);
+    expect(getPlannedPosition(editor, 100, 300)).toEqual([300, 100]);
+  });
+
+  it("stays where it is when its pivot moves", () => {
+    const editor = tapOutline(...SQUARE).dragHandle("rotation", [260, 50]);
+    const expectedPosition = getPlannedPosition(editor, 100, 300);
+    expect(getPlannedPosition(editor.dragHandle("pivot", [600, 600]), 100, 300)).toEqual(
+      expectedPosition,
+    );
+  });
+
+  it("returns to its bone on reset", () => {
+    const editor = tapOutline(...SQUARE).drag([150, 230], [180, 270]);
+    editor.dispatch({ type: "editSelection", createEdit: resetFragment });
+    expect(getPlannedPosition(editor, 100, 300)).toEqual([100, 300]);
+  });
+});
