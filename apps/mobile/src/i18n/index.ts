@@ -12,6 +12,7 @@ import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
 import planner from "./en/planner.json";
 import projects from "./en/projects.json";
+import settings from "./en/settings.json";
 
 const translation = {
   calibration,
@@ -22,6 +23,7 @@ const translation = {
   implants,
   planner,
   projects,
+  settings,
 };
 
 declare module "i18next" {

@@ -21,3 +21,11 @@ it("reads a value of the wrong type as the default", async () => {
   );
   expect((await openStorage(services)).getPreference("isSawSnappingEnabled")).toBe(false);
 });
+
+it("reads an empty blade list as the default", async () => {
+  const services = createFakeStorageServices();
+  services.keyValueStore.setString("preference:bladeRadiiMm", '{"schemaVersion":1,"data":[]}');
+  expect((await openStorage(services)).getPreference("bladeRadiiMm")).toEqual([
+    12, 15, 18, 21, 24, 27, 30,
+  ]);
+});

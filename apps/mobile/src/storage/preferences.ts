@@ -1,7 +1,8 @@
-import { phaseSchema } from "@kerf/planning";
+import { DEFAULT_BLADE_RADII_MM, phaseSchema } from "@kerf/planning";
 import { z } from "zod";
 
 import type { KeyValueStore } from "../services/keyValueStore";
+import { colors } from "../theme/tokens";
 import { createRecordStore, type RecordStore } from "./recordStore";
 import type { Storage } from "./storageTypes";
 
@@ -12,6 +13,10 @@ export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 export interface Preferences {
   isDisclaimerAccepted: boolean;
   isSawSnappingEnabled: boolean;
+  /** The radii that circular cuts snap to. Never empty. */
+  bladeRadiiMm: readonly number[];
+  /** The hex colour of new measurements. */
+  defaultLineColor: string;
   /** The destination of a photo, kept because Android can destroy the activity during a capture. */
   pendingCapture: PendingCapture | null;
 }
@@ -21,6 +26,8 @@ export type PreferenceName = keyof Preferences;
 const DEFAULT_PREFERENCES: Preferences = {
   isDisclaimerAccepted: false,
   isSawSnappingEnabled: false,
+  bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
+  defaultLineColor: colors.canvas.measurement,
   pendingCapture: null,
 };
 
@@ -34,6 +41,8 @@ export function createPreferenceAccessors(
   const stores: { [Name in PreferenceName]: RecordStore<Preferences[Name]> } = {
     isDisclaimerAccepted: createStore(z.boolean()),
     isSawSnappingEnabled: createStore(z.boolean()),
+    bladeRadiiMm: createStore(z.array(z.number().positive()).min(1).readonly()),
+    defaultLineColor: createStore(z.string().regex(/^#[0-9A-F]{6}$/i)),
     pendingCapture: createStore(pendingCaptureSchema.nullable()),
   };
 

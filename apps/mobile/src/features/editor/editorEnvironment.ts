@@ -1,4 +1,4 @@
-import { DEFAULT_BLADE_RADII_MM, type EditorEnvironment } from "@kerf/planning";
+import type { EditorEnvironment } from "@kerf/planning";
 import { v4 as createUuid } from "uuid";
 
 import type { Storage } from "../../storage";
@@ -9,8 +9,8 @@ export function createEditorEnvironment(storage: Storage): EditorEnvironment {
   return {
     createId: () => createUuid(),
     getTimestamp: () => new Date().toISOString(),
-    colors: colors.canvas,
-    bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
+    colors: { ...colors.canvas, measurement: storage.getPreference("defaultLineColor") },
+    bladeRadiiMm: storage.getPreference("bladeRadiiMm"),
     isSawSnappingEnabled: storage.getPreference("isSawSnappingEnabled"),
   };
 }

@@ -1,11 +1,13 @@
 import type { PlanImage } from "@kerf/planning";
 import { router } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../../components/icons/Icon";
+import { Badge } from "../../components/ui/Badge";
 import { Card } from "../../components/ui/Card";
 import { Text } from "../../components/ui/Text";
 import { colors } from "../../theme";
@@ -21,7 +23,7 @@ interface ImageCardProps {
 export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactElement {
   const { t } = useTranslation();
   const isCalibrated = image.mmPerPx !== null;
-  const status = t(isCalibrated ? "projects.calibrated" : "projects.notCalibrated");
+  const date = formatRelativeDate(image.createdAt);
 
   return (
     <Card className="" style={{ flexGrow: 1 }}>
@@ -39,9 +41,14 @@ export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactEleme
           <Text variant="title" numberOfLines={2}>
             {image.name}
           </Text>
-          <Text variant="secondary" color={isCalibrated ? "textSecondary" : "warning"}>
-            {`${status} · ${formatRelativeDate(image.createdAt)}`}
+          <Text variant="secondary">
+            {isCalibrated ? `${t("projects.calibrated")} · ${date}` : date}
           </Text>
+          {!isCalibrated && (
+            <View className="mt-1.5">
+              <Badge tone="warning" icon={TriangleAlert} label={t("projects.notCalibrated")} />
+            </View>
+          )}
         </View>
         <View className="absolute left-2.5 right-11 top-2.5 flex-row flex-wrap gap-1">
           <ImageBadges image={image} />

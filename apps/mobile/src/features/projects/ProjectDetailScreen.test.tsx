@@ -92,6 +92,24 @@ it("reports an unreadable image", async () => {
   expect(await screen.findByText(/1 image cannot be opened/)).toBeVisible();
 });
 
+it("deletes only the unreadable image after confirmation", async () => {
+  const { app, imageIds } = await renderProjectDetail(["Lateral", "Caudocranial"]);
+  app.services.keyValueStore.setString(`image:${imageIds[0]}`, "{");
+  app.restart(app.getPathname());
+
+  await pressButton("Delete…");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(screen.queryByText(/1 image cannot be opened/)).toBeNull());
+  expect(screen.getByText("Caudocranial")).toBeOnTheScreen();
+});
+
+it("marks an uncalibrated image", async () => {
+  await renderProjectDetail();
+
+  expect(screen.getByRole("button", { name: "Not calibrated" })).toHaveTextContent(/Lateral/);
+});
+
 it("reports a project that does not exist", async () => {
   const services = await createServicesWithAcceptedDisclaimer();
 

@@ -13,26 +13,20 @@ import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { Card } from "../../components/ui/Card";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { IconButton } from "../../components/ui/IconButton";
-import { Notice } from "../../components/ui/Notice";
+import { SectionHeading } from "../../components/ui/SectionHeading";
 import { Text } from "../../components/ui/Text";
-import { useProjectPlans, type Project } from "../../storage";
+import { useProjectPlans, useStorage, type Project } from "../../storage";
 import { AddImageSheet } from "../imageImport/AddImageSheet";
 import { ActionTile } from "./ActionTile";
 import { ImageGrid } from "./ImageGrid";
 import { PatientCard } from "./PatientCard";
 import { SharePlanTile } from "./SharePlanTile";
-
-function SectionHeading({ title }: { title: string }): ReactElement {
-  return (
-    <Text role="heading" variant="title" className="mt-2">
-      {title}
-    </Text>
-  );
-}
+import { UnreadableNotice } from "./UnreadableNotice";
 
 export function ProjectDetailScreen({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const storage = useStorage();
   const projectPlans = useProjectPlans(project.id);
   const [isAddImageSheetOpen, setIsAddImageSheetOpen] = useState(false);
 
@@ -40,7 +34,7 @@ export function ProjectDetailScreen({ project }: { project: Project }): ReactEle
     return <UnavailableScreen subject="project" reason="unreadable" />;
 
   const images = projectPlans.value.plans.map((plan) => plan.image);
-  const unreadableCount = projectPlans.value.unreadableImageIds.length;
+  const { unreadableImageIds } = projectPlans.value;
 
   return (
     <Screen>
@@ -68,14 +62,15 @@ export function ProjectDetailScreen({ project }: { project: Project }): ReactEle
           </View>
 
           <SectionHeading title={t("projects.detail.images")} />
-          {unreadableCount > 0 && (
-            <Notice
-              tone="warning"
-              message={t("projects.detail.unreadable", { count: unreadableCount })}
+          {unreadableImageIds.length > 0 && (
+            <UnreadableNotice
+              subject="image"
+              ids={unreadableImageIds}
+              onDelete={(imageId) => storage.deleteImage(project.id, imageId)}
             />
           )}
           {images.length > 0 && <ImageGrid images={images} />}
-          {images.length + unreadableCount === 0 && (
+          {images.length + unreadableImageIds.length === 0 && (
             <Card className="">
               <EmptyState
                 icon={Bone}

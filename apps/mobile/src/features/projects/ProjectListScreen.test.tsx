@@ -118,6 +118,19 @@ it("reports an unreadable project", async () => {
   expect(await screen.findByText(/1 project cannot be opened/)).toBeVisible();
 });
 
+it("deletes an unreadable project after confirmation", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  services.keyValueStore.setString(`project:${project.id}`, "{");
+  renderApp({ services });
+
+  await pressButton("Delete…");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(screen.queryByText(/1 project cannot be opened/)).toBeNull());
+  expect(services.keyValueStore.getString(`project:${project.id}`)).toBeUndefined();
+});
+
 it("returns to the list from an unknown link", async () => {
   renderApp({ services: await createServicesWithAcceptedDisclaimer(), initialUrl: "/unknown" });
 

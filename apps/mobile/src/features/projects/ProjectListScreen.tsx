@@ -8,15 +8,15 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "../../components/layout/Screen";
+import { TabHeader } from "../../components/layout/TabHeader";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { Notice } from "../../components/ui/Notice";
-import { useProjectList } from "../../storage";
+import { useProjectList, useStorage } from "../../storage";
 import { shadows } from "../../theme";
 import { filterProjects, type ProjectFilter } from "./filterProjects";
 import { ProjectFilterBar } from "./ProjectFilterBar";
 import { ProjectList } from "./ProjectList";
-import { ProjectListHeader } from "./ProjectListHeader";
+import { UnreadableNotice } from "./UnreadableNotice";
 
 const EMPTY_FILTER: ProjectFilter = { query: "", procedure: null };
 const FLOATING_BUTTON_CLEARANCE_PT = 96;
@@ -24,10 +24,10 @@ const FLOATING_BUTTON_CLEARANCE_PT = 96;
 export function ProjectListScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const storage = useStorage();
   const { projects, unreadableProjectIds } = useProjectList();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const hasProjects = projects.length > 0;
-  const paddingBottom = insets.bottom + FLOATING_BUTTON_CLEARANCE_PT;
 
   function handleNewProjectPress(): void {
     // A filter that is left in place could hide the new project.
@@ -42,7 +42,10 @@ export function ProjectListScreen(): ReactElement {
   const emptyState = (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: hasProjects ? 0 : 1, paddingBottom }}
+      contentContainerStyle={{
+        flexGrow: hasProjects ? 0 : 1,
+        paddingBottom: FLOATING_BUTTON_CLEARANCE_PT,
+      }}
     >
       {hasProjects ? (
         <EmptyState
@@ -70,12 +73,13 @@ export function ProjectListScreen(): ReactElement {
 
   return (
     <Screen>
-      <ProjectListHeader />
+      <TabHeader title={t("projects.list.title")} />
       {unreadableProjectIds.length > 0 && (
         <View className="px-5 pt-4">
-          <Notice
-            tone="warning"
-            message={t("projects.list.unreadable", { count: unreadableProjectIds.length })}
+          <UnreadableNotice
+            subject="project"
+            ids={unreadableProjectIds}
+            onDelete={storage.deleteProject}
           />
         </View>
       )}
@@ -83,12 +87,12 @@ export function ProjectListScreen(): ReactElement {
       <ProjectList
         projects={filterProjects(projects, filter)}
         emptyState={emptyState}
-        paddingBottom={paddingBottom}
+        paddingBottom={FLOATING_BUTTON_CLEARANCE_PT}
       />
       {hasProjects && (
         <View
           className="absolute rounded-control bg-surface"
-          style={[shadows.floating, { right: insets.right + 20, bottom: insets.bottom + 20 }]}
+          style={[shadows.floating, { right: insets.right + 20, bottom: 20 }]}
         >
           {newProjectButton}
         </View>

@@ -1,5 +1,4 @@
 import {
-  DEFAULT_BLADE_RADII_MM,
   findAdjacentBladeRadiusMm,
   formatQuantity,
   measureLength,
@@ -10,6 +9,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Stepper } from "../../../components/ui/Stepper";
+import { usePreference } from "../../../storage";
 import { SawSnappingSwitch } from "../SawSnappingSwitch";
 import type { SelectionProps } from "./selectionTypes";
 
@@ -24,6 +24,7 @@ export function BladeControls({
   annotation: cut,
 }: SelectionProps<AnnotationOfKind<"circularCut">>): ReactElement {
   const { t } = useTranslation();
+  const bladeRadiiMm = usePreference("bladeRadiiMm");
   const { mmPerPx } = plan.image;
   const isSnapping = cut.bladeRadiusMm !== null;
   const radius = measureLength(cut.radiusPx, mmPerPx);
@@ -42,7 +43,7 @@ export function BladeControls({
 
   function stepBlade(direction: -1 | 1): void {
     const radiusMm = cut.bladeRadiusMm ?? radius.value;
-    setRadius(findAdjacentBladeRadiusMm(DEFAULT_BLADE_RADII_MM, radiusMm, direction));
+    setRadius(findAdjacentBladeRadiusMm(bladeRadiiMm, radiusMm, direction));
   }
 
   return (

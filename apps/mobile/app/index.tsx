@@ -1,1 +1,0 @@
-export { ProjectListScreen as default } from "../src/features/projects/ProjectListScreen";
