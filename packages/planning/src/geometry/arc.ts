@@ -23,7 +23,8 @@ export function computeArcPoint(arc: Arc, fraction: number): Point {
 }
 
 export function sampleArc(arc: Arc): Point[] {
-  const intervalCount = Math.max(1, Math.ceil(arc.sweepDeg / SAMPLE_INTERVAL_DEG));
+  // An even count makes the middle of the arc one of the samples.
+  const intervalCount = 2 * Math.max(1, Math.ceil(arc.sweepDeg / SAMPLE_INTERVAL_DEG / 2));
   return Array.from({ length: intervalCount + 1 }, (_, index) =>
     computeArcPoint(arc, index / intervalCount),
   );
