@@ -8,6 +8,8 @@ interface DeleteDialogProps {
   isOpen: boolean;
   title: string;
   message: string;
+  /** Replaces the default error, which says that nothing was deleted. */
+  failureMessage?: string;
   onDelete: () => Promise<void>;
   onClose: () => void;
 }
@@ -17,6 +19,7 @@ export function DeleteDialog({
   isOpen,
   title,
   message,
+  failureMessage,
   onDelete,
   onClose,
 }: DeleteDialogProps): ReactElement {
@@ -34,7 +37,7 @@ export function DeleteDialog({
       confirmLabel={t("common.delete")}
       isDestructive
       isPending={deletion.isPending}
-      errorMessage={deletion.hasFailed ? t("projects.deleteFailed") : undefined}
+      errorMessage={deletion.hasFailed ? (failureMessage ?? t("projects.deleteFailed")) : undefined}
       onConfirm={deletion.run}
       onCancel={() => {
         deletion.reset();

@@ -31,6 +31,7 @@ export function UnreadableNotice({ subject, ids, onDelete }: UnreadableNoticePro
         isOpen={isDialogOpen}
         title={t(`projects.unreadable.${subject}.deleteTitle`, { count })}
         message={t(`projects.unreadable.${subject}.deleteMessage`, { count })}
+        failureMessage={t("projects.unreadable.deleteFailed")}
         onDelete={deleteRecords}
         onClose={() => setIsDialogOpen(false)}
       />

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
-import { pressButton } from "../../../../../dev/testing/renderEditor";
 import { renderApp } from "../../../../../dev/testing/renderApp";
+import { pressButton } from "../../../../../dev/testing/renderEditor";
 import { openStorage } from "../../storage";
 import { createEditorEnvironment } from "../editor/editorEnvironment";
 
