@@ -8,6 +8,7 @@ import calibration from "./en/calibration.json";
 import canvas from "./en/canvas.json";
 import common from "./en/common.json";
 import exportTranslations from "./en/export.json";
+import image from "./en/image.json";
 import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
 import planner from "./en/planner.json";
@@ -19,6 +20,7 @@ const translation = {
   canvas,
   common,
   export: exportTranslations,
+  image,
   imageImport,
   implants,
   planner,

@@ -7,7 +7,13 @@ import { getImageFileUris, getProjectDirectory, getProjectFilePath } from "./pat
 import { writeToProject } from "./projectWrite";
 import { readImageIds, readPlan } from "./queries";
 import { getRecordCopy } from "./recordCopies";
-import type { ImageChanges, NewImage, NewImageFiles } from "./storageTypes";
+import type {
+  ImageChanges,
+  NewImage,
+  NewImageFiles,
+  ProcessedFiles,
+  ProcessedFileUris,
+} from "./storageTypes";
 
 function requireImageIds(database: Database, projectId: string): string[] {
   return requireValue(readImageIds(database, projectId), database.imageLists.getKey(projectId));
@@ -20,6 +26,23 @@ export function requirePlan(database: Database, imageId: string): Plan {
 /** Returns the extension with its dot, or "" if the file name has none. */
 function getExtension(path: string): string {
   return /\.[^./]+$/.exec(path)?.[0] ?? "";
+}
+
+function createProcessedFileUris(prefix: string, files: ProcessedFiles): ProcessedFileUris {
+  return {
+    processedUri: `${prefix}-processed${getExtension(files.processedPath)}`,
+    thumbnailUri: `${prefix}-thumbnail${getExtension(files.thumbnailPath)}`,
+  };
+}
+
+/** Copies, and does not move, so that the caller can retry with the same file. */
+function copyIntoProject(
+  database: Database,
+  projectId: string,
+  path: string,
+  fileUri: string,
+): Promise<void> {
+  return database.fileSystem.copyFile(path, getProjectFilePath(projectId, fileUri));
 }
 
 export async function addImage(
@@ -35,26 +58,36 @@ export async function addImage(
       ...newImage,
       id,
       sourceUri: `${id}-source${getExtension(sourcePath)}`,
-      processedUri: `${id}-processed${getExtension(processedPath)}`,
-      thumbnailUri: `${id}-thumbnail${getExtension(thumbnailPath)}`,
+      ...createProcessedFileUris(id, { processedPath, thumbnailPath }),
       createdAt: new Date().toISOString(),
     }),
   );
-  // Copied, not moved, so that the caller can retry with the same files.
-  const copyIntoProject = (path: string, fileUri: string) =>
-    database.fileSystem.copyFile(path, getProjectFilePath(projectId, fileUri));
 
   return writeToProject(database, projectId, {
     async commit() {
-      await copyIntoProject(sourcePath, plan.image.sourceUri);
-      await copyIntoProject(processedPath, plan.image.processedUri);
-      await copyIntoProject(thumbnailPath, plan.image.thumbnailUri);
+      await copyIntoProject(database, projectId, sourcePath, plan.image.sourceUri);
+      await copyIntoProject(database, projectId, processedPath, plan.image.processedUri);
+      await copyIntoProject(database, projectId, thumbnailPath, plan.image.thumbnailUri);
       await getRecordCopy(database, getProjectDirectory(projectId), database.plans, id).write(plan);
       database.plans.write(id, plan);
       database.imageLists.write(projectId, [...imageIds, id]);
       return plan;
     },
   });
+}
+
+export async function addProcessedFiles(
+  database: Database,
+  imageId: string,
+  files: ProcessedFiles,
+): Promise<ProcessedFileUris> {
+  const { projectId } = requirePlan(database, imageId).image;
+  const fileUris = createProcessedFileUris(createUuid(), files);
+  // The marker comes first, because no plan refers to the files until one is saved with them.
+  database.cleanupMarkers.write(projectId, true);
+  await copyIntoProject(database, projectId, files.processedPath, fileUris.processedUri);
+  await copyIntoProject(database, projectId, files.thumbnailPath, fileUris.thumbnailUri);
+  return fileUris;
 }
 
 export async function savePlan(database: Database, plan: Plan): Promise<void> {

@@ -1,7 +1,14 @@
 import { v4 as createUuid } from "uuid";
 
 import { createDatabase, type StorageServices } from "./database";
-import { addImage, deleteImage, requirePlan, savePlan, updateImage } from "./imageOperations";
+import {
+  addImage,
+  addProcessedFiles,
+  deleteImage,
+  requirePlan,
+  savePlan,
+  updateImage,
+} from "./imageOperations";
 import { createKeyedQueue } from "./keyedQueue";
 import { createPreferenceAccessors } from "./preferences";
 import { deleteProject } from "./projectDeletion";
@@ -53,6 +60,10 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     deleteProject: (id) => runWrite(id, () => deleteProject(database, id)),
 
     addImage: (image, files) => runWrite(image.projectId, () => addImage(database, image, files)),
+    async addProcessedFiles(imageId, files) {
+      const { projectId } = requirePlan(database, imageId).image;
+      return enqueueTask(projectId, () => addProcessedFiles(database, imageId, files));
+    },
     async updateImage(imageId, changes) {
       const { projectId } = requirePlan(database, imageId).image;
       await runWrite(projectId, () => updateImage(database, imageId, changes));

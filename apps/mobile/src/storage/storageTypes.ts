@@ -26,12 +26,17 @@ export type NewImage = Omit<
   "id" | "createdAt" | "sourceUri" | "processedUri" | "thumbnailUri"
 >;
 
-/** Three distinct files, by paths relative to the document directory: see `createTemporaryPath`. */
-export interface NewImageFiles {
-  sourcePath: string;
+/** Distinct files, by paths relative to the document directory: see `createTemporaryPath`. */
+export interface ProcessedFiles {
   processedPath: string;
   thumbnailPath: string;
 }
+
+export interface NewImageFiles extends ProcessedFiles {
+  sourcePath: string;
+}
+
+export type ProcessedFileUris = Pick<PlanImage, "processedUri" | "thumbnailUri">;
 
 export type ImageChanges = Partial<Pick<PlanImage, "name" | "phase" | "limbSide">>;
 
@@ -54,6 +59,8 @@ export interface Storage {
 
   /** Copies `files` into the project; the caller deletes the originals. */
   addImage(image: NewImage, files: NewImageFiles): Promise<Plan>;
+  /** Copies `files` into the project under new names. Start-up deletes them unless a plan uses them. */
+  addProcessedFiles(imageId: string, files: ProcessedFiles): Promise<ProcessedFileUris>;
   updateImage(imageId: string, changes: ImageChanges): Promise<void>;
   /** Rejects with `MissingRecordError` if the image was deleted. */
   savePlan(plan: Plan): Promise<void>;

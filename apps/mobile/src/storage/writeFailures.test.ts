@@ -55,6 +55,14 @@ const OPERATIONS: { name: string; run: Operation; stateAfter: string[] }[] = [
     stateAfter: ["Left TPLO (1): Saved"],
   },
   {
+    name: "addProcessedFiles, then savePlan",
+    async run({ storage, plan }, files) {
+      const fileUris = await storage.addProcessedFiles(plan.image.id, files);
+      await storage.savePlan(changeImage(plan, { ...fileUris, name: "Mirrored" }));
+    },
+    stateAfter: ["Left TPLO (1): Mirrored"],
+  },
+  {
     name: "deleteImage",
     run: ({ storage, project, plan }) => storage.deleteImage(project.id, plan.image.id),
     stateAfter: ["Left TPLO (0): "],

@@ -1,4 +1,11 @@
-import type { DisplayItem, Handle, PixelLayer, Point } from "@kerf/planning";
+import {
+  DEFAULT_IMAGE_ADJUSTMENTS,
+  type DisplayItem,
+  type Handle,
+  type ImageAdjustments,
+  type PixelLayer,
+  type Point,
+} from "@kerf/planning";
 import type { SkImage } from "@shopify/react-native-skia";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,11 +23,14 @@ import type { CanvasLayout, Size, Viewport } from "./viewport";
 
 export interface SceneContent {
   layers: readonly PixelLayer[];
+  adjustments?: ImageAdjustments;
   items?: readonly DisplayItem[];
   handles?: readonly Handle[];
   selectedHandleId?: string | null;
   /** The image pixel to magnify, or null for no magnifier. */
   magnifierPoint?: Point | null;
+  /** The items that pass near `magnifierPoint`. */
+  magnifierItems?: readonly DisplayItem[];
   /** The scale bar shows unless this is null. */
   mmPerPx?: number | null;
   /** The width of a button column over the right edge. Labels and the magnifier keep out of it. */
@@ -41,10 +51,12 @@ export function CanvasScene({
   layout: { imageSize, visibleSize },
   viewport,
   layers,
+  adjustments = DEFAULT_IMAGE_ADJUSTMENTS,
   items = [],
   handles = [],
   selectedHandleId = null,
   magnifierPoint = null,
+  magnifierItems = [],
   mmPerPx = null,
   rightInset = 0,
 }: CanvasSceneProps): ReactElement {
@@ -54,7 +66,7 @@ export function CanvasScene({
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.scene]}>
-      <PixelCanvas image={image} layers={layers} viewport={viewport} />
+      <PixelCanvas image={image} adjustments={adjustments} layers={layers} viewport={viewport} />
       <Svg {...canvasSize} style={StyleSheet.absoluteFill}>
         <ImageFrame imageSize={imageSize} viewport={viewport} />
         {items.map((item) => (
@@ -75,8 +87,9 @@ export function CanvasScene({
       <Magnifier
         point={magnifierPoint}
         image={image}
+        adjustments={adjustments}
         layers={layers}
-        items={items}
+        items={magnifierItems}
         availableWidthPt={canvasSize.width - rightInset}
         viewport={viewport}
       />

@@ -1,4 +1,4 @@
-import type { DisplayItem, PixelLayer, Point } from "@kerf/planning";
+import type { DisplayItem, ImageAdjustments, PixelLayer, Point } from "@kerf/planning";
 import type { SkImage } from "@shopify/react-native-skia";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -36,6 +36,7 @@ interface MagnifierProps {
   /** In image pixels; null hides the magnifier. */
   point: Point | null;
   image: SkImage;
+  adjustments: ImageAdjustments;
   layers: readonly PixelLayer[];
   items: readonly DisplayItem[];
   availableWidthPt: number;
@@ -46,6 +47,7 @@ interface MagnifierProps {
 export function Magnifier({
   point,
   image,
+  adjustments,
   layers,
   items,
   availableWidthPt,
@@ -61,7 +63,12 @@ export function Magnifier({
   });
   return (
     <Animated.View aria-hidden testID="magnifier" style={[styles.magnifier, positionStyle]}>
-      <PixelCanvas image={image} layers={point ? layers : NO_LAYERS} viewport={magnifierViewport} />
+      <PixelCanvas
+        image={image}
+        adjustments={adjustments}
+        layers={point ? layers : NO_LAYERS}
+        viewport={magnifierViewport}
+      />
       {point && (
         <Svg {...MAGNIFIER_SIZE} style={StyleSheet.absoluteFill}>
           {items.map((item) => (

@@ -1,4 +1,4 @@
-import type { PixelLayer } from "@kerf/planning";
+import type { ImageAdjustments, PixelLayer } from "@kerf/planning";
 import { Canvas, Group, type SkImage } from "@shopify/react-native-skia";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -9,6 +9,7 @@ import type { Viewport } from "./viewport";
 
 interface PixelCanvasProps {
   image: SkImage;
+  adjustments: ImageAdjustments;
   layers: readonly PixelLayer[];
   viewport: DerivedValue<Viewport>;
 }
@@ -16,6 +17,7 @@ interface PixelCanvasProps {
 /** Fills its parent with the radiograph as seen through `viewport`. */
 export const PixelCanvas = memo(function PixelCanvas({
   image,
+  adjustments,
   layers,
   viewport,
 }: PixelCanvasProps): ReactElement {
@@ -26,7 +28,7 @@ export const PixelCanvas = memo(function PixelCanvas({
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
-        <RadiographLayers image={image} layers={layers} />
+        <RadiographLayers image={image} adjustments={adjustments} layers={layers} />
       </Group>
     </Canvas>
   );

@@ -1,7 +1,9 @@
 import {
   createRotationMatrix,
   createTranslationMatrix,
+  DEFAULT_IMAGE_ADJUSTMENTS,
   IDENTITY_MATRIX,
+  type ImageAdjustments,
   type PixelLayer,
 } from "@kerf/planning";
 import { AlphaType, ColorType, Group, Skia } from "@shopify/react-native-skia";
@@ -37,6 +39,8 @@ const fragmentLayer = {
   excludePolygons: [],
 };
 
+const rotatedLayer = { ...fragmentLayer, matrix: createRotationMatrix(90, { x: 20, y: 20 }) };
+
 /** Each pixel holds its own position: red is x and green is y. */
 const sourcePixels = Uint8Array.from(
   Array.from({ length: SIDE_PX ** 2 }, (_, index) => [
@@ -47,12 +51,24 @@ const sourcePixels = Uint8Array.from(
   ]).flat(),
 );
 
-async function drawLayers(layers: PixelLayer[], translateX = 0) {
-  const image = Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(sourcePixels), SIDE_PX * 4)!;
+async function drawLayers(
+  layers: PixelLayer[],
+  {
+    translateX = 0,
+    adjustments = {} as Partial<ImageAdjustments>,
+    pixels = sourcePixels,
+    scale = 1,
+  } = {},
+) {
+  const image = Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(pixels), SIDE_PX * 4)!;
   const snapshot = await drawOffscreen(
     makeOffscreenSurface(SIDE_PX, SIDE_PX),
-    <Group transform={[{ translateX }]}>
-      <RadiographLayers image={image} layers={layers} />
+    <Group transform={[{ translateX }, { scale }]}>
+      <RadiographLayers
+        image={image}
+        adjustments={{ ...DEFAULT_IMAGE_ADJUSTMENTS, ...adjustments }}
+        layers={layers}
+      />
     </Group>,
   );
   return Array.from(snapshot.readPixels(0, 0, imageInfo)!);
@@ -69,8 +85,6 @@ beforeEach(() => {
 });
 
 describe("RadiographLayers", () => {
-  const rotatedLayer = { ...fragmentLayer, matrix: createRotationMatrix(90, { x: 20, y: 20 }) };
-
   it("draws a rotated fragment's own pixels at its new position", async () => {
     const pixels = await drawLayers([baseLayer, rotatedLayer]);
     expect(getPixel(pixels, 17, 32)).toEqual([32, 22, 200, 255]);
@@ -92,6 +106,53 @@ describe("RadiographLayers", () => {
 
   it("draws a fragment that has moved to negative coordinates", async () => {
     const movedLayer = { ...fragmentLayer, matrix: createTranslationMatrix({ x: -100, y: 0 }) };
-    expect(getPixel(await drawLayers([movedLayer], 100), 32, 22)).toEqual([32, 22, 200, 255]);
+    expect(getPixel(await drawLayers([movedLayer], { translateX: 100 }), 32, 22)).toEqual([
+      32, 22, 200, 255,
+    ]);
+  });
+});
+
+describe("adjustments", () => {
+  it.each([
+    [{ brightness: 40 }, [61, 81, 251, 255]],
+    [{ brightness: -40 }, [0, 0, 149, 255]],
+    [{ contrast: 100 }, [0, 0, 255, 255]],
+    [{ contrast: -50 }, [69, 79, 164, 255]],
+    [{ gamma: 2 }, [50, 87, 226, 255]],
+    [{ greyscale: true }, [38, 38, 38, 255]],
+    [{ inverted: true }, [245, 225, 55, 255]],
+    [{ inverted: true, brightness: 40 }, [255, 255, 106, 255]],
+  ])("%j turns the pixel [10, 30, 200] into %j", async (adjustments, expectedPixel) => {
+    expect(getPixel(await drawLayers([baseLayer], { adjustments }), 10, 30)).toEqual(expectedPixel);
+  });
+
+  const adjustments = { inverted: true };
+
+  it("apply to a moved fragment", async () => {
+    const pixels = await drawLayers([baseLayer, rotatedLayer], { adjustments });
+    expect(getPixel(pixels, 17, 32)).toEqual([223, 233, 55, 255]);
+  });
+
+  it("leave the gap of a fragment empty", async () => {
+    const pixels = await drawLayers([baseLayer, rotatedLayer], { adjustments });
+    expect(getPixel(pixels, 32, 22)).toEqual([0, 0, 0, 0]);
+  });
+
+  it("leave a transparent pixel transparent", async () => {
+    const pixels = new Uint8Array(sourcePixels.length);
+    expect(getPixel(await drawLayers([baseLayer], { adjustments, pixels }), 5, 9)).toEqual([
+      0, 0, 0, 0,
+    ]);
+  });
+
+  it("average fine detail when zoomed out", async () => {
+    // Every fourth column is white. Sampling without mipmaps would miss all of them.
+    const pixels = sourcePixels.map((_, index) => (index % 4 === 3 || index % 16 < 4 ? 255 : 0));
+    const [red] = getPixel(
+      await drawLayers([baseLayer], { adjustments, pixels, scale: 0.125 }),
+      1,
+      1,
+    );
+    expect(red).toBeCloseTo(191, -1);
   });
 });

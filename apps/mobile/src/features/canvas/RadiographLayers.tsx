@@ -1,16 +1,16 @@
-import type { PixelLayer, Point } from "@kerf/planning";
+import type { ImageAdjustments, PixelLayer, Point } from "@kerf/planning";
 import {
   ClipOp,
   createPicture,
-  FilterMode,
   Group,
-  MipmapMode,
   Picture,
   type SkCanvas,
   Skia,
   type SkImage,
 } from "@shopify/react-native-skia";
 import { type ReactElement, useMemo } from "react";
+
+import { createRadiographPaint } from "./radiographPaint";
 
 function clipToPolygon(canvas: SkCanvas, polygon: readonly Point[], operation: ClipOp): void {
   const path = Skia.Path.Polygon([...polygon], true);
@@ -20,7 +20,13 @@ function clipToPolygon(canvas: SkCanvas, polygon: readonly Point[], operation: C
   path.dispose();
 }
 
-function LayerPicture({ image, layer }: { image: SkImage; layer: PixelLayer }): ReactElement {
+interface LayerPictureProps {
+  image: SkImage;
+  adjustments: ImageAdjustments;
+  layer: PixelLayer;
+}
+
+function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactElement {
   const { includePolygons, excludePolygons } = layer;
   const { a, b, c, d, e, f } = layer.matrix;
   // Recorded without the matrix, because Skia may cull a picture's content at negative coordinates.
@@ -29,9 +35,11 @@ function LayerPicture({ image, layer }: { image: SkImage; layer: PixelLayer }): 
       createPicture((canvas) => {
         for (const polygon of includePolygons) clipToPolygon(canvas, polygon, ClipOp.Intersect);
         for (const polygon of excludePolygons) clipToPolygon(canvas, polygon, ClipOp.Difference);
-        canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+        const paint = createRadiographPaint(image, adjustments);
+        canvas.drawRect(Skia.XYWHRect(0, 0, image.width(), image.height()), paint);
+        paint.dispose();
       }),
-    [image, includePolygons, excludePolygons],
+    [image, adjustments, includePolygons, excludePolygons],
   );
   return (
     <Group matrix={[a, c, e, b, d, f, 0, 0, 1]}>
@@ -42,16 +50,21 @@ function LayerPicture({ image, layer }: { image: SkImage; layer: PixelLayer }): 
 
 interface RadiographLayersProps {
   image: SkImage;
+  adjustments: ImageAdjustments;
   /** Bottom first. */
   layers: readonly PixelLayer[];
 }
 
 /** Skia elements that draw a radiograph and its fragments in image pixels, on screen or offscreen. */
-export function RadiographLayers({ image, layers }: RadiographLayersProps): ReactElement {
+export function RadiographLayers({
+  image,
+  adjustments,
+  layers,
+}: RadiographLayersProps): ReactElement {
   return (
     <>
       {layers.map((layer) => (
-        <LayerPicture key={layer.id} image={image} layer={layer} />
+        <LayerPicture key={layer.id} image={image} adjustments={adjustments} layer={layer} />
       ))}
     </>
   );

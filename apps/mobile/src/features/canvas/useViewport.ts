@@ -7,6 +7,7 @@ import {
   computeCentre,
   computeFitViewport,
   convertScreenToImage,
+  createAnchoredViewport,
   type Viewport,
 } from "./viewport";
 
@@ -17,6 +18,8 @@ export interface ViewportController {
   fitImage: () => void;
   /** Returns the image pixel at the centre of the area above the bottom panel. */
   getVisibleCentre: () => Point;
+  /** Pans, without zooming, until `getVisibleCentre` returns `imagePoint`. */
+  setVisibleCentre: (imagePoint: Point) => void;
   /** Returns the zoom in screen points per image pixel. */
   getScale: () => number;
 }
@@ -34,6 +37,13 @@ function createViewportController(sharedViewport: SharedValue<Viewport>): Viewpo
     getVisibleCentre() {
       if (currentLayout === null) return { x: 0, y: 0 };
       return convertScreenToImage(computeCentre(currentLayout.visibleSize), sharedViewport.get());
+    },
+    setVisibleCentre(imagePoint) {
+      if (currentLayout === null) return;
+      const screenPoint = computeCentre(currentLayout.visibleSize);
+      sharedViewport.set(
+        createAnchoredViewport(imagePoint, screenPoint, sharedViewport.get().scale),
+      );
     },
     getScale: () => sharedViewport.get().scale,
   };

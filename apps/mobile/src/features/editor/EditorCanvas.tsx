@@ -3,16 +3,22 @@ import {
   buildDrawingPreview,
   buildEditorHandles,
   buildPixelLayers,
+  createUncutPlan,
+  findAnnotationIdsAtPoint,
   getDisplayedPlan,
   getMagnifierPoint,
+  type DisplayItem,
+  type Plan,
+  type Point,
   type PointerEvent,
 } from "@kerf/planning";
-import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { getProjectFilePath } from "../../storage";
 import { colors } from "../../theme";
+import { getAdjustments } from "../canvas/imageAdjustments";
 import { RadiographCanvas } from "../canvas/RadiographCanvas";
 import type { ViewportController } from "../canvas/useViewport";
 import type { EditorStore } from "./editorStore";
@@ -22,27 +28,66 @@ interface EditorCanvasProps {
   viewport: ViewportController;
   bottomInset: number | null;
   rightInset?: number;
+  /** Hides the handles, and gives one finger to the viewport. */
+  isReadOnly?: boolean;
+  /** Shows the plan before surgery. Requires `isReadOnly`. */
+  isUncut?: boolean;
   children?: ReactNode;
 }
 
+/**
+ * Returns the annotations within touch distance of `point`, which covers the magnifier's field of
+ * view, and the preview of a drawing. A drag then costs the same renders in a plan of any size.
+ */
+function selectMagnifierItems(
+  items: DisplayItem[],
+  preview: DisplayItem | null,
+  plan: Plan,
+  point: Point | null,
+  scale: number,
+): DisplayItem[] {
+  if (point === null) return [];
+  const nearbyIds = new Set(findAnnotationIdsAtPoint(plan, point, scale));
+  return items.filter((item) => item === preview || nearbyIds.has(item.id));
+}
+
 /** Draws the editor's plan and sends it one-finger input. */
-export function EditorCanvas({ store, ...canvasProps }: EditorCanvasProps): ReactElement {
+export function EditorCanvas({
+  store,
+  isReadOnly = false,
+  isUncut = false,
+  ...canvasProps
+}: EditorCanvasProps): ReactElement {
   // A pan changes only `gesture`, which is left out here so that a pan renders nothing.
   const view = useStore(
     store,
     useShallow((state) => ({
       plan: getDisplayedPlan(state),
-      drawing: state.drawing,
-      selection: state.selection,
+      drawing: isReadOnly ? null : state.drawing,
+      selection: isReadOnly ? null : state.selection,
       gesture: state.gesture?.kind === "pan" ? null : state.gesture,
     })),
   );
-  const { plan, drawing, selection, gesture } = view;
+  const adjustments = useStore(
+    store,
+    useShallow((state) => getAdjustments(state.history.present.image)),
+  );
+  // The zoom of the current edit. A render must not read the shared viewport.
+  const [editScale, setEditScale] = useState(1);
+  const { drawing, selection, gesture } = view;
+  const plan = useMemo(
+    () => (isUncut ? createUncutPlan(view.plan) : view.plan),
+    [isUncut, view.plan],
+  );
   const layers = useMemo(() => buildPixelLayers(plan), [plan]);
-  const items = useMemo(() => {
-    const preview = buildDrawingPreview(plan, { drawing, gesture }, colors.canvas);
-    return preview ? [...buildDisplayList(plan), preview] : buildDisplayList(plan);
-  }, [plan, drawing, gesture]);
+  const preview = useMemo(
+    () => buildDrawingPreview(plan, { drawing, gesture }, colors.canvas),
+    [plan, drawing, gesture],
+  );
+  const items = useMemo(
+    () => (preview ? [...buildDisplayList(plan), preview] : buildDisplayList(plan)),
+    [plan, preview],
+  );
   const handles = useMemo(
     () => buildEditorHandles(plan, { drawing, selection }, colors.canvas),
     [plan, drawing, selection],
@@ -51,25 +96,30 @@ export function EditorCanvas({ store, ...canvasProps }: EditorCanvasProps): Reac
   const handlePointerEvent = useCallback(
     (event: PointerEvent) => {
       store.dispatch({ type: "pointer", event });
-      return store.getState().gesture?.kind === "pan" ? "pan" : "edit";
+      if (store.getState().gesture?.kind === "pan") return "pan";
+      if (event.type === "down") setEditScale(event.scale);
+      return "edit";
     },
     [store],
   );
 
   const { image } = plan;
+  const magnifierPoint = getMagnifierPoint(gesture);
   return (
     <RadiographCanvas
       {...canvasProps}
       imagePath={getProjectFilePath(image.projectId, image.processedUri)}
       imageSize={{ width: image.widthPx, height: image.heightPx }}
       layers={layers}
+      adjustments={adjustments}
       items={items}
       handles={handles}
       selectedHandleId={selection?.handleId}
-      magnifierPoint={getMagnifierPoint(gesture)}
+      magnifierPoint={magnifierPoint}
+      magnifierItems={selectMagnifierItems(items, preview, plan, magnifierPoint, editScale)}
       mmPerPx={image.mmPerPx}
       canDoubleTapFit={drawing === null}
-      onPointerEvent={handlePointerEvent}
+      onPointerEvent={isReadOnly ? undefined : handlePointerEvent}
     />
   );
 }

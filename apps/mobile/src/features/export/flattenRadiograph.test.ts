@@ -1,4 +1,9 @@
-import { createTranslationMatrix, getImageCorners, IDENTITY_MATRIX } from "@kerf/planning";
+import {
+  createTranslationMatrix,
+  DEFAULT_IMAGE_ADJUSTMENTS,
+  getImageCorners,
+  IDENTITY_MATRIX,
+} from "@kerf/planning";
 import { Skia } from "@shopify/react-native-skia";
 import { PNG } from "pngjs";
 
@@ -12,7 +17,7 @@ const LAYOUT = {
 };
 
 /** Flattens a white 3 × 3 px image whose top left pixel is cut out and moved 2 px to the left. */
-async function flattenCutImage() {
+async function flattenCutImage(adjustments = DEFAULT_IMAGE_ADJUSTMENTS) {
   const source = new PNG({ width: 3, height: 3 });
   source.data.fill(255);
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(PNG.sync.write(source)));
@@ -23,7 +28,7 @@ async function flattenCutImage() {
     { id: "image", matrix: IDENTITY_MATRIX, includePolygons: [], excludePolygons: [polygon] },
     { id: "fragment", matrix, includePolygons: [polygon], excludePolygons: [] },
   ];
-  return PNG.sync.read(Buffer.from(await flattenRadiograph(image, layers, LAYOUT)));
+  return PNG.sync.read(Buffer.from(await flattenRadiograph(image, adjustments, layers, LAYOUT)));
 }
 
 function readPixel(png: PNG, x: number, y: number) {
@@ -47,4 +52,14 @@ it("draws a fragment that lies outside the image", async () => {
 
 it("leaves opaque black where the fragment was", async () => {
   expect(readPixel(await flattenCutImage(), 224, 32)).toEqual([0, 0, 0, 255]);
+});
+
+it("applies the adjustments to a fragment", async () => {
+  const png = await flattenCutImage({ ...DEFAULT_IMAGE_ADJUSTMENTS, brightness: -40 });
+  expect(readPixel(png, 96, 32)).toEqual([204, 204, 204, 255]);
+});
+
+it("keeps the gap black in an inverted image", async () => {
+  const png = await flattenCutImage({ ...DEFAULT_IMAGE_ADJUSTMENTS, inverted: true });
+  expect(readPixel(png, 224, 32)).toEqual([0, 0, 0, 255]);
 });

@@ -26,7 +26,9 @@ export async function renderPlanFigure(plan: Plan, fileSystem: FileSystem): Prom
   const layout = computeFigureLayout(extent, mmPerPx !== null);
 
   const image = await decodeRadiograph(fileSystem, getProjectFilePath(projectId, processedUri));
-  const pngBytes = await flattenRadiograph(image, layers, layout).finally(() => image.dispose());
+  const pngBytes = await flattenRadiograph(image, plan.image, layers, layout).finally(() =>
+    image.dispose(),
+  );
   const radiographPath = createTemporaryPath("png");
   await fileSystem.writeBytes(radiographPath, pngBytes);
 

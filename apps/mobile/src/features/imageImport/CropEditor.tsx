@@ -1,6 +1,7 @@
 import {
   computeRotatedSize,
   computeSourceToRotatedMatrix,
+  type ImageAdjustments,
   type ImageOrientation,
   type PixelLayer,
 } from "@kerf/planning";
@@ -21,7 +22,9 @@ import type { SourceImage } from "./writeSourceImage";
 
 interface CropEditorProps {
   source: SourceImage;
+  adjustments?: ImageAdjustments;
   initialOrientation: ImageOrientation;
+  confirmLabel: string;
   isSaving: boolean;
   hasSaveFailed: boolean;
   onConfirm: (orientation: ImageOrientation) => void;
@@ -30,7 +33,9 @@ interface CropEditorProps {
 /** The canvas and controls that fill a dark `Screen` below its header. */
 export function CropEditor({
   source,
+  adjustments,
   initialOrientation,
+  confirmLabel,
   isSaving,
   hasSaveFailed,
   onConfirm,
@@ -53,6 +58,7 @@ export function CropEditor({
         imagePath={source.path}
         imageSize={{ width: rotatedSize.widthPx, height: rotatedSize.heightPx }}
         layers={layers}
+        adjustments={adjustments}
         items={[buildCropItem(cropRect, rotatedSize)]}
         handles={buildCropHandles(cropRect)}
         onPointerEvent={editor.handlePointerEvent}
@@ -76,7 +82,7 @@ export function CropEditor({
       <ScreenFooter>
         <CropControls editor={editor} sourceSize={source.size} />
         <Button
-          label={t("imageImport.crop.confirm")}
+          label={confirmLabel}
           isLoading={isSaving}
           onPress={() => onConfirm(editor.orientation)}
         />

@@ -50,10 +50,10 @@ export function CropStep({ project, request, source }: CropStepProps): ReactElem
   }
   return (
     <>
-      {" "}
       <CropEditor
         source={source}
         initialOrientation={createDefaultOrientation(source.size)}
+        confirmLabel={t("imageImport.crop.confirm")}
         isSaving={saveAction.isPending}
         hasSaveFailed={saveAction.hasFailed}
         onConfirm={saveAction.run}

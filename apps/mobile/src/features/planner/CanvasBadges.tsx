@@ -1,3 +1,4 @@
+import Eye from "lucide-react-native/icons/eye";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,11 +10,16 @@ import type { EditorStore } from "../editor/editorStore";
 
 interface CanvasBadgesProps {
   store: EditorStore;
+  isUncut: boolean;
   onCalibratePress: () => void;
 }
 
 /** The limb side and any warnings. They give way to the magnifier, which uses the same corner. */
-export function CanvasBadges({ store, onCalibratePress }: CanvasBadgesProps): ReactElement | null {
+export function CanvasBadges({
+  store,
+  isUncut,
+  onCalibratePress,
+}: CanvasBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const { limbSide, mirrored, mmPerPx } = useStore(store, (state) => state.history.present.image);
   const isEditing = useStore(store, ({ gesture }) => gesture !== null && gesture.kind !== "pan");
@@ -24,7 +30,8 @@ export function CanvasBadges({ store, onCalibratePress }: CanvasBadgesProps): Re
       className="absolute left-3 right-16 top-1 min-h-11 flex-row flex-wrap items-center gap-x-1.5"
       style={{ pointerEvents: "box-none" }}
     >
-      <View className="flex-row gap-1.5" style={{ pointerEvents: "none" }}>
+      <View className="shrink flex-row flex-wrap gap-1.5" style={{ pointerEvents: "none" }}>
+        {isUncut && <Badge label={t("image.uncut.title")} tone="accent" icon={Eye} />}
         {limbSide !== "none" && <Badge label={t(`common.limbSide.${limbSide}`)} />}
         {mirrored && <Badge label={t("planner.mirrored")} tone="warning" />}
       </View>

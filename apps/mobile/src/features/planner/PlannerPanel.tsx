@@ -3,18 +3,35 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { Notice } from "../../components/ui/Notice";
+import { AdjustmentsPanel } from "../adjustments/AdjustmentsPanel";
+import type { ViewportController } from "../canvas/useViewport";
 import { DrawingPanel } from "./DrawingPanel";
+import type { PlannerMode } from "./plannerMode";
 import { SelectionPanel } from "./selection/SelectionPanel";
 import { Toolbar } from "./Toolbar";
+import { UncutPanel } from "./UncutPanel";
 import type { PlannerSession } from "./usePlannerSession";
 
 interface PlannerPanelProps {
   session: PlannerSession;
+  viewport: ViewportController;
+  mode: PlannerMode;
+  onModeClose: () => void;
+  onCropPress: () => void;
+  onCalibratePress: () => void;
   onImplantPress: () => void;
 }
 
-/** Shows one thing: the next instruction, the selection, or all tools. */
-export function PlannerPanel({ session, onImplantPress }: PlannerPanelProps): ReactElement {
+/** Shows one thing: the mode's controls, the next instruction, the selection, or all tools. */
+export function PlannerPanel({
+  session,
+  viewport,
+  mode,
+  onModeClose,
+  onCropPress,
+  onCalibratePress,
+  onImplantPress,
+}: PlannerPanelProps): ReactElement {
   const { t } = useTranslation();
   const { store, autosaver } = session;
   const drawing = useStore(store, (state) => state.drawing);
@@ -22,7 +39,20 @@ export function PlannerPanel({ session, onImplantPress }: PlannerPanelProps): Re
   const hasSaveFailed = useStore(autosaver.statusStore, (status) => status === "failed");
 
   function renderContent(): ReactElement {
-    if (drawing !== null) return <DrawingPanel store={store} drawing={drawing} />;
+    if (mode === "uncut") return <UncutPanel onClose={onModeClose} />;
+    if (mode === "adjust") {
+      return (
+        <AdjustmentsPanel
+          store={store}
+          onCropPress={onCropPress}
+          onCalibratePress={onCalibratePress}
+          onClose={onModeClose}
+        />
+      );
+    }
+    if (drawing !== null) {
+      return <DrawingPanel store={store} viewport={viewport} drawing={drawing} />;
+    }
     if (selectedId !== undefined) return <SelectionPanel key={selectedId} store={store} />;
     return (
       <Toolbar

@@ -12,12 +12,17 @@ import { EditorCanvas } from "../editor/EditorCanvas";
 import { CANVAS_BUTTONS_INSET_PT, CanvasButtons } from "./CanvasButtons";
 import { CanvasBadges } from "./CanvasBadges";
 import { ImplantPlacement } from "./ImplantPlacement";
+import { ItemListSheet } from "./itemList/ItemListSheet";
+import { MirrorFailureDialog } from "./MirrorFailureDialog";
 import { PlannerHeader } from "./PlannerHeader";
+import type { PlannerMode } from "./plannerMode";
 import { PlannerPanel } from "./PlannerPanel";
 import { UnsavedPlanGuard } from "./UnsavedPlanGuard";
 import { useHardwareBack } from "./useHardwareBack";
+import { useMirrorAction } from "./useMirrorAction";
 import { usePlannerSession } from "./usePlannerSession";
 import { useSnapFeedback } from "./useSnapFeedback";
+import { useViewportReorientation } from "./useViewportReorientation";
 
 export function PlannerScreen({ imageId }: { imageId: string }): ReactElement {
   // Read without subscribing: the editor owns the plan, and an autosave must not render the screen.
@@ -32,12 +37,29 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
   const viewport = useViewport();
   const [panelHeight, setPanelHeight] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isItemListOpen, setIsItemListOpen] = useState(false);
+  const [mode, setMode] = useState<PlannerMode>("edit");
+  const mirrorAction = useMirrorAction(store);
   useSnapFeedback(store);
-  useHardwareBack(store);
+  useViewportReorientation(store, viewport);
+  useHardwareBack(store, mode, setMode);
+
+  function changeMode(nextMode: PlannerMode): void {
+    // Another finger may be dragging, and a read-only canvas would not report the end of that drag.
+    store.dispatch({ type: "pointer", event: { type: "cancel" } });
+    setMode(nextMode);
+  }
+
+  function openItemList(): void {
+    changeMode("edit");
+    setIsItemListOpen(true);
+  }
 
   // Those screens read the stored plan, so they open only once it is saved.
-  const openScreen = useAsyncAction(async (screenName: "calibrate" | "share") => {
-    if (await autosaver.flush()) router.navigate(`/images/${initialPlan.image.id}/${screenName}`);
+  const openScreen = useAsyncAction(async (screenName: "calibrate" | "crop" | "share") => {
+    if (!(await autosaver.flush())) return;
+    changeMode("edit");
+    router.navigate(`/images/${initialPlan.image.id}/${screenName}`);
   });
   const openCalibration = () => openScreen.run("calibrate");
 
@@ -50,12 +72,29 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
         viewport={viewport}
         bottomInset={panelHeight}
         rightInset={CANVAS_BUTTONS_INSET_PT}
+        isReadOnly={mode !== "edit"}
+        isUncut={mode === "uncut"}
       >
-        <CanvasBadges store={store} onCalibratePress={openCalibration} />
-        <CanvasButtons onFitPress={viewport.fitImage} onCalibratePress={openCalibration} />
+        <CanvasBadges store={store} isUncut={mode === "uncut"} onCalibratePress={openCalibration} />
+        <CanvasButtons
+          mode={mode}
+          mirrorAction={mirrorAction}
+          bottomInset={panelHeight ?? 0}
+          onModeChange={changeMode}
+          onFitPress={viewport.fitImage}
+          onItemsPress={openItemList}
+        />
       </EditorCanvas>
       <BottomPanel onHeightChange={setPanelHeight}>
-        <PlannerPanel session={session} onImplantPress={() => setIsPickerOpen(true)} />
+        <PlannerPanel
+          session={session}
+          viewport={viewport}
+          mode={mode}
+          onModeClose={() => changeMode("edit")}
+          onCropPress={() => openScreen.run("crop")}
+          onCalibratePress={openCalibration}
+          onImplantPress={() => setIsPickerOpen(true)}
+        />
       </BottomPanel>
       <ImplantPlacement
         store={store}
@@ -64,6 +103,12 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
         onPickerClose={() => setIsPickerOpen(false)}
         onCalibratePress={openCalibration}
       />
+      <ItemListSheet
+        store={store}
+        isOpen={isItemListOpen}
+        onClose={() => setIsItemListOpen(false)}
+      />
+      <MirrorFailureDialog action={mirrorAction} />
       <UnsavedPlanGuard autosaver={autosaver} />
     </Screen>
   );

@@ -3,18 +3,27 @@ import { useCallback } from "react";
 import { BackHandler } from "react-native";
 
 import type { EditorStore } from "../editor/editorStore";
+import type { PlannerMode } from "./plannerMode";
 
-/** Android's back button leaves the tool or the selection before it leaves the screen. */
-export function useHardwareBack(store: EditorStore): void {
+/** Android's back button leaves the mode, then the tool or the selection, then the screen. */
+export function useHardwareBack(
+  store: EditorStore,
+  mode: PlannerMode,
+  setMode: (mode: PlannerMode) => void,
+): void {
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        if (mode !== "edit") {
+          setMode("edit");
+          return true;
+        }
         const { drawing, selection } = store.getState();
         if (drawing === null && selection === null) return false;
         store.dispatch({ type: "selectTool", tool: "select" });
         return true;
       });
       return () => subscription.remove();
-    }, [store]),
+    }, [store, mode, setMode]),
   );
 }

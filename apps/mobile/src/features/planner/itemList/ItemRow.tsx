@@ -1,0 +1,82 @@
+import { formatQuantity, type Annotation, type Measurement } from "@kerf/planning";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "../../../components/icons/Icon";
+import { IconButton } from "../../../components/ui/IconButton";
+import { Text } from "../../../components/ui/Text";
+import { colors } from "../../../theme";
+import { getAnnotationTitle } from "../annotationTitle";
+import { TOOL_ICONS } from "../toolIcons";
+
+interface ItemRowProps {
+  annotation: Annotation;
+  measurements: Measurement[];
+  isSelected: boolean;
+  onPress: () => void;
+  onVisibilityPress: () => void;
+}
+
+export function ItemRow({
+  annotation,
+  measurements,
+  isSelected,
+  onPress,
+  onVisibilityPress,
+}: ItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isHidden } = annotation;
+  const kindTitle = getAnnotationTitle(annotation, t);
+  const title = annotation.label === null ? kindTitle : `${annotation.label} · ${kindTitle}`;
+  const values = measurements.map(
+    (measurement) =>
+      `${t(`planner.measurement.${measurement.name}`)} ${formatQuantity(measurement)}`,
+  );
+  const accessibleName = [title, ...values, ...(isHidden ? [t("image.items.hidden")] : [])].join(
+    ", ",
+  );
+
+  return (
+    <View
+      className="mx-5 mb-2 flex-row items-center rounded-tile border-2 bg-dark-surface pr-1"
+      style={{ borderColor: isSelected ? colors.dark.accent : colors.dark.surface }}
+    >
+      <Pressable
+        role="button"
+        aria-label={accessibleName}
+        aria-selected={isSelected}
+        onPress={() => onPress()}
+        className="flex-1 flex-row items-center gap-3 p-2 active:opacity-60"
+      >
+        <View className="size-11 items-center justify-center rounded-segment bg-dark-page">
+          <Icon
+            icon={TOOL_ICONS[annotation.kind]}
+            size={22}
+            color={isHidden ? colors.dark.textSecondary : annotation.color}
+          />
+        </View>
+        <View className="flex-1">
+          <Text variant="title" color={isHidden ? "textSecondary" : "heading"} numberOfLines={2}>
+            {title}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            {values.map((value, index) => (
+              <Text key={index} variant="secondary">
+                {value}
+              </Text>
+            ))}
+          </View>
+        </View>
+      </Pressable>
+      <IconButton
+        icon={isHidden ? EyeOff : Eye}
+        label={t(isHidden ? "image.items.show" : "image.items.hide", { name: title })}
+        color={isHidden ? "textSecondary" : "heading"}
+        onPress={onVisibilityPress}
+      />
+    </View>
+  );
+}
