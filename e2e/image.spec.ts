@@ -12,7 +12,6 @@ const WIDTH_PX = 800;
 const HEIGHT_PX = 1000;
 const LIGHT_PIXEL = [200, 200, 200];
 const DARK_PIXEL = [40, 40, 40];
-const LINE_PIXEL = [95, 220, 236];
 
 /** Opens an image at 0.1 mm per pixel whose left half is light and whose right half is dark. */
 async function openAsymmetricImage(page: Page): Promise<CanvasDriver> {
@@ -35,6 +34,12 @@ async function readPixel(page: Page, canvas: CanvasDriver, point: Point): Promis
   return [...PNG.sync.read(await page.screenshot({ clip })).data.subarray(0, 3)];
 }
 
+/** The line is cyan on a grey image. Anti-aliasing changes its exact colour. */
+async function isLineAt(page: Page, canvas: CanvasDriver, point: Point): Promise<boolean> {
+  const [red = 0, , blue = 0] = await readPixel(page, canvas, point);
+  return blue - red > 50;
+}
+
 test("acceptance 3: Mirror flips the image and its line, and keeps the length", async ({
   page,
 }) => {
@@ -49,8 +54,8 @@ test("acceptance 3: Mirror flips the image and its line, and keeps the length", 
   await expect(getCanvasLabel(page, "Mirrored")).toBeVisible();
   await expect.poll(() => readPixel(page, canvas, { x: 600, y: 900 })).toEqual(LIGHT_PIXEL);
   expect(await readPixel(page, canvas, { x: 130, y: 540 })).toEqual(DARK_PIXEL);
-  expect(await readPixel(page, canvas, { x: 670, y: 540 })).toEqual(LINE_PIXEL);
-  expect(await readPixel(page, canvas, { x: 580, y: 660 })).toEqual(LINE_PIXEL);
+  expect(await isLineAt(page, canvas, { x: 670, y: 540 })).toBe(true);
+  expect(await isLineAt(page, canvas, { x: 580, y: 660 })).toBe(true);
   await expect(getCanvasLabel(page, "25.0 mm")).toBeVisible();
 });
 
