@@ -7,7 +7,7 @@ export type {
 } from "./annotations/definition";
 export { createPolyline } from "./annotations/graphics";
 export { flipImplant, rotateImplant } from "./annotations/implant";
-export { measureAnnotation, resetFragment } from "./annotations/registry";
+export { isFragmentMovedByHand, measureAnnotation, resetFragment } from "./annotations/registry";
 export * from "./annotations/sawBlades";
 export { setWedgeAngle, swapWedgeSide, updateWedge } from "./annotations/wedgeEdits";
 export {
@@ -25,7 +25,7 @@ export * from "./editor/reduceEditor";
 export * from "./editor/tools";
 export * from "./format/parseDecimal";
 export * from "./format/quantity";
-export { hasFragmentMoved, setFragmentRotation } from "./fragments/fragmentMotion";
+export { setFragmentRotation } from "./fragments/fragmentMotion";
 export { getFragmentOfCut, getFragmentTree } from "./fragments/fragmentTree";
 export * from "./fragments/pixelLayers";
 export * from "./geometry/angle";

@@ -8,6 +8,7 @@ import {
   computeMidpoint,
   computePolarPoint,
   computeVertexAngleDeg,
+  subtractPoints,
   type Point,
 } from "../geometry/point";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
@@ -67,7 +68,7 @@ export const circleDefinition: AnnotationDefinition<Circle> = {
   moveHandle(circle, handleId, target, context) {
     if (circle.points.length === 2 && handleId === "0") {
       const { centre } = resolveCircle(circle, context.tree);
-      const offset = { x: target.x - centre.x, y: target.y - centre.y };
+      const offset = subtractPoints(target, centre);
       return unitBehaviour.translate(circle, offset, context);
     }
     const edit = unitBehaviour.moveHandle(circle, handleId, target, context);

@@ -1,7 +1,7 @@
 import type { Primitive } from "../display/displayTypes";
 import { formatAngle, formatLength, measureAngle, measureLength } from "../format/quantity";
 import { findFragmentIdAtPoint } from "../fragments/anchoring";
-import { resetFragmentMotion, rotateFragmentByDrag } from "../fragments/fragmentMotion";
+import { rotateFragmentByDrag } from "../fragments/fragmentMotion";
 import { convertToUncutPoint, getFragmentOfCut } from "../fragments/fragmentTree";
 import { normaliseAngleDeg } from "../geometry/angle";
 import { computeArcPoint, computeChordLength, sampleArc, type Arc } from "../geometry/arc";
@@ -289,11 +289,6 @@ export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
       arcStartDeg: transformDirectionDeg(matrix, startDeg),
     };
   },
-
-  resetFragment: (cut, { tree }) => ({
-    annotation: cut,
-    fragment: resetFragmentMotion(getFragmentOfCut(tree, cut.id)),
-  }),
 
   applyScale(cut, context) {
     if (cut.bladeRadiusMm === null || context.mmPerPx === null) return { annotation: cut };

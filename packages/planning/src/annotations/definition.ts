@@ -82,7 +82,7 @@ export interface AnnotationDefinition<Kind extends Annotation> {
   translate(annotation: Kind, offset: Point, context: EditContext): AnnotationEdit<Kind>;
   /** Applies a similarity transform to the stored pixels, for a new crop of the image. */
   transform(annotation: Kind, matrix: Matrix): Kind;
-  /** For cuts: undoes what the surgeon did to the fragment by hand. */
+  /** For a cut whose fragment has a position of its own, to which a reset returns it. */
   resetFragment?(annotation: Kind, context: PlanContext): AnnotationEdit<Kind>;
   /** Handles a drag that starts off the handles. Without it, such a drag translates. */
   dragBody?(annotation: Kind, start: Point, end: Point, context: EditContext): AnnotationEdit<Kind>;

@@ -15,26 +15,31 @@ import type { HandleGeometry, Measurement } from "./definition";
 /** An edge longer than this fraction of the perimeter gets a handle that inserts a vertex. */
 const MIN_SPLITTABLE_EDGE_FRACTION = 0.08;
 
+/** The displacement is that of `referencePoint`, in uncut-image pixels. */
 export function measureFragmentMotion(
   fragment: CutFragment,
+  referencePoint: Point,
   mmPerPx: number | null,
 ): Measurement[] {
   return [
     { name: "rotation", ...measureAngle(Math.abs(fragment.rotDeg)) },
-    { name: "displacement", ...measureLength(computeDisplacementPx(fragment), mmPerPx) },
+    {
+      name: "displacement",
+      ...measureLength(computeDisplacementPx(fragment, referencePoint), mmPerPx),
+    },
   ];
 }
 
-/** `leverPoint`, in uncut-image pixels, is the position of the rotation handle. */
+/** `rotationHandlePoint`, in uncut-image pixels, is the position of the rotation handle. */
 export function getMotionHandles(
   tree: FragmentTree,
   fragment: CutFragment,
-  leverPoint: Point,
+  rotationHandlePoint: Point,
 ): HandleGeometry[] {
   const matrix = tree.getMatrix(fragment.id);
   return [
     { id: "pivot", role: "pivot", point: transformPoint(matrix, fragment.pivot) },
-    { id: "rotation", role: "rotation", point: transformPoint(matrix, leverPoint) },
+    { id: "rotation", role: "rotation", point: transformPoint(matrix, rotationHandlePoint) },
   ];
 }
 
@@ -42,13 +47,13 @@ export function getMotionHandles(
 export function moveMotionHandle(
   tree: FragmentTree,
   fragment: CutFragment,
-  leverPoint: Point,
+  rotationHandlePoint: Point,
   handleId: string,
   target: Point,
 ): CutFragment | null {
   if (handleId === "pivot") return moveFragmentPivot(tree, fragment, target);
   if (handleId !== "rotation") return null;
-  const start = transformPoint(tree.getMatrix(fragment.id), leverPoint);
+  const start = transformPoint(tree.getMatrix(fragment.id), rotationHandlePoint);
   return rotateFragmentByDrag(tree, fragment, start, target);
 }
 

@@ -86,6 +86,11 @@ describe("fragment", () => {
     );
   });
 
+  it("keeps its displacement when its pivot moves", () => {
+    const editor = tapOutline(...SQUARE).dragHandle("rotation", [260, 50]);
+    expect(editor.dragHandle("pivot", [600, 600]).getValues().displacement).toBe("0.0 mm");
+  });
+
   it("returns to its bone on reset", () => {
     const editor = tapOutline(...SQUARE).drag([150, 230], [180, 270]);
     editor.dispatch({ type: "editSelection", createEdit: resetFragment });

@@ -1,26 +1,23 @@
 import { formatQuantity } from "../format/quantity";
 import { findFragmentIdAtPoint } from "../fragments/anchoring";
-import {
-  hasFragmentMoved,
-  resetFragmentMotion,
-  translateFragment,
-} from "../fragments/fragmentMotion";
+import { hasFragmentMoved, translateFragment } from "../fragments/fragmentMotion";
 import {
   convertToUncutPoint,
   getFragmentOfCut,
   type FragmentTree,
 } from "../fragments/fragmentTree";
 import { transformPoint, transformPoints } from "../geometry/matrix";
-import {
-  computeDirectionDeg,
-  computeDistance,
-  computeMeanPoint,
-  type Point,
-} from "../geometry/point";
+import { computeDirectionDeg, computeDistance, type Point } from "../geometry/point";
+import { computeCentroid } from "../geometry/outline";
 import { computeBounds, isPointInPolygon, type Polygon } from "../geometry/polygon";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
 import type { CutFragment } from "../plan/planSchema";
-import type { AnnotationDefinition, AnnotationEdit, CreationContext } from "./definition";
+import type {
+  AnnotationDefinition,
+  AnnotationEdit,
+  CreationContext,
+  Measurement,
+} from "./definition";
 import {
   getMotionHandles,
   getOutlineHandles,
@@ -50,7 +47,7 @@ export function createFreeCut(
       polygon: outline.map((vertex) => convertToUncutPoint(tree, parentId, vertex)),
       excisedPolygon: null,
       sharesPixels: true,
-      pivot: convertToUncutPoint(tree, parentId, computeMeanPoint(samples)),
+      pivot: convertToUncutPoint(tree, parentId, computeCentroid(outline)),
       rotDeg: 0,
       dx: 0,
       dy: 0,
@@ -93,10 +90,14 @@ function findParentId(tree: FragmentTree, samples: readonly Point[]): string | n
 }
 
 /** The vertex farthest from the pivot gives the finest control of the rotation. */
-function findLeverPoint({ polygon, pivot }: CutFragment): Point {
+function findRotationHandlePoint({ polygon, pivot }: CutFragment): Point {
   return polygon.reduce((farthest, vertex) =>
     computeDistance(pivot, vertex) > computeDistance(pivot, farthest) ? vertex : farthest,
   );
+}
+
+function measureMotion(fragment: CutFragment, mmPerPx: number | null): Measurement[] {
+  return measureFragmentMotion(fragment, computeCentroid(fragment.polygon), mmPerPx);
 }
 
 export const freeCutDefinition: AnnotationDefinition<FreeCut> = {
@@ -105,7 +106,7 @@ export const freeCutDefinition: AnnotationDefinition<FreeCut> = {
   getFragmentIds: (cut, tree) => [getFragmentOfCut(tree, cut.id).id],
 
   getMeasurements: (cut, { tree, mmPerPx }) =>
-    measureFragmentMotion(getFragmentOfCut(tree, cut.id), mmPerPx),
+    measureMotion(getFragmentOfCut(tree, cut.id), mmPerPx),
 
   getGraphics(cut, { tree, mmPerPx }) {
     const fragment = getFragmentOfCut(tree, cut.id);
@@ -115,8 +116,8 @@ export const freeCutDefinition: AnnotationDefinition<FreeCut> = {
     ];
     if (!hasFragmentMoved(fragment)) return { shapes, labels: [] };
 
-    const text = measureFragmentMotion(fragment, mmPerPx).map(formatQuantity).join(" · ");
-    const anchor = transformPoint(matrix, findLeverPoint(fragment));
+    const text = measureMotion(fragment, mmPerPx).map(formatQuantity).join(" · ");
+    const anchor = transformPoint(matrix, findRotationHandlePoint(fragment));
     const directionDeg = computeDirectionDeg(transformPoint(matrix, fragment.pivot), anchor);
     return { shapes, labels: [createLabel(cut, text, anchor, directionDeg)] };
   },
@@ -125,12 +126,18 @@ export const freeCutDefinition: AnnotationDefinition<FreeCut> = {
     const fragment = getFragmentOfCut(tree, cut.id);
     return handleMode === "outline"
       ? getOutlineHandles(fragment.polygon, tree.getMatrix(fragment.id))
-      : getMotionHandles(tree, fragment, findLeverPoint(fragment));
+      : getMotionHandles(tree, fragment, findRotationHandlePoint(fragment));
   },
 
   moveHandle(cut, handleId, target, { tree }) {
     const fragment = getFragmentOfCut(tree, cut.id);
-    const moved = moveMotionHandle(tree, fragment, findLeverPoint(fragment), handleId, target);
+    const moved = moveMotionHandle(
+      tree,
+      fragment,
+      findRotationHandlePoint(fragment),
+      handleId,
+      target,
+    );
     if (moved !== null) return { annotation: cut, fragment: moved };
     const uncutTarget = convertToUncutPoint(tree, fragment.id, target);
     const polygon = moveOutlineHandle(fragment.polygon, handleId, uncutTarget);
@@ -143,9 +150,4 @@ export const freeCutDefinition: AnnotationDefinition<FreeCut> = {
   }),
 
   transform: (cut) => cut,
-
-  resetFragment: (cut, { tree }) => ({
-    annotation: cut,
-    fragment: resetFragmentMotion(getFragmentOfCut(tree, cut.id)),
-  }),
 };

@@ -1,3 +1,4 @@
+import { haveSamePosition, resetFragmentMotion } from "../fragments/fragmentMotion";
 import { getFragmentTree } from "../fragments/fragmentTree";
 import type { Annotation, AnnotationKind, AnnotationOfKind } from "../plan/annotationSchema";
 import type { Plan } from "../plan/planSchema";
@@ -42,5 +43,18 @@ export function measureAnnotation(plan: Plan, annotation: Annotation): Measureme
 
 /** Undoes what the surgeon did to a cut's fragment by hand. Other annotations are unchanged. */
 export function resetFragment(annotation: Annotation, context: PlanContext): AnnotationEdit {
-  return getDefinition(annotation).resetFragment?.(annotation, context) ?? { annotation };
+  const fragment = context.tree.findFragmentOfCut(annotation.id);
+  return (
+    getDefinition(annotation).resetFragment?.(annotation, context) ?? {
+      annotation,
+      fragment: fragment && resetFragmentMotion(fragment),
+    }
+  );
+}
+
+export function isFragmentMovedByHand(plan: Plan, annotation: Annotation): boolean {
+  const context = createPlanContext(plan);
+  const fragment = context.tree.findFragmentOfCut(annotation.id);
+  const original = resetFragment(annotation, context).fragment;
+  return fragment !== undefined && original !== undefined && !haveSamePosition(fragment, original);
 }

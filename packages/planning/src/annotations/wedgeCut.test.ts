@@ -12,12 +12,12 @@ function drawWedge(editor = new EditorDriver()) {
   return editor.draw("wedgeCut", [600, 500], [400, 500], [400, 650]);
 }
 
-function edit(editor, createEdit) {
+function editSelectedWedge(editor, createEdit) {
   return editor.dispatch({ type: "editSelection", createEdit });
 }
 
 function update(editor, changes) {
-  return edit(editor, (wedge, context) => updateWedge(wedge, changes, context));
+  return editSelectedWedge(editor, (wedge, context) => updateWedge(wedge, changes, context));
 }
 
 function getPlannedPosition({ plan }, x, y, fragmentIndex = 0) {
@@ -35,7 +35,9 @@ it("measures the angle and the base", () => {
 });
 
 it("takes a typed angle", () => {
-  const editor = edit(drawWedge(), (wedge, context) => setWedgeAngle(wedge, 20, context));
+  const editor = editSelectedWedge(drawWedge(), (wedge, context) =>
+    setWedgeAngle(wedge, 20, context),
+  );
   expect(editor.getValues().wedgeAngle).toBe("20.0°");
 });
 
@@ -51,7 +53,7 @@ describe("distal fragment", () => {
   });
 
   it("is the upper side after a swap", () => {
-    const editor = edit(drawWedge(), swapWedgeSide);
+    const editor = editSelectedWedge(drawWedge(), swapWedgeSide);
     expect([isOnFragment(editor, 500, 900), isOnFragment(editor, 500, 100)]).toEqual([false, true]);
   });
 
@@ -62,7 +64,7 @@ describe("distal fragment", () => {
 
   it("keeps an edited outline when the angle changes", () => {
     const editor = drawWedge().dispatch({ type: "setHandleMode", handleMode: "outline" });
-    edit(editor.drag([1000, 1000], [600, 1000]), (wedge, context) =>
+    editSelectedWedge(editor.drag([1000, 1000], [600, 1000]), (wedge, context) =>
       setWedgeAngle(wedge, 30, context),
     );
     expect([isOnFragment(editor, 950, 950), isOnFragment(editor, 400, 630)]).toEqual([false, true]);
@@ -113,4 +115,13 @@ describe("an earlier fragment", () => {
     update(drawWedge(editor), { correction: "closing" }).dispatch({ type: "deleteSelection" });
     expect(getPlannedPosition(editor, 600, 750)).toEqual([600, 750]);
   });
+});
+
+it("gives a later fragment to the image when the sides are swapped", () => {
+  const editor = drawWedge().draw("circularCut", [600, 750], [600, 800]).selectAnnotation(0);
+  expect(editSelectedWedge(editor, swapWedgeSide).plan.fragments[1].parentId).toBeNull();
+});
+
+it("does not let one arm be dragged past the other", () => {
+  expect(drawWedge().dragHandle("distalEnd", [400, 400]).getValues().wedgeAngle).toBe("36.9°");
 });

@@ -1,6 +1,6 @@
 import type { Shape } from "../display/displayTypes";
 import { formatQuantity, measureAngle, measureLength } from "../format/quantity";
-import { translateFragment } from "../fragments/fragmentMotion";
+import { haveSamePosition, translateFragment } from "../fragments/fragmentMotion";
 import { convertToUncutPoint, getFragmentOfCut } from "../fragments/fragmentTree";
 import { transformPoint, transformPoints } from "../geometry/matrix";
 import {
@@ -29,11 +29,13 @@ import {
 } from "./graphics";
 import { updateWedge } from "./wedgeEdits";
 import {
+  applyWedgeCorrection,
   computeExcisedPolygon,
   computeSignedWedgeAngleDeg,
   computeWedgeAngleDeg,
   constrainOutlineVertex,
   getEditableOutline,
+  hasSideChanged,
   type WedgeCut,
 } from "./wedgeGeometry";
 
@@ -55,7 +57,7 @@ function getPlannedCutSurface(wedge: WedgeCut, { tree }: PlanContext): [Point, P
 }
 
 /** The rotation handle lies on the fragment, two arm lengths from the middle of the cut. */
-function computeLeverPoint(wedge: WedgeCut): Point {
+function computeRotationHandlePoint(wedge: WedgeCut): Point {
   const [apex, , distalEnd] = wedge.points;
   const distalDeg =
     computeDirectionDeg(apex, distalEnd) + 90 * Math.sign(computeSignedWedgeAngleDeg(wedge));
@@ -77,6 +79,15 @@ function measureWedge(wedge: WedgeCut, context: PlanContext): Measurement[] {
       ...measureLength(computeDistance(proximalEnd, baseEnd), context.mmPerPx),
     },
   ];
+}
+
+/** After a move by hand the wedge's angle is not the correction, so the movement is shown too. */
+function formatLabelText(wedge: WedgeCut, context: PlanContext): string {
+  const fragment = getFragmentOfCut(context.tree, wedge.id);
+  const formatValues = (values: Measurement[]) => values.map(formatQuantity).join(" · ");
+  const wedgeText = formatValues(measureWedge(wedge, context));
+  if (haveSamePosition(fragment, applyWedgeCorrection(wedge, fragment))) return wedgeText;
+  return `${wedgeText} (${formatValues(measureFragmentMotion(fragment, wedge.points[0], context.mmPerPx))})`;
 }
 
 function createWedgeShapes(wedge: WedgeCut, context: PlanContext): Shape[] {
@@ -128,6 +139,8 @@ function movePoints(
   const points = mapPoints(plannedPoints, (point) =>
     convertToUncutPoint(context.tree, parentId, point),
   );
+  // Dragging one arm past the other would swap the side that moves.
+  if (hasSideChanged(wedge, { ...wedge, points })) return { annotation: wedge };
   return updateWedge(wedge, { points }, context);
 }
 
@@ -136,7 +149,11 @@ export const wedgeCutDefinition: AnnotationDefinition<WedgeCut> = {
 
   getMeasurements: (wedge, context) => [
     ...measureWedge(wedge, context),
-    ...measureFragmentMotion(getFragmentOfCut(context.tree, wedge.id), context.mmPerPx),
+    ...measureFragmentMotion(
+      getFragmentOfCut(context.tree, wedge.id),
+      wedge.points[0],
+      context.mmPerPx,
+    ),
   ],
 
   getGraphics(wedge, context) {
@@ -148,7 +165,7 @@ export const wedgeCutDefinition: AnnotationDefinition<WedgeCut> = {
     }
     const [apex, proximalEnd, distalEnd] = getPlannedPoints(wedge, context);
     const anchor = computeMidpoint(proximalEnd, distalEnd);
-    const text = measureWedge(wedge, context).map(formatQuantity).join(" · ");
+    const text = formatLabelText(wedge, context);
     return {
       shapes,
       labels: [createLabel(wedge, text, anchor, computeDirectionDeg(apex, anchor))],
@@ -159,7 +176,7 @@ export const wedgeCutDefinition: AnnotationDefinition<WedgeCut> = {
     const { tree, imageSize } = context;
     const fragment = getFragmentOfCut(tree, wedge.id);
     if (handleMode === "fragment")
-      return getMotionHandles(tree, fragment, computeLeverPoint(wedge));
+      return getMotionHandles(tree, fragment, computeRotationHandlePoint(wedge));
     if (handleMode === "outline") {
       return getOutlineHandles(
         getEditableOutline(wedge, fragment, imageSize),
@@ -178,7 +195,7 @@ export const wedgeCutDefinition: AnnotationDefinition<WedgeCut> = {
     const moved = moveMotionHandle(
       context.tree,
       fragment,
-      computeLeverPoint(wedge),
+      computeRotationHandlePoint(wedge),
       handleId,
       target,
     );

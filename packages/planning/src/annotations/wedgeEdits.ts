@@ -15,6 +15,7 @@ import {
   computeExcisedPolygon,
   computeSignedWedgeAngleDeg,
   createUnboundedOutline,
+  hasSideChanged,
   isWedgeValid,
   moveOutlineWithCut,
   type WedgeCut,
@@ -83,9 +84,7 @@ export function updateWedge(
   const wedge = { ...previous, ...changes };
   if (!isWedgeValid(wedge.points)) return { annotation: previous };
   // An edited outline describes the bone on one side, so it is dropped when the sides change.
-  const hasSideChanged =
-    computeSignedWedgeAngleDeg(wedge) * computeSignedWedgeAngleDeg(previous) < 0;
-  if (hasSideChanged) wedge.isOutlineEdited = false;
+  if (hasSideChanged(previous, wedge)) wedge.isOutlineEdited = false;
 
   const fragment = getFragmentOfCut(tree, wedge.id);
   const polygon = wedge.isOutlineEdited
@@ -104,8 +103,8 @@ export function setWedgeAngle(
   const distalDeg =
     computeDirectionDeg(apex, proximalEnd) +
     angleDeg * Math.sign(computeSignedWedgeAngleDeg(wedge));
-  const turnedEnd = computePolarPoint(apex, computeDistance(apex, distalEnd), distalDeg);
-  return updateWedge(wedge, { points: [apex, proximalEnd, turnedEnd] }, context);
+  const rotatedEnd = computePolarPoint(apex, computeDistance(apex, distalEnd), distalDeg);
+  return updateWedge(wedge, { points: [apex, proximalEnd, rotatedEnd] }, context);
 }
 
 export function swapWedgeSide(wedge: WedgeCut, context: PlanContext): AnnotationEdit<WedgeCut> {

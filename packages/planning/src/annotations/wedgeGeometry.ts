@@ -48,6 +48,10 @@ export function computeSignedWedgeAngleDeg({ points }: WedgeCut): number {
   return computeSignedAngleDeg(proximalEnd, apex, distalEnd);
 }
 
+export function hasSideChanged(previous: WedgeCut, wedge: WedgeCut): boolean {
+  return computeSignedWedgeAngleDeg(previous) * computeSignedWedgeAngleDeg(wedge) < 0;
+}
+
 /** Returns the line along which the distal fragment parts from the rest. */
 function getCutLine({ points: [apex, proximalEnd, distalEnd], correction }: WedgeCut): Line {
   return [apex, correction === "opening" ? proximalEnd : distalEnd];
@@ -86,9 +90,10 @@ export function constrainOutlineVertex(
 export function moveOutlineWithCut(outline: Polygon, previous: WedgeCut, wedge: WedgeCut): Point[] {
   const [previousApex, previousEnd] = getCutLine(previous);
   const [apex, end] = getCutLine(wedge);
-  const turnDeg = computeDirectionDeg(apex, end) - computeDirectionDeg(previousApex, previousEnd);
+  const rotationDeg =
+    computeDirectionDeg(apex, end) - computeDirectionDeg(previousApex, previousEnd);
   const matrix = composeMatrices(
-    createRotationMatrix(turnDeg, previousApex),
+    createRotationMatrix(rotationDeg, previousApex),
     createTranslationMatrix(subtractPoints(apex, previousApex)),
   );
   return outline.map((vertex) =>

@@ -102,8 +102,9 @@ export function collectPoints(
     return isDraggedOut ? [startPoint, currentPoint] : [currentPoint];
   }
   // The second of two lines may start where the first ends, and a narrow wedge has close arm ends.
-  const isSpacingFree = (tool === "lineAngle" || tool === "wedgeCut") && placedPoints.length === 2;
-  return isSpacingFree || exceedsMinSpacing(previousPoint)
+  const isMinSpacingIgnored =
+    (tool === "lineAngle" || tool === "wedgeCut") && placedPoints.length === 2;
+  return isMinSpacingIgnored || exceedsMinSpacing(previousPoint)
     ? [...placedPoints, currentPoint]
     : placedPoints;
 }

@@ -33,6 +33,8 @@ export type EditorAction =
   | { type: "deleteSelection" }
   | { type: "placeImplant"; implant: Implant; centre: Point }
   | { type: "replacePlan"; plan: Plan }
+  /** Replaces the result of the last undo step, without adding one. */
+  | { type: "amendPlan"; plan: Plan }
   | { type: "undo" }
   | { type: "redo" };
 
@@ -64,6 +66,8 @@ export function reduceEditor(
       return placeImplant(state, action.implant, action.centre, environment);
     case "replacePlan":
       return discardStaleInput(commitPlan(state, action.plan));
+    case "amendPlan":
+      return { ...state, history: { ...state.history, present: action.plan } };
     case "undo":
       return undoPlacedPoint(state) ?? restoreHistory(state, undoHistory(state.history));
     case "redo":

@@ -9,6 +9,8 @@ import {
 import type { CutFragment } from "../plan/planSchema";
 import { computeLocalMatrix, convertToUncutPoint, type FragmentTree } from "./fragmentTree";
 
+const POSITION_TOLERANCE = 1e-6;
+
 export function setFragmentRotation(fragment: CutFragment, rotationDeg: number): CutFragment {
   return { ...fragment, rotDeg: roundRotationDeg(rotationDeg) };
 }
@@ -49,11 +51,20 @@ export function resetFragmentMotion(fragment: CutFragment): CutFragment {
   return { ...fragment, rotDeg: 0, dx: 0, dy: 0 };
 }
 
-/** Returns how far the pivot has moved relative to the parent. */
-export function computeDisplacementPx({ dx, dy }: CutFragment): number {
-  return computeDistance({ x: 0, y: 0 }, { x: dx, y: dy });
+/** Returns how far `uncutPoint` has moved relative to the parent, wherever the pivot is. */
+export function computeDisplacementPx(fragment: CutFragment, uncutPoint: Point): number {
+  return computeDistance(uncutPoint, transformPoint(computeLocalMatrix(fragment), uncutPoint));
 }
 
 export function hasFragmentMoved({ rotDeg, dx, dy }: CutFragment): boolean {
   return rotDeg !== 0 || dx !== 0 || dy !== 0;
+}
+
+export function haveSamePosition(first: CutFragment, second: CutFragment): boolean {
+  const locateOrigin = (fragment: CutFragment) =>
+    transformPoint(computeLocalMatrix(fragment), { x: 0, y: 0 });
+  return (
+    Math.abs(first.rotDeg - second.rotDeg) < POSITION_TOLERANCE &&
+    computeDistance(locateOrigin(first), locateOrigin(second)) < POSITION_TOLERANCE
+  );
 }

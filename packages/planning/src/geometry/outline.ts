@@ -1,7 +1,15 @@
 import simplify from "simplify-js";
 
 import { computeSignedDistanceToLine, intersectSegments, type Line } from "./line";
-import { computeCrossProduct, computeDistance, interpolatePoints, type Point } from "./point";
+import {
+  addPoints,
+  computeMeanPoint,
+  scalePoint,
+  computeCrossProduct,
+  computeDistance,
+  interpolatePoints,
+  type Point,
+} from "./point";
 import type { Polygon } from "./polygon";
 
 /** A loop smaller than this fraction of the other is an overshoot, not a part of the outline. */
@@ -15,6 +23,16 @@ export function listEdges(polygon: Polygon): Line[] {
 /** Positive for a polygon that runs clockwise on screen. */
 export function computeSignedArea(polygon: Polygon): number {
   return listEdges(polygon).reduce((sum, edge) => sum + computeCrossProduct(...edge), 0) / 2;
+}
+
+/** Returns the centre of area, or the mean vertex of a polygon that has almost none. */
+export function computeCentroid(polygon: Polygon): Point {
+  const area = computeSignedArea(polygon);
+  if (Math.abs(area) < 1) return computeMeanPoint(polygon);
+  const moments = listEdges(polygon).map((edge) =>
+    scalePoint(addPoints(...edge), computeCrossProduct(...edge)),
+  );
+  return scalePoint(moments.reduce(addPoints), 1 / (6 * area));
 }
 
 export function computePerimeter(polygon: Polygon): number {

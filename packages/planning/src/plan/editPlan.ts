@@ -3,7 +3,7 @@ import { getDefinition } from "../annotations/registry";
 import { getFragmentTree } from "../fragments/fragmentTree";
 import { getRegion, isPointInRegion } from "../fragments/regions";
 import { addPoints } from "../geometry/point";
-import { isPointInPolygon } from "../geometry/polygon";
+import { isPointInPolygon, type Polygon } from "../geometry/polygon";
 import type { Annotation } from "./annotationSchema";
 import type { CutFragment, Plan } from "./planSchema";
 
@@ -20,7 +20,9 @@ export function applyAnnotationEdit(plan: Plan, { annotation, fragment }: Annota
   const previousFragment = getFragmentTree(plan.fragments).findFragmentOfCut(annotation.id);
   if (previousFragment?.polygon === fragment.polygon) return { ...plan, annotations, fragments };
 
-  if (annotation.kind === "wedgeCut") fragments = adoptDistalFragments(fragments, fragment);
+  if (annotation.kind === "wedgeCut") {
+    fragments = adoptDistalFragments(fragments, fragment, previousFragment?.polygon ?? []);
+  }
   const editedPlan = { ...plan, annotations, fragments };
   const region = getRegion(getFragmentTree(editedPlan.fragments), fragment.id);
   return reassignOwners(editedPlan, (point) => {
@@ -51,15 +53,26 @@ export function deleteAnnotation(plan: Plan, annotationId: string): Plan {
   );
 }
 
-/** A wedge carries the earlier fragments beside it whose pivot is on its distal side. */
-function adoptDistalFragments(fragments: CutFragment[], wedge: CutFragment): CutFragment[] {
+/**
+ * A wedge carries the fragments beside it whose pivot is on its distal side. A later fragment took
+ * its pixels from one side, so it changes parent only when the wedge's outline passes over it.
+ */
+function adoptDistalFragments(
+  fragments: CutFragment[],
+  wedge: CutFragment,
+  previousPolygon: Polygon,
+): CutFragment[] {
   const wedgeIndex = fragments.indexOf(wedge);
   return fragments.map((fragment, index) => {
-    const isCandidate =
-      index < wedgeIndex && [wedge.id, wedge.parentId].includes(fragment.parentId);
-    if (!isCandidate) return fragment;
-    const pivot = addPoints(fragment.pivot, { x: fragment.dx, y: fragment.dy });
-    const parentId = isPointInPolygon(pivot, wedge.polygon) ? wedge.id : wedge.parentId;
+    if (fragment === wedge || ![wedge.id, wedge.parentId].includes(fragment.parentId))
+      return fragment;
+    const isEarlier = index < wedgeIndex;
+    const pivot = isEarlier
+      ? addPoints(fragment.pivot, { x: fragment.dx, y: fragment.dy })
+      : fragment.pivot;
+    const isDistal = isPointInPolygon(pivot, wedge.polygon);
+    if (!isEarlier && isDistal === isPointInPolygon(pivot, previousPolygon)) return fragment;
+    const parentId = isDistal ? wedge.id : wedge.parentId;
     return parentId === fragment.parentId ? fragment : { ...fragment, parentId };
   });
 }

@@ -19,7 +19,7 @@ export type Reorientation = ImageOrientation &
   Pick<PlanImage, "widthPx" | "heightPx" | "processedUri" | "thumbnailUri">;
 
 /** Maps pixels of `previous` to the same anatomy in `image`, another crop of the same source. */
-function computeReorientationMatrix(previous: PlanImage, image: PlanImage): Matrix {
+export function computeReorientationMatrix(previous: PlanImage, image: PlanImage): Matrix {
   return composeMatrices(
     invertMatrix(computeSourceToProcessedMatrix(previous)),
     computeSourceToProcessedMatrix(image),

@@ -27,11 +27,8 @@ export function AdjustmentSlider({ store, name }: AdjustmentSliderProps): ReactE
     if (position === scale.convertToPosition(history.present.image[name])) return;
     const changes: Partial<ImageAdjustments> = { [name]: scale.convertToValue(position) };
     const plan = adjustPlan(history.present, changes);
-    if (history.present === dragResultRef.current) {
-      store.setState({ history: { ...history, present: plan } });
-    } else {
-      store.dispatch({ type: "replacePlan", plan });
-    }
+    const isSameDrag = history.present === dragResultRef.current;
+    store.dispatch({ type: isSameDrag ? "amendPlan" : "replacePlan", plan });
     dragResultRef.current = plan;
   }
 

@@ -8,7 +8,7 @@ import {
   Skia,
   type SkImage,
 } from "@shopify/react-native-skia";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo } from "react";
 
 import { createRadiographPaint } from "./radiographPaint";
 
@@ -41,6 +41,8 @@ function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactEl
       }),
     [image, adjustments, includePolygons, excludePolygons],
   );
+  // A picture holds its image, which is too large to leave to the garbage collector.
+  useEffect(() => () => picture.dispose(), [picture]);
   return (
     <Group matrix={[a, c, e, b, d, f, 0, 0, 1]}>
       <Picture picture={picture} />

@@ -16,7 +16,7 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { getProjectFilePath } from "../../storage";
+import { getProjectFilePath, usePreference } from "../../storage";
 import { colors } from "../../theme";
 import { getAdjustments } from "../canvas/imageAdjustments";
 import { RadiographCanvas } from "../canvas/RadiographCanvas";
@@ -79,18 +79,20 @@ export function EditorCanvas({
     () => (isUncut ? createUncutPlan(view.plan) : view.plan),
     [isUncut, view.plan],
   );
+  const lineColor = usePreference("defaultLineColor");
+  const drawingColors = useMemo(() => ({ ...colors.canvas, measurement: lineColor }), [lineColor]);
   const layers = useMemo(() => buildPixelLayers(plan), [plan]);
   const preview = useMemo(
-    () => buildDrawingPreview(plan, { drawing, gesture }, colors.canvas),
-    [plan, drawing, gesture],
+    () => buildDrawingPreview(plan, { drawing, gesture }, drawingColors),
+    [plan, drawing, gesture, drawingColors],
   );
   const items = useMemo(
     () => (preview ? [...buildDisplayList(plan), preview] : buildDisplayList(plan)),
     [plan, preview],
   );
   const handles = useMemo(
-    () => buildEditorHandles(plan, { drawing, selection }, colors.canvas),
-    [plan, drawing, selection],
+    () => buildEditorHandles(plan, { drawing, selection }, drawingColors),
+    [plan, drawing, selection, drawingColors],
   );
 
   const handlePointerEvent = useCallback(

@@ -1,4 +1,4 @@
-import { computeSourceToProcessedMatrix, invertMatrix, transformPoint } from "@kerf/planning";
+import { computeReorientationMatrix, transformPoint } from "@kerf/planning";
 import { useEffect } from "react";
 
 import type { ViewportController } from "../canvas/useViewport";
@@ -12,13 +12,8 @@ export function useViewportReorientation(store: EditorStore, viewport: ViewportC
         const { image } = state.history.present;
         const previousImage = previousState.history.present.image;
         if (image.processedUri === previousImage.processedUri) return;
-        const sourcePoint = transformPoint(
-          invertMatrix(computeSourceToProcessedMatrix(previousImage)),
-          viewport.getVisibleCentre(),
-        );
-        viewport.setVisibleCentre(
-          transformPoint(computeSourceToProcessedMatrix(image), sourcePoint),
-        );
+        const matrix = computeReorientationMatrix(previousImage, image);
+        viewport.setVisibleCentre(transformPoint(matrix, viewport.getVisibleCentre()));
       }),
     [store, viewport],
   );

@@ -1,7 +1,7 @@
 import {
   getFragmentOfCut,
   getFragmentTree,
-  hasFragmentMoved,
+  isFragmentMovedByHand,
   resetFragment,
   setFragmentRotation,
 } from "@kerf/planning";
@@ -36,7 +36,7 @@ export function FragmentControls({ store, plan, annotation }: SelectionProps): R
           label={t("planner.fragment.reset")}
           variant="secondary"
           isCompact
-          isDisabled={!hasFragmentMoved(fragment)}
+          isDisabled={!isFragmentMovedByHand(plan, annotation)}
           onPress={() => store.dispatch({ type: "editSelection", createEdit: resetFragment })}
         />
       </View>
