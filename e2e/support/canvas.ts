@@ -17,6 +17,8 @@ export function createCanvasDriver(page: Page, imageWidthPx: number): CanvasDriv
 
   /** The frame's path runs clockwise from the image's top left corner. */
   async function readProjection(): Promise<{ origin: ScreenPoint; scale: number }> {
+    // A sheet that is still closing would take the touch.
+    await expect(page.getByRole("dialog")).toHaveCount(0);
     const frame = canvas.getByTestId("radiograph-frame");
     await expect(frame).toHaveAttribute("d", /^M/);
     const pathData = (await frame.getAttribute("d")) ?? "";

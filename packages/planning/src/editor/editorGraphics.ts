@@ -1,4 +1,4 @@
-import { createPolyline } from "../annotations/graphics";
+import { createDashedShape, createPolyline } from "../annotations/graphics";
 import { buildHandles } from "../display/displayList";
 import type { DisplayItem, Handle } from "../display/displayTypes";
 import { addPoints, subtractPoints, type Point } from "../geometry/point";
@@ -11,6 +11,7 @@ import {
   type EditorEnvironment,
   type EditorState,
   type Gesture,
+  type Selection,
 } from "./editorState";
 import { DRAWING_TOOLS } from "./tools";
 
@@ -50,6 +51,19 @@ export function buildDrawingPreview(
     fillOpacity: 0,
   };
   return { id: drawing.annotationId, shapes: [shape], labels: [] };
+}
+
+/** Joins the handles of an outline that is being edited, since an unedited wedge draws none. */
+export function buildOutlinePreview(plan: Plan, selection: Selection | null): DisplayItem | null {
+  const selected =
+    selection?.handleMode === "outline" && findAnnotation(plan, selection.annotationId);
+  if (!selected) return null;
+  const points = buildHandles(plan, selected, "outline").map(({ point }) => point);
+  return {
+    id: "outline",
+    shapes: [createDashedShape(selected, [createPolyline(points, true)])],
+    labels: [],
+  };
 }
 
 function getPreviewPaths(drawing: Drawing, gesture: Gesture | null): (readonly Point[])[] {

@@ -7,7 +7,12 @@ import { createFreeDraw } from "../annotations/freeDraw";
 import { createLine } from "../annotations/line";
 import { createLineAngle } from "../annotations/lineAngle";
 import { createWedgeCut } from "../annotations/wedgeEdits";
-import { computePerimeter, computeSignedArea, removeSelfIntersections } from "../geometry/outline";
+import {
+  computePerimeter,
+  computeSignedArea,
+  mergeCloseVertices,
+  removeSelfIntersections,
+} from "../geometry/outline";
 import type { Point } from "../geometry/point";
 
 export type ColorCategory = "measurement" | "cut" | "implant";
@@ -40,13 +45,17 @@ export const MIN_OUTLINE_POINT_COUNT = 3;
 
 /** An outline that is narrower than this on screen, on average, has no area. */
 const MIN_OUTLINE_WIDTH_PT = 3;
+/** Closer vertices would have overlapping handles. */
+const MIN_VERTEX_SPACING_PT = 8;
 
 function createFreeCutWithArea(
   points: readonly Point[],
   context: CreationContext,
   scale: number,
 ): AnnotationEdit | null {
-  const outline = removeSelfIntersections(points);
+  const outline = removeSelfIntersections(
+    mergeCloseVertices(points, MIN_VERTEX_SPACING_PT / scale),
+  );
   const meanWidthPx = (2 * Math.abs(computeSignedArea(outline))) / computePerimeter(outline);
   return meanWidthPx * scale >= MIN_OUTLINE_WIDTH_PT ? createFreeCut(outline, context) : null;
 }

@@ -72,6 +72,16 @@ export function smoothPath(points: readonly Point[], tolerance: number): Point[]
   return simplify(smoothedPoints, tolerance, true);
 }
 
+export function mergeCloseVertices(points: readonly Point[], minSpacing: number): Point[] {
+  const keptPoints: Point[] = [];
+  for (const point of points) {
+    const previous = keptPoints.at(-1);
+    if (previous === undefined || computeDistance(previous, point) >= minSpacing)
+      keptPoints.push(point);
+  }
+  return keptPoints;
+}
+
 /** Returns the simple polygon that a self-crossing outline stands for. */
 export function removeSelfIntersections(polygon: Polygon): Polygon {
   let result = polygon;

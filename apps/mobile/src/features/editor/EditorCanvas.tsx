@@ -2,6 +2,7 @@ import {
   buildDisplayList,
   buildDrawingPreview,
   buildEditorHandles,
+  buildOutlinePreview,
   buildPixelLayers,
   createUncutPlan,
   findAnnotationIdsAtPoint,
@@ -83,8 +84,10 @@ export function EditorCanvas({
   const drawingColors = useMemo(() => ({ ...colors.canvas, measurement: lineColor }), [lineColor]);
   const layers = useMemo(() => buildPixelLayers(plan), [plan]);
   const preview = useMemo(
-    () => buildDrawingPreview(plan, { drawing, gesture }, drawingColors),
-    [plan, drawing, gesture, drawingColors],
+    () =>
+      buildDrawingPreview(plan, { drawing, gesture }, drawingColors) ??
+      buildOutlinePreview(plan, selection),
+    [plan, drawing, gesture, selection, drawingColors],
   );
   const items = useMemo(
     () => (preview ? [...buildDisplayList(plan), preview] : buildDisplayList(plan)),
