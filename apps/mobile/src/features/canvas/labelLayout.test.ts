@@ -48,6 +48,11 @@ describe("layoutLabels", () => {
     expect(rectangle!.x + rectangle!.width).toBe(336);
   });
 
+  it("puts a label on the opposite side when the preferred side has no room", () => {
+    const [rectangle] = layoutLabels([createLabel(300, 100)], viewport, area);
+    expect(rectangle!.x + rectangle!.width).toBeCloseTo(288);
+  });
+
   it("keeps a label off an obstacle", () => {
     const obstacle = { x: 110, y: 90, width: 40, height: 20 };
     const obstructedArea = { ...area, obstacles: [obstacle] };

@@ -21,7 +21,8 @@ const EDGE_MARGIN_PT = 4;
 const LABEL_GAP_PT = 2;
 const ROW_HEIGHT_PT = LABEL_HEIGHT_PT + LABEL_GAP_PT;
 const ANCHOR_DISTANCES_PT = [12, 26, 52, 78, 104, 130];
-const DIRECTION_OFFSETS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
+// The opposite side comes second, because any other direction can put a line's label on the line.
+const DIRECTION_OFFSETS_DEG = [0, 180, 45, -45, 135, -135, 90, -90];
 
 const NARROW_CHARACTERS = " .,:°·'()Iijl";
 const WIDE_CHARACTERS = "MWmw%";
