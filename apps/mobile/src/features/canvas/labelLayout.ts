@@ -20,9 +20,9 @@ const LABEL_PADDING_PT = 10;
 const EDGE_MARGIN_PT = 4;
 const LABEL_GAP_PT = 2;
 const ROW_HEIGHT_PT = LABEL_HEIGHT_PT + LABEL_GAP_PT;
-const ANCHOR_DISTANCES_PT = [12, 26, 52, 78, 104, 130];
-// The opposite side comes second, because any other direction can put a line's label on the line.
-const DIRECTION_OFFSETS_DEG = [0, 180, 45, -45, 135, -135, 90, -90];
+const MIN_ANCHOR_DISTANCE_PT = 12;
+const ANCHOR_DISTANCES_PT = [MIN_ANCHOR_DISTANCE_PT, 26, 52, 78, 104, 130];
+const DIRECTION_OFFSETS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
 
 const NARROW_CHARACTERS = " .,:°·'()Iijl";
 const WIDE_CHARACTERS = "MWmw%";
@@ -55,27 +55,46 @@ function overlapsAny(rectangle: Rectangle, others: readonly Rectangle[]): boolea
   );
 }
 
-/** Returns a rectangle whose near side is `distancePt` from `anchor`, moved into `area`. */
+/** Returns a rectangle whose near side is `distancePt` from `anchor`. */
 function createCandidate(
   anchor: Point,
   width: number,
   directionDeg: number,
   distancePt: number,
-  area: LabelArea,
 ): Rectangle {
   "worklet";
   const height = LABEL_HEIGHT_PT;
   const cosine = Math.cos((directionDeg * Math.PI) / 180);
   const sine = Math.sin((directionDeg * Math.PI) / 180);
   const centreDistancePt = distancePt + (Math.abs(cosine) * width + Math.abs(sine) * height) / 2;
-  const maxX = area.size.width - area.rightInset - EDGE_MARGIN_PT - width;
-  const maxY = area.size.height - EDGE_MARGIN_PT - height;
   return {
-    x: clampValue(anchor.x + cosine * centreDistancePt - width / 2, EDGE_MARGIN_PT, maxX),
-    y: clampValue(anchor.y + sine * centreDistancePt - height / 2, EDGE_MARGIN_PT, maxY),
+    x: anchor.x + cosine * centreDistancePt - width / 2,
+    y: anchor.y + sine * centreDistancePt - height / 2,
     width,
     height,
   };
+}
+
+function clampRectangle(rectangle: Rectangle, area: LabelArea): Rectangle {
+  "worklet";
+  const maxX = area.size.width - area.rightInset - EDGE_MARGIN_PT - rectangle.width;
+  const maxY = area.size.height - EDGE_MARGIN_PT - rectangle.height;
+  return {
+    ...rectangle,
+    x: clampValue(rectangle.x, EDGE_MARGIN_PT, maxX),
+    y: clampValue(rectangle.y, EDGE_MARGIN_PT, maxY),
+  };
+}
+
+/** Reverses a direction that leaves `area`, because clamping could push a label onto its own line. */
+function chooseDirectionDeg(label: Label, anchor: Point, width: number, area: LabelArea): number {
+  "worklet";
+  const fittingDeg = [label.directionDeg, label.directionDeg + 180].find((directionDeg) => {
+    const candidate = createCandidate(anchor, width, directionDeg, MIN_ANCHOR_DISTANCE_PT);
+    const clamped = clampRectangle(candidate, area);
+    return clamped.x === candidate.x && clamped.y === candidate.y;
+  });
+  return fittingDeg ?? label.directionDeg;
 }
 
 /** Placed labels by the row of their top edge. A label can overlap only adjacent rows. */
@@ -95,10 +114,14 @@ function findFreeRectangle(
   "worklet";
   const width = estimateLabelWidth(label.text);
   const obstacles = [createSquare(anchor, 0), ...area.obstacles];
+  const preferredDeg = chooseDirectionDeg(label, anchor, width, area);
   for (const distancePt of ANCHOR_DISTANCES_PT) {
     for (const offsetDeg of DIRECTION_OFFSETS_DEG) {
-      const directionDeg = label.directionDeg + offsetDeg;
-      const candidate = createCandidate(anchor, width, directionDeg, distancePt, area);
+      const directionDeg = preferredDeg + offsetDeg;
+      const candidate = clampRectangle(
+        createCandidate(anchor, width, directionDeg, distancePt),
+        area,
+      );
       const rowNumber = computeRowNumber(candidate);
       const overlapsLabel = [rowNumber - 1, rowNumber, rowNumber + 1].some((adjacentNumber) =>
         overlapsAny(candidate, rows[adjacentNumber] ?? []),
