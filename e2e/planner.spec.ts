@@ -89,6 +89,7 @@ test("recalibrating from the planner changes its measurements", async ({ page })
   await tapButton(page, "Line");
   await canvas.drag({ x: 200, y: 500 }, { x: 600, y: 500 });
 
+  await tapButton(page, "Adjust image");
   await tapButton(page, "Calibrate");
   await page.getByRole("radio", { name: "30 mm" }).tap();
   await tapButton(page, "Set scale");

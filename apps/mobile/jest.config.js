@@ -23,6 +23,7 @@ function createProjectConfig(platform) {
     displayName: platform,
     rootDir: __dirname,
     roots: ["<rootDir>/src"],
+    testMatch: ["**/*.test.tsx", "**/services/native/*.test.ts"],
     testEnvironment: path.join(supportDirectory, "skiaEnvironment.js"),
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: [
@@ -42,8 +43,19 @@ function createProjectConfig(platform) {
   };
 }
 
+/** Tests that render nothing run once, without the set-up that loads the router and Reanimated. */
+const logicProjectConfig = {
+  ...createProjectConfig("ios"),
+  displayName: "logic",
+  testMatch: ["**/*.test.ts"],
+  testPathIgnorePatterns: ["/services/native/"],
+  setupFiles: ["@shopify/react-native-skia/jestSetup.js"],
+  setupFilesAfterEnv: [],
+};
+
 module.exports = {
-  projects: ["ios", "android"].map(createProjectConfig),
+  projects: [...["ios", "android"].map(createProjectConfig), logicProjectConfig],
+  maxWorkers: "100%",
   // With an empty cache, the first test of a file also transforms every module that it imports.
   testTimeout: 120_000,
 };

@@ -28,7 +28,7 @@ export function CanvasBadges({
   return (
     <View
       className="absolute left-3 right-16 top-1 min-h-11 flex-row flex-wrap items-center gap-x-1.5"
-      style={{ pointerEvents: "box-none" }}
+      pointerEvents="box-none"
     >
       <View className="shrink flex-row flex-wrap gap-1.5" style={{ pointerEvents: "none" }}>
         {isUncut && <Badge label={t("image.uncut.title")} tone="accent" icon={Eye} />}

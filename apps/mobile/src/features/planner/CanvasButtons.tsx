@@ -39,7 +39,8 @@ export function CanvasButtons({
   return (
     <View
       className="absolute right-2.5 top-0 py-2"
-      style={{ bottom: bottomInset, pointerEvents: "box-none" }}
+      pointerEvents="box-none"
+      style={{ bottom: bottomInset }}
     >
       <View
         className="shrink overflow-hidden rounded-segment"
