@@ -125,3 +125,10 @@ it("gives a later fragment to the image when the sides are swapped", () => {
 it("does not let one arm be dragged past the other", () => {
   expect(drawWedge().dragHandle("distalEnd", [400, 400]).getValues().wedgeAngle).toBe("36.9°");
 });
+
+it("keeps a movement by hand when the angle changes", () => {
+  const editor = update(drawWedge(), { correction: "closing" });
+  editor.dispatch({ type: "setHandleMode", handleMode: "fragment" }).drag([300, 700], [330, 700]);
+  editSelectedWedge(editor, (wedge, context) => setWedgeAngle(wedge, 30, context));
+  expect(editor.getValues()).toMatchObject({ rotation: "30.0°", displacement: "3.0 mm" });
+});

@@ -1,10 +1,18 @@
 import { findFragmentIdAtPoint } from "../fragments/anchoring";
-import { convertToUncutPoint, getFragmentOfCut } from "../fragments/fragmentTree";
+import { haveSamePosition } from "../fragments/fragmentMotion";
+import {
+  computeLocalMatrix,
+  convertToUncutPoint,
+  getFragmentOfCut,
+} from "../fragments/fragmentTree";
+import { normaliseSignedAngleDeg } from "../geometry/angle";
+import { transformPoint } from "../geometry/matrix";
 import {
   computeDirectionDeg,
   computeDistance,
   computeMeanPoint,
   computePolarPoint,
+  subtractPoints,
   type Point,
 } from "../geometry/point";
 import type { CutFragment } from "../plan/planSchema";
@@ -59,7 +67,7 @@ function fitFragment(
   wedge: WedgeCut,
   { id, parentId }: Pick<CutFragment, "id" | "parentId">,
   polygon: Point[],
-): AnnotationEdit<WedgeCut> {
+): Required<AnnotationEdit<WedgeCut>> {
   const fragment = applyWedgeCorrection(wedge, {
     id,
     cutId: wedge.id,
@@ -90,7 +98,30 @@ export function updateWedge(
   const polygon = wedge.isOutlineEdited
     ? moveOutlineWithCut(fragment.polygon, previous, wedge)
     : createUnboundedOutline(wedge);
-  return fitFragment(wedge, fragment, polygon);
+  const edit = fitFragment(wedge, fragment, polygon);
+  if (hasSideChanged(previous, wedge) || wedge.correction !== previous.correction) return edit;
+  return { ...edit, fragment: addManualMotion(edit.fragment, previous, fragment) };
+}
+
+/** Adds to `corrected` what the surgeon had done by hand on top of the previous correction. */
+function addManualMotion(
+  corrected: CutFragment,
+  previousWedge: WedgeCut,
+  previousFragment: CutFragment,
+): CutFragment {
+  const previousCorrected = applyWedgeCorrection(previousWedge, previousFragment);
+  if (haveSamePosition(previousFragment, previousCorrected)) return corrected;
+  const locateApex = (fragment: CutFragment) =>
+    transformPoint(computeLocalMatrix(fragment), previousWedge.points[0]);
+  const offset = subtractPoints(locateApex(previousFragment), locateApex(previousCorrected));
+  return {
+    ...corrected,
+    rotDeg: normaliseSignedAngleDeg(
+      corrected.rotDeg + previousFragment.rotDeg - previousCorrected.rotDeg,
+    ),
+    dx: corrected.dx + offset.x,
+    dy: corrected.dy + offset.y,
+  };
 }
 
 /** Turns the distal arm about the apex; its length and the proximal arm stay. */

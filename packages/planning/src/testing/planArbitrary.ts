@@ -75,7 +75,7 @@ const panelEdit = fc.oneof(
     ),
 );
 
-export const editorStep: fc.Arbitrary<EditorStep> = fc.oneof(
+const editorStep: fc.Arbitrary<EditorStep> = fc.oneof(
   { weight: 8, arbitrary: drawStep },
   { weight: 1, arbitrary: placeImplantStep },
   { weight: 5, arbitrary: dragHandleStep },

@@ -164,7 +164,7 @@ describe("wedge cut", () => {
   it("shows the gap of an opening wedge", async () => {
     await renderEditor("", CALIBRATED_IMAGE);
     await drawWedgeCut();
-    await pressButton("Open wedge");
+    await pressButton("Opening wedge");
     expect(screen.getByLabelText("Gap: 12.6 mm")).toBeOnTheScreen();
   });
 

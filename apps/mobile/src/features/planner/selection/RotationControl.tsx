@@ -41,7 +41,8 @@ export function RotationControl({ rotationDeg, onChange }: RotationControlProps)
       value={Math.abs(rotationDeg)}
       formatValue={formatAngle}
       step={ROTATION_STEP_DEG}
-      min={0}
+      // A negative size turns the other way.
+      min={-180}
       max={180}
       onChange={(magnitudeDeg) => changeRotation(sign, magnitudeDeg)}
     />
