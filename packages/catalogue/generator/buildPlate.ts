@@ -6,7 +6,10 @@ import { SIZE_DIMENSIONS } from "./sizeDimensions";
 import { traceOutline } from "./traceOutline";
 
 /** A plate drawn about any origin, with proximal at negative y and cranial at negative x. */
-interface PlateDesign extends Pick<Implant, "id" | "type" | "size" | "name" | "isHanded"> {
+interface PlateDesign extends Pick<
+  Implant,
+  "id" | "type" | "series" | "size" | "name" | "isHanded"
+> {
   shape: Shape;
   holes: { centre: PointD; diameterMm: number }[];
 }
@@ -25,6 +28,7 @@ export function buildPlate(design: PlateDesign): Implant {
   return {
     id: design.id,
     type: design.type,
+    series: design.series,
     size: design.size,
     name: design.name,
     holes: design.holes.length,

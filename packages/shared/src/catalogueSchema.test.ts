@@ -5,6 +5,7 @@ import { catalogueSchema } from "./catalogueSchema";
 const plate = {
   id: "plate",
   type: "multiHole",
+  series: "multiHole",
   size: "2.0",
   name: "Plate",
   holes: 1,

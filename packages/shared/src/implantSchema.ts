@@ -33,6 +33,8 @@ export const implantSchema = z
   .object({
     id: z.string().min(1),
     type: z.enum(IMPLANT_TYPES),
+    /** Shared, across sizes, by the implants that differ only in length or hole count. */
+    series: z.string().min(1),
     size: z.enum(IMPLANT_SIZES),
     name: z.string().min(1),
     /** The hole count; null for a screw. */

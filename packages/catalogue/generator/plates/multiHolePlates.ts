@@ -31,6 +31,7 @@ function buildMultiHolePlate(size: ImplantSize, holeCount: number): Implant {
   return buildPlate({
     id: `multiHole-${size}-${holeCount}`,
     type: "multiHole",
+    series: "multiHole",
     size,
     name: `Multi-hole plate, ${holeCount} holes`,
     isHanded: false,

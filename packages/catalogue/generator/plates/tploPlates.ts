@@ -89,6 +89,7 @@ function buildTploPlate(dimensions: TploDimensions): Implant {
   return buildPlate({
     id: `tplo-${size}-${variant}`,
     type: "tplo",
+    series: "tplo",
     size,
     name: `${title}, ${holes.length} holes`,
     isHanded: true,

@@ -57,6 +57,7 @@ export function createTestEnvironment(
 export const TEST_PLATE: Implant = {
   id: "test-plate",
   type: "multiHole",
+  series: "multiHole",
   size: "3.5",
   name: "Test plate",
   holes: 1,
