@@ -6,7 +6,8 @@ export type {
   MeasurementName,
 } from "./annotations/definition";
 export { createPolyline } from "./annotations/graphics";
-export { flipImplant, rotateImplant } from "./annotations/implant";
+export { flipImplant, rotateImplant, type PlacedImplant } from "./annotations/implant";
+export * from "./annotations/implantEdits";
 export { isFragmentMovedByHand, measureAnnotation, resetFragment } from "./annotations/registry";
 export * from "./annotations/sawBlades";
 export { setWedgeAngle, swapWedgeSide, updateWedge } from "./annotations/wedgeEdits";
@@ -36,6 +37,7 @@ export * from "./geometry/polygon";
 export * from "./plan/annotationSchema";
 export * from "./plan/calibration";
 export { findAnnotation } from "./plan/editPlan";
+export * from "./plan/implantList";
 export * from "./plan/imageSchema";
 export * from "./plan/orientation";
 export * from "./plan/planSchema";

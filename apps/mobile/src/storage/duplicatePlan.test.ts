@@ -13,6 +13,7 @@ async function createCutPlan(): Promise<Plan> {
     color: "#FFAA00",
     strokeWidth: 2,
     label: null,
+    isHidden: false,
     updatedAt: image.createdAt,
   };
   const centre = { x: 2, y: 2 };
@@ -48,6 +49,8 @@ async function createCutPlan(): Promise<Plan> {
         parentId: null,
         polygon: [centre, { x: 3, y: 2 }, { x: 2, y: 3 }],
         pivot: centre,
+        excisedPolygon: null,
+        sharesPixels: false,
         rotDeg: 10,
         dx: 0,
         dy: 0,

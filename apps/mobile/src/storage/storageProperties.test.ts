@@ -52,6 +52,7 @@ it("restores any lines exactly after a restart", async () => {
   const lineArbitrary = fc.record({
     id: fc.uuid(),
     label: fc.option(textArbitrary),
+    isHidden: fc.boolean(),
     points: fc.tuple(pointArbitrary, pointArbitrary),
   });
   await fc.assert(

@@ -1,6 +1,6 @@
 import type { Implant } from "@kerf/shared";
 
-import type { Primitive } from "../display/displayTypes";
+import type { Arc } from "../geometry/arc";
 import { normaliseSignedAngleDeg, roundRotationDeg } from "../geometry/angle";
 import {
   composeMatrices,
@@ -19,9 +19,11 @@ import type { AnnotationBase, AnnotationOfKind } from "../plan/annotationSchema"
 import type { AnnotationDefinition, AnnotationEdit, PlanContext } from "./definition";
 import { createPolyline, createShape } from "./graphics";
 
-type PlacedImplant = AnnotationOfKind<"implant">;
+export type PlacedImplant = AnnotationOfKind<"implant">;
 
 const FILL_OPACITY = 0.35;
+const SCREW_FILL_OPACITY = 0.9;
+const SCREW_HEAD_FRACTION = 0.75;
 const OUTLINE_WIDTH_PT = 1;
 /** The rotation handle's distance from the centre, as a fraction of the implant's length. */
 const ROTATION_HANDLE_FRACTION = 0.7;
@@ -40,6 +42,7 @@ export function createPlacedImplant(
       implant,
       transform: { dx: centre.x, dy: centre.y, rotDeg: 0 },
       isFlipped: false,
+      screws: implant.holeCentres.map(() => null),
     },
   };
 }
@@ -61,7 +64,7 @@ function getCentre({ transform }: PlacedImplant): Point {
 }
 
 /** Maps the catalogue's millimetres to image pixels. No size is stored, so none can be stretched. */
-function computeImplantMatrix(placed: PlacedImplant, { mmPerPx }: PlanContext): Matrix {
+export function computeImplantMatrix(placed: PlacedImplant, { mmPerPx }: PlanContext): Matrix {
   if (mmPerPx === null) throw new Error(`implant ${placed.id} requires mmPerPx, received null`);
   return composeMatrices(
     createScaleMatrix((placed.isFlipped ? -1 : 1) / mmPerPx, 1 / mmPerPx),
@@ -70,12 +73,13 @@ function computeImplantMatrix(placed: PlacedImplant, { mmPerPx }: PlanContext): 
   );
 }
 
-function createHoles({ holeCentres, holeDiametersMm }: Implant, matrix: Matrix): Primitive[] {
-  const pxPerMm = computeMatrixScale(matrix);
+/** Returns the rim of each hole in image pixels. */
+export function computeHoleRims(placed: PlacedImplant, context: PlanContext): Arc[] {
+  const matrix = computeImplantMatrix(placed, context);
+  const { holeCentres, holeDiametersMm } = placed.implant;
   return holeCentres.map((centre, index) => ({
-    kind: "arc",
     centre: transformPoint(matrix, centre),
-    radiusPx: ((holeDiametersMm[index] ?? 0) / 2) * pxPerMm,
+    radiusPx: ((holeDiametersMm[index] ?? 0) / 2) * computeMatrixScale(matrix),
     startDeg: 0,
     sweepDeg: 360,
   }));
@@ -89,11 +93,14 @@ export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
   getGraphics(placed, context) {
     const matrix = computeImplantMatrix(placed, context);
     const outline = createPolyline(transformPoints(matrix, placed.implant.outline), true);
-    const primitives = [outline, ...createHoles(placed.implant, matrix)];
-    return {
-      shapes: [createShape(placed, primitives, { fillOpacity: FILL_OPACITY })],
-      labels: [],
-    };
+    const holes = computeHoleRims(placed, context).map((rim) => ({ kind: "arc" as const, ...rim }));
+    const screwHeads = holes
+      .filter((_, index) => placed.screws[index])
+      .map((hole) => ({ ...hole, radiusPx: hole.radiusPx * SCREW_HEAD_FRACTION }));
+    const shapes = [createShape(placed, [outline, ...holes], { fillOpacity: FILL_OPACITY })];
+    if (screwHeads.length > 0)
+      shapes.push(createShape(placed, screwHeads, { fillOpacity: SCREW_FILL_OPACITY }));
+    return { shapes, labels: [] };
   },
 
   getHandles(placed, context) {

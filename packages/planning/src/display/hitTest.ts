@@ -1,3 +1,5 @@
+import { computeHoleRims } from "../annotations/implant";
+import { createPlanContext } from "../annotations/registry";
 import { findFragmentIdAtPoint } from "../fragments/anchoring";
 import { getFragmentTree } from "../fragments/fragmentTree";
 import { computeDistanceToArc } from "../geometry/arc";
@@ -56,6 +58,22 @@ export function findCutIdAtPoint(plan: Plan, point: Point): string | null {
   const cut =
     fragmentId === null ? undefined : findAnnotation(plan, tree.getFragment(fragmentId).cutId);
   return cut && !cut.isHidden ? cut.id : null;
+}
+
+/** Returns the nearest hole within touch distance, if `annotationId` is a plate. */
+export function findHoleIndexAtPoint(
+  plan: Plan,
+  annotationId: string,
+  point: Point,
+  scale: number,
+): number | null {
+  const annotation = findAnnotation(plan, annotationId);
+  if (annotation?.kind !== "implant") return null;
+  const distancesPx = computeHoleRims(annotation, createPlanContext(plan)).map(
+    ({ centre, radiusPx }) => computeDistance(point, centre) - radiusPx,
+  );
+  const minDistancePx = Math.min(...distancesPx);
+  return minDistancePx <= TOUCH_RADIUS_PT / scale ? distancesPx.indexOf(minDistancePx) : null;
 }
 
 function computeDistanceToItem(point: Point, item: DisplayItem, tolerancePx: number): number {

@@ -1,4 +1,6 @@
 import { createDashedShape, createPolyline } from "../annotations/graphics";
+import { computeHoleRims } from "../annotations/implant";
+import { createPlanContext } from "../annotations/registry";
 import { buildHandles } from "../display/displayList";
 import type { DisplayItem, Handle } from "../display/displayTypes";
 import { addPoints, subtractPoints, type Point } from "../geometry/point";
@@ -33,7 +35,14 @@ export function buildEditorHandles(
     }));
   }
   const selected = selection && findAnnotation(plan, selection.annotationId);
-  return selected ? buildHandles(plan, selected, selection.handleMode) : [];
+  if (!selected) return [];
+  const handles = buildHandles(plan, selected, selection.handleMode);
+  if (selected.kind !== "implant" || selection.holeIndex === null) return handles;
+  // The ring only marks the chosen hole: a drag that starts on it moves the plate.
+  const rim = computeHoleRims(selected, createPlanContext(plan))[selection.holeIndex];
+  return rim
+    ? [...handles, { id: "hole", role: "pivot", point: rim.centre, color: colors.cut }]
+    : handles;
 }
 
 /** Returns the lines of an annotation that `plan` does not hold yet, for too few points. */

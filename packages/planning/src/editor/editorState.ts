@@ -24,6 +24,8 @@ export interface Selection {
   annotationId: string;
   handleId: string | null;
   handleMode: HandleMode;
+  /** The hole of a selected plate whose screw is being chosen. */
+  holeIndex: number | null;
 }
 
 /** The annotation that a drawing tool is building. Its ids stay the same across drafts. */
@@ -100,6 +102,7 @@ export function selectAnnotation(state: EditorState, annotationId: string | null
   const selection = annotation && {
     annotationId: annotation.id,
     handleId: null,
+    holeIndex: null,
     handleMode: getDefinition(annotation).initialHandleMode ?? "shape",
   };
   return { ...cancelGesture(state), drawing: null, selection: selection ?? null };

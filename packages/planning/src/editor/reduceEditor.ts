@@ -1,7 +1,6 @@
 import type { Implant } from "@kerf/shared";
 
 import type { HandleMode } from "../annotations/definition";
-import { createPlacedImplant } from "../annotations/implant";
 import type { PointerEvent } from "../display/displayTypes";
 import type { Point } from "../geometry/point";
 import { applyAnnotationEdit, deleteAnnotation, findAnnotation } from "../plan/editPlan";
@@ -10,12 +9,12 @@ import { finishDrawing } from "./drawGesture";
 import {
   cancelGesture,
   commitPlan,
-  createAnnotationBase,
   selectAnnotation,
   type EditorEnvironment,
   type EditorState,
 } from "./editorState";
 import { redoHistory, undoHistory, type History } from "./history";
+import { duplicateImplant, placeImplant } from "./implantActions";
 import { reducePointerEvent } from "./reducePointerEvent";
 import { editSelection, nudgeSelection, type CreateEdit } from "./selectionEdits";
 import { MIN_OUTLINE_POINT_COUNT, type Tool } from "./tools";
@@ -32,6 +31,8 @@ export type EditorAction =
   | { type: "nudgeSelection"; offset: Point }
   | { type: "deleteSelection" }
   | { type: "placeImplant"; implant: Implant; centre: Point }
+  | { type: "duplicateImplant" }
+  | { type: "selectHole"; holeIndex: number | null }
   | { type: "replacePlan"; plan: Plan }
   /** Replaces the result of the last undo step, without adding one. */
   | { type: "amendPlan"; plan: Plan }
@@ -64,6 +65,13 @@ export function reduceEditor(
       return deleteSelection(state);
     case "placeImplant":
       return placeImplant(state, action.implant, action.centre, environment);
+    case "duplicateImplant":
+      return duplicateImplant(state, environment);
+    case "selectHole":
+      return {
+        ...state,
+        selection: state.selection && { ...state.selection, holeIndex: action.holeIndex },
+      };
     case "replacePlan":
       return discardStaleInput(commitPlan(state, action.plan));
     case "amendPlan":
@@ -115,20 +123,6 @@ function deleteSelection(state: EditorState): EditorState {
   if (state.selection === null) return state;
   const plan = deleteAnnotation(state.history.present, state.selection.annotationId);
   return selectAnnotation(commitPlan(state, plan), null);
-}
-
-/** An image without a scale takes no implant. */
-function placeImplant(
-  state: EditorState,
-  implant: Implant,
-  centre: Point,
-  environment: EditorEnvironment,
-): EditorState {
-  const plan = state.history.present;
-  if (plan.image.mmPerPx === null) return state;
-  const base = createAnnotationBase(plan, environment.createId(), "implant", environment);
-  const editedPlan = applyAnnotationEdit(plan, createPlacedImplant(implant, centre, base));
-  return selectAnnotation(commitPlan(state, editedPlan), base.id);
 }
 
 function undoPlacedPoint(state: EditorState): EditorState | null {

@@ -1,6 +1,11 @@
 import { getDefinition } from "../annotations/registry";
 import { buildHandles } from "../display/displayList";
-import { findAnnotationIdsAtPoint, findCutIdAtPoint, findHandleAtPoint } from "../display/hitTest";
+import {
+  findAnnotationIdsAtPoint,
+  findCutIdAtPoint,
+  findHandleAtPoint,
+  findHoleIndexAtPoint,
+} from "../display/hitTest";
 import { addPoints, subtractPoints, type Point } from "../geometry/point";
 import {
   cancelGesture,
@@ -68,9 +73,13 @@ export function finishSelectGesture(
     gesture.startPoint,
     scale,
   );
-  // A tap on the selection keeps its handle mode, and releases its selected handle.
+  // A tap on the selection keeps its handle mode, releases its selected handle, and picks a hole.
   if (state.selection !== null && state.selection.annotationId === annotationId) {
-    return { ...cancelGesture(state), selection: { ...state.selection, handleId: null } };
+    const holeIndex = findHoleIndexAtPoint(plan, annotationId, gesture.startPoint, scale);
+    return {
+      ...cancelGesture(state),
+      selection: { ...state.selection, handleId: null, holeIndex },
+    };
   }
   return selectAnnotation(state, annotationId);
 }

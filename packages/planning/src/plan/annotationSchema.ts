@@ -1,4 +1,4 @@
-import { implantSchema } from "@kerf/shared";
+import { IMPLANT_SIZES, implantSchema } from "@kerf/shared";
 import { z } from "zod";
 
 import { anchoredPointSchema, pointSchema } from "./pointSchema";
@@ -90,6 +90,10 @@ const implantAnnotationSchema = baseSchema.extend({
   transform: z.object({ dx: z.number(), dy: z.number(), rotDeg: z.number() }),
   /** Whether the outline is reflected in its long axis. */
   isFlipped: z.boolean(),
+  /** Parallel to `implant.holeCentres`; null is an empty hole. */
+  screws: z.array(
+    z.object({ size: z.enum(IMPLANT_SIZES), lengthMm: z.number().positive() }).nullable(),
+  ),
 });
 
 export const annotationSchema = z.discriminatedUnion("kind", [

@@ -1,12 +1,9 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
-import { usePalette } from "../../theme";
-import { IconButton } from "./IconButton";
 import { NumberDialog } from "./NumberDialog";
+import { StepperFrame } from "./StepperFrame";
 import { Text } from "./Text";
 
 interface StepperProps {
@@ -38,7 +35,6 @@ export function Stepper({
   onStep,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   // A dialog, because a tap on a button does not blur an inline input and its text would be lost.
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -53,18 +49,14 @@ export function Stepper({
   }
 
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">{leading ?? <Text variant="button">{label}</Text>}</View>
-      <View
-        className="flex-row items-center rounded-full"
-        style={{ backgroundColor: palette.surfaceMuted }}
+    <>
+      <StepperFrame
+        label={label}
+        leading={leading}
+        canDecrease={value > min}
+        canIncrease={value < max}
+        onStep={handleStep}
       >
-        <IconButton
-          icon={Minus}
-          label={t("common.stepper.decrease", { label })}
-          isDisabled={value <= min}
-          onPress={() => handleStep(-1)}
-        />
         <Pressable
           role="button"
           aria-label={t("common.stepper.edit", { label, value: formatValue(value) })}
@@ -75,13 +67,7 @@ export function Stepper({
             {formatValue(value)}
           </Text>
         </Pressable>
-        <IconButton
-          icon={Plus}
-          label={t("common.stepper.increase", { label })}
-          isDisabled={value >= max}
-          onPress={() => handleStep(1)}
-        />
-      </View>
+      </StepperFrame>
       {isDialogOpen && (
         <NumberDialog
           title={label}
@@ -93,6 +79,6 @@ export function Stepper({
           onCancel={() => setIsDialogOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }

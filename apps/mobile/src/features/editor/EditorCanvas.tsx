@@ -17,7 +17,7 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { getProjectFilePath, usePreference } from "../../storage";
+import { getProjectFilePath } from "../../storage";
 import { colors } from "../../theme";
 import { getAdjustments } from "../canvas/imageAdjustments";
 import { RadiographCanvas } from "../canvas/RadiographCanvas";
@@ -80,7 +80,7 @@ export function EditorCanvas({
     () => (isUncut ? createUncutPlan(view.plan) : view.plan),
     [isUncut, view.plan],
   );
-  const lineColor = usePreference("defaultLineColor");
+  const lineColor = store.getEnvironment().colors.measurement;
   const drawingColors = useMemo(() => ({ ...colors.canvas, measurement: lineColor }), [lineColor]);
   const layers = useMemo(() => buildPixelLayers(plan), [plan]);
   const preview = useMemo(

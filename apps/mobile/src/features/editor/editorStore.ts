@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand";
 
 export interface EditorStore extends StoreApi<EditorState> {
   dispatch: (action: EditorAction) => void;
+  getEnvironment: () => EditorEnvironment;
 }
 
 type EditorReducer = (
@@ -19,6 +20,7 @@ export function createEditorStore(
   const store = createStore<EditorState>(() => initialState);
   return {
     ...store,
+    getEnvironment,
     dispatch: (action) => store.setState(reduce(store.getState(), action, getEnvironment()), true),
   };
 }

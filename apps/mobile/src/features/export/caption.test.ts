@@ -10,7 +10,7 @@ const SOURCE = {
   date: new Date(2027, 0, 10),
 };
 
-const PLATE = { kind: "implant", implant: TEST_PLATE } as Annotation;
+const PLATE = { kind: "implant", implant: TEST_PLATE, screws: [null] } as Annotation;
 
 function getBadgeLabels(overrides: Partial<PlanImage>) {
   return buildCaption({ ...SOURCE, plan: createTestPlan(overrides) }).badges.map(

@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 
 import { i18n } from "../../i18n";
 import type { Project } from "../../storage";
-import { formatImplantName } from "../implants/implantName";
+import { buildImplantRows } from "../implants/implantName";
 
 export interface CaptionBadge {
   label: string;
@@ -37,18 +37,16 @@ function buildBadges({ image }: Plan): CaptionBadge[] {
   return badges;
 }
 
-function buildImplantNotes({ annotations }: Plan): string[] {
-  const implants = annotations.filter((annotation) => annotation.kind === "implant");
-  if (implants.length === 0) return [];
-  const quantities = new Map<string, number>();
-  for (const { implant } of implants) {
-    const name = formatImplantName(implant);
-    quantities.set(name, (quantities.get(name) ?? 0) + 1);
-  }
-  const names = Array.from(quantities, ([name, quantity]) =>
-    quantity === 1 ? name : i18n.t("export.caption.repeatedImplant", { name, quantity }),
-  ).join(LIST_SEPARATOR);
-  return [i18n.t("export.caption.implants", { count: implants.length, names })];
+function buildImplantNotes(plan: Plan): string[] {
+  const rows = buildImplantRows(plan);
+  if (rows.length === 0) return [];
+  const names = rows
+    .map(({ name, quantity }) =>
+      quantity === 1 ? name : i18n.t("export.caption.repeatedImplant", { name, quantity }),
+    )
+    .join(LIST_SEPARATOR);
+  const count = rows.reduce((sum, row) => sum + row.quantity, 0);
+  return [i18n.t("export.caption.implants", { count, names })];
 }
 
 export function buildCaption({ project, plan, omittedLabels, date }: CaptionSource): Caption {

@@ -19,6 +19,7 @@ import { useProjectPlans, useStorage, type Project } from "../../storage";
 import { AddImageSheet } from "../imageImport/AddImageSheet";
 import { ActionTile } from "./ActionTile";
 import { ImageGrid } from "./ImageGrid";
+import { ImplantSection } from "./ImplantSection";
 import { PatientCard } from "./PatientCard";
 import { SharePlanTile } from "./SharePlanTile";
 import { UnreadableNotice } from "./UnreadableNotice";
@@ -79,6 +80,8 @@ export function ProjectDetailScreen({ project }: { project: Project }): ReactEle
               />
             </Card>
           )}
+
+          <ImplantSection plans={projectPlans.value.plans} />
 
           {project.notes !== null && (
             <>

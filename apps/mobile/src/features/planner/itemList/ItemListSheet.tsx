@@ -52,6 +52,7 @@ function ItemList({ store, onClose }: ItemListProps): ReactElement {
       renderItem={({ item }) => (
         <ItemRow
           annotation={item}
+          limbSide={plan.image.limbSide}
           measurements={measureAnnotation(plan, item)}
           isSelected={item.id === selectedId}
           onPress={() => selectItem(item.id)}

@@ -1,4 +1,4 @@
-import { formatQuantity, type Annotation, type Measurement } from "@kerf/planning";
+import { formatQuantity, type Annotation, type LimbSide, type Measurement } from "@kerf/planning";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
@@ -14,6 +14,7 @@ import { TOOL_ICONS } from "../toolIcons";
 
 interface ItemRowProps {
   annotation: Annotation;
+  limbSide: LimbSide;
   measurements: Measurement[];
   isSelected: boolean;
   onPress: () => void;
@@ -22,6 +23,7 @@ interface ItemRowProps {
 
 export function ItemRow({
   annotation,
+  limbSide,
   measurements,
   isSelected,
   onPress,
@@ -29,7 +31,7 @@ export function ItemRow({
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { isHidden } = annotation;
-  const kindTitle = getAnnotationTitle(annotation, t);
+  const kindTitle = getAnnotationTitle(annotation, limbSide, t);
   const title = annotation.label === null ? kindTitle : `${annotation.label} · ${kindTitle}`;
   const values = measurements.map(
     (measurement) =>

@@ -20,13 +20,17 @@ export function SelectionPanel({ store }: { store: EditorStore }): ReactElement 
   const plan = useStore(store, getDisplayedPlan);
   const annotation = useStore(store, getSelectedAnnotation);
   const handleMode = useStore(store, (state) => state.selection?.handleMode);
+  const isHoleSelected = useStore(store, (state) => typeof state.selection?.holeIndex === "number");
   const [pressedTabIndex, setPressedTabIndex] = useState(0);
   if (annotation === undefined || handleMode === undefined) return null;
 
   const tabs = getSelectionTabs({ store, plan, annotation });
   // Selecting the same annotation again restores its initial handle mode, that of the first tab.
   const isPressedTabCurrent = (tabs[pressedTabIndex]?.handleMode ?? handleMode) === handleMode;
-  const tabIndex = isPressedTabCurrent ? pressedTabIndex : 0;
+  const chosenTabIndex = isPressedTabCurrent ? pressedTabIndex : 0;
+  const tabIndex = isHoleSelected
+    ? tabs.findIndex(({ name }) => name === "screws")
+    : chosenTabIndex;
   const tab = tabs[tabIndex];
 
   function handleTabChange(index: number): void {
@@ -34,6 +38,7 @@ export function SelectionPanel({ store }: { store: EditorStore }): ReactElement 
     if (nextHandleMode !== undefined && nextHandleMode !== handleMode) {
       store.dispatch({ type: "setHandleMode", handleMode: nextHandleMode });
     }
+    store.dispatch({ type: "selectHole", holeIndex: tabs[index]?.name === "screws" ? 0 : null });
     setPressedTabIndex(index);
   }
 
@@ -41,7 +46,7 @@ export function SelectionPanel({ store }: { store: EditorStore }): ReactElement 
     <>
       <View className="-mb-1.5 flex-row items-center gap-1">
         <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
-          {getAnnotationTitle(annotation, t)}
+          {getAnnotationTitle(annotation, plan.image.limbSide, t)}
         </Text>
         <IconButton
           icon={Trash}

@@ -1,8 +1,12 @@
+import type { PlacedImplant } from "@kerf/planning";
+
 import { NudgeControls } from "../../editor/NudgeControls";
 import { BladeControls } from "./BladeControls";
 import { FragmentControls } from "./FragmentControls";
 import { ImplantControls } from "./ImplantControls";
+import { ImplantSizeControls } from "./ImplantSizeControls";
 import { OutlineHint } from "./OutlineHint";
+import { ScrewControls } from "./ScrewControls";
 import type { SelectionProps, SelectionTab } from "./selectionTypes";
 import { StyleControls } from "./StyleControls";
 import { WedgeControls } from "./WedgeControls";
@@ -10,7 +14,11 @@ import { WedgeControls } from "./WedgeControls";
 export function getSelectionTabs(props: SelectionProps): SelectionTab[] {
   return [
     ...getKindTabs(props),
-    { name: "nudge", content: <NudgeControls store={props.store} /> },
+    {
+      name: "nudge",
+      areFiguresHidden: props.annotation.kind === "implant",
+      content: <NudgeControls store={props.store} />,
+    },
     { name: "style", areFiguresHidden: true, content: <StyleControls {...props} /> },
   ];
 }
@@ -41,7 +49,7 @@ function getKindTabs(props: SelectionProps): SelectionTab[] {
         { name: "blade", content: <BladeControls {...props} annotation={annotation} /> },
       ];
     case "implant":
-      return [{ name: "rotate", content: <ImplantControls {...props} annotation={annotation} /> }];
+      return getImplantTabs({ ...props, annotation });
   }
 }
 
@@ -50,4 +58,14 @@ function getFragmentTabs(props: SelectionProps): SelectionTab[] {
     { name: "move", handleMode: "fragment", content: <FragmentControls {...props} /> },
     { name: "outline", handleMode: "outline", areFiguresHidden: true, content: <OutlineHint /> },
   ];
+}
+
+function getImplantTabs(props: SelectionProps<PlacedImplant>): SelectionTab[] {
+  const tabs: SelectionTab[] = [
+    { name: "move", content: <ImplantControls {...props} /> },
+    { name: "size", content: <ImplantSizeControls {...props} /> },
+  ];
+  if (!props.annotation.implant.isScrew)
+    tabs.push({ name: "screws", content: <ScrewControls {...props} /> });
+  return tabs.map((tab) => ({ ...tab, areFiguresHidden: true }));
 }

@@ -11,7 +11,7 @@ export interface SelectionProps<Kind extends Annotation = Annotation> {
 
 /** One page of controls in the selection panel. */
 export interface SelectionTab {
-  name: "wedge" | "move" | "outline" | "rotate" | "blade" | "nudge" | "style";
+  name: "wedge" | "move" | "outline" | "rotate" | "blade" | "size" | "screws" | "nudge" | "style";
   /** Without it, the tab keeps the current handles and the selected one. */
   handleMode?: HandleMode;
   areFiguresHidden?: boolean;

@@ -1,0 +1,68 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { usePalette } from "../../theme";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface StepperFrameProps {
+  label: string;
+  /** Shown in place of `label`, which screen readers still use. */
+  leading?: ReactElement;
+  canDecrease: boolean;
+  canIncrease: boolean;
+  onStep: (direction: -1 | 1) => void;
+  /** The value: text, or a control that edits it. */
+  children: string | ReactElement;
+}
+
+/** A labelled row with a "− value +" control. */
+export function StepperFrame({
+  label,
+  leading,
+  canDecrease,
+  canIncrease,
+  onStep,
+  children,
+}: StepperFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">{leading ?? <Text variant="button">{label}</Text>}</View>
+      <View
+        className="flex-row items-center rounded-full"
+        style={{ backgroundColor: palette.surfaceMuted }}
+      >
+        <IconButton
+          icon={Minus}
+          label={t("common.stepper.decrease", { label })}
+          isDisabled={!canDecrease}
+          onPress={() => onStep(-1)}
+        />
+        {typeof children === "string" ? (
+          <Text
+            aria-label={`${label}: ${children}`}
+            variant="header"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="w-[88px] text-center"
+          >
+            {children}
+          </Text>
+        ) : (
+          children
+        )}
+        <IconButton
+          icon={Plus}
+          label={t("common.stepper.increase", { label })}
+          isDisabled={!canIncrease}
+          onPress={() => onStep(1)}
+        />
+      </View>
+    </View>
+  );
+}
