@@ -1,27 +1,28 @@
 import type { Implant } from "@kerf/shared";
 import { getBoundsD, type PointD } from "clipper2-ts";
 
+import type { Hole } from "./holes";
+import { roundPoint, roundToHundredths } from "./roundPoint";
 import type { Shape } from "./shapes";
 import { SIZE_DIMENSIONS } from "./sizeDimensions";
 import { traceOutline } from "./traceOutline";
 
 /** A plate drawn about any origin, with proximal at negative y and cranial at negative x. */
-interface PlateDesign extends Pick<
-  Implant,
-  "id" | "type" | "series" | "size" | "name" | "isHanded"
-> {
+interface PlateDesign extends Pick<Implant, "id" | "type" | "series" | "size" | "isHanded"> {
+  /** The name without its hole count. */
+  title: string;
   shape: Shape;
-  holes: { centre: PointD; diameterMm: number }[];
+  holes: Hole[];
+  /** Defaults to the nominal thickness of `size`. */
+  thicknessMm?: number;
 }
 
 /** Centres `design` on its bounding box and measures it, so dimensions always match geometry. */
 export function buildPlate(design: PlateDesign): Implant {
   const outline = traceOutline(design.shape);
   const { left, right, top, bottom } = getBoundsD(outline);
-  const centrePoint = ({ x, y }: PointD): PointD => ({
-    x: roundToHundredths(x - (left + right) / 2),
-    y: roundToHundredths(y - (top + bottom) / 2),
-  });
+  const centrePoint = ({ x, y }: PointD): PointD =>
+    roundPoint({ x: x - (left + right) / 2, y: y - (top + bottom) / 2 });
   const centredOutline = outline.map(centrePoint);
   const centredBounds = getBoundsD(centredOutline);
 
@@ -30,20 +31,16 @@ export function buildPlate(design: PlateDesign): Implant {
     type: design.type,
     series: design.series,
     size: design.size,
-    name: design.name,
+    name: `${design.title}, ${design.holes.length} holes`,
     holes: design.holes.length,
     lengthMm: roundToHundredths(centredBounds.bottom - centredBounds.top),
     widthMm: roundToHundredths(centredBounds.right - centredBounds.left),
-    thicknessMm: SIZE_DIMENSIONS[design.size].thicknessMm,
+    thicknessMm: design.thicknessMm ?? SIZE_DIMENSIONS[design.size].thicknessMm,
     isHanded: design.isHanded,
     isScrew: false,
     screwLengthMm: null,
     holeCentres: design.holes.map(({ centre }) => centrePoint(centre)),
-    holeDiametersMm: design.holes.map(({ diameterMm }) => diameterMm),
+    holeDiametersMm: design.holes.map(({ holeDiameterMm }) => holeDiameterMm),
     outline: centredOutline,
   };
-}
-
-function roundToHundredths(value: number): number {
-  return Number(value.toFixed(2));
 }

@@ -46,6 +46,13 @@ export function createBar(start: Circle, end: Circle): Shape {
   return mergeShapes([createDisc(start), [trapezoid], createDisc(end)]);
 }
 
+/** Returns the convex hull of `circles`, which must be the corners of a convex polygon in order. */
+export function createRoundedPolygon(circles: Circle[]): Shape {
+  const sides = circles.map((circle, index) => createBar(circles.at(index - 1) ?? circle, circle));
+  const interior = mergeShapes([[circles.map(({ centre }) => centre)]]);
+  return mergeShapes([...sides, interior]);
+}
+
 export function mergeShapes(shapes: Shape[]): Shape {
   return unionD(shapes.flat(), FillRule.NonZero, DECIMAL_PLACES);
 }

@@ -3,8 +3,8 @@ import { getBoundsD, ramerDouglasPeuckerD, type PathD } from "clipper2-ts";
 import type { Shape } from "./shapes";
 
 /** The planner projects every vertex on each frame of a drag. */
-const MAX_VERTEX_COUNT = 160;
-const TOLERANCES_MM = [0.02, 0.03, 0.04, 0.05, 0.06, 0.08, 0.1];
+const MAX_VERTEX_COUNT = 320;
+const TOLERANCES_MM = [0.04, 0.06, 0.08, 0.1, 0.15];
 
 /**
  * Returns the boundary of `shape` at the smallest tolerance that fits `MAX_VERTEX_COUNT`. The

@@ -1,11 +1,10 @@
-import { catalogueSchema, type Catalogue } from "@kerf/shared";
+import type { Catalogue } from "@kerf/shared";
 
-import catalogueJson from "../catalogue.json";
-
-let cachedCatalogue: Catalogue | undefined;
-
-/** Returns the catalogue that ships with the app. The first call parses it; importing does not. */
+/**
+ * Returns the catalogue that ships with the app. The first call evaluates the file, and the module
+ * cache serves later calls. A test validates the file against `catalogueSchema`.
+ */
 export function loadBundledCatalogue(): Catalogue {
-  cachedCatalogue ??= catalogueSchema.parse(catalogueJson);
-  return cachedCatalogue;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates an `import` at start-up.
+  return require("../catalogue.json") as Catalogue;
 }

@@ -2,7 +2,7 @@ import type { Implant, ImplantSize } from "@kerf/shared";
 import type { PointD } from "clipper2-ts";
 
 import { buildPlate } from "../buildPlate";
-import { createShaft } from "../shaft";
+import { createShaft, getLobe, layOutHoleRow } from "../holes";
 import { blendShapes, createBar, createDisc } from "../shapes";
 import { SIZE_DIMENSIONS } from "../sizeDimensions";
 
@@ -70,30 +70,36 @@ function buildTploPlate(dimensions: TploDimensions): Implant {
   const { title, head, shaftHoleCount } = VARIANTS[variant];
   const convertToMm = ({ x, y }: PointD): PointD => ({ x: x * widthMm, y: y * widthMm });
 
-  const headHoleCentres = head.holeCentres.map(convertToMm);
-  const lobes = headHoleCentres.map((centre) =>
-    createDisc({ centre, radiusMm: head.lobeRadius * widthMm }),
-  );
-  const firstHoleYMm = lengthMm - widthMm / 2 - (shaftHoleCount - 1) * holePitchMm;
-  const shaft = createShaft({ firstHoleYMm, holeCount: shaftHoleCount, holePitchMm, widthMm });
+  const { holeDiameterMm } = SIZE_DIMENSIONS[size];
+  const headHoles = head.holeCentres.map((centre) => ({
+    centre: convertToMm(centre),
+    plateWidthMm: 2 * head.lobeRadius * widthMm,
+    holeDiameterMm,
+  }));
+  const start = { x: 0, y: lengthMm - widthMm / 2 - (shaftHoleCount - 1) * holePitchMm };
+  const shaftHoles = layOutHoleRow({
+    start,
+    holeCount: shaftHoleCount,
+    holePitchMm,
+    plateWidthMm: widthMm,
+    holeDiameterMm,
+  });
+  const lobes = headHoles.map(getLobe).map(createDisc);
+  const shaft = createShaft(shaftHoles, holePitchMm);
   // The neck crosses the osteotomy, so it has neither a hole nor a waist.
   const neck = createBar(
     { centre: convertToMm(head.neckCentre), radiusMm: widthMm / 2 },
-    { centre: { x: 0, y: firstHoleYMm }, radiusMm: widthMm / 2 },
+    { centre: start, radiusMm: widthMm / 2 },
   );
-  const holes = [...headHoleCentres, ...shaft.holeCentres].map((centre) => ({
-    centre,
-    diameterMm: SIZE_DIMENSIONS[size].holeDiameterMm,
-  }));
 
   return buildPlate({
     id: `tplo-${size}-${variant}`,
     type: "tplo",
     series: "tplo",
     size,
-    name: `${title}, ${holes.length} holes`,
+    title,
     isHanded: true,
-    shape: blendShapes([...lobes, neck, shaft.shape], widthMm * FILLET_RADIUS_TO_WIDTH_RATIO),
-    holes,
+    shape: blendShapes([...lobes, neck, shaft], widthMm * FILLET_RADIUS_TO_WIDTH_RATIO),
+    holes: [...headHoles, ...shaftHoles],
   });
 }
