@@ -3,11 +3,13 @@ import Folder from "lucide-react-native/icons/folder";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 
+import { PlateIcon } from "../../src/components/icons/PlateIcon";
 import { TabBar, type TabDefinition } from "../../src/components/layout/TabBar";
 
 /** In display order. Each `routeName` is a file in this directory. */
 const TABS: readonly TabDefinition[] = [
   { routeName: "index", labelKey: "projects.list.title", icon: Folder },
+  { routeName: "implants", labelKey: "implants.title", icon: PlateIcon },
   { routeName: "settings", labelKey: "settings.title", icon: Settings },
 ];
 

@@ -19,6 +19,8 @@ export interface Preferences {
   defaultLineColor: string;
   /** The destination of a photo, kept because Android can destroy the activity during a capture. */
   pendingCapture: PendingCapture | null;
+  /** The catalogue ids of the implants placed last, newest first. */
+  recentImplantIds: readonly string[];
 }
 
 export type PreferenceName = keyof Preferences;
@@ -29,6 +31,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
   defaultLineColor: colors.canvas.measurement,
   pendingCapture: null,
+  recentImplantIds: [],
 };
 
 /** A missing or unreadable preference reads as its default. */
@@ -44,6 +47,7 @@ export function createPreferenceAccessors(
     bladeRadiiMm: createStore(z.array(z.number().positive()).min(1).readonly()),
     defaultLineColor: createStore(z.string().regex(/^#[0-9A-F]{6}$/i)),
     pendingCapture: createStore(pendingCaptureSchema.nullable()),
+    recentImplantIds: createStore(z.array(z.string()).readonly()),
   };
 
   return {

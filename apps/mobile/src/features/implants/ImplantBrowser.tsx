@@ -1,40 +1,60 @@
-import { loadBundledCatalogue } from "@kerf/catalogue";
-import { IMPLANT_TYPES, type Implant } from "@kerf/shared";
+import type { Implant } from "@kerf/shared";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import SearchX from "lucide-react-native/icons/search-x";
-import { useRef, type ReactElement } from "react";
+import { useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
 import { SearchField } from "../../components/ui/SearchField";
 import { Text } from "../../components/ui/Text";
-import { EMPTY_IMPLANT_FILTER, filterImplants, type ImplantFilter } from "./filterImplants";
+import type { Project } from "../../storage";
+import { hasUsualSize, listUsualSizes } from "./bodyWeightBands";
+import { createSearchIndex, filterImplants } from "./filterImplants";
 import { ImplantFilterControls } from "./ImplantFilterControls";
+import { listTypesForProcedure, sortImplants } from "./implantOrder";
 import { ImplantRow } from "./ImplantRow";
+import { NoImplantsState } from "./NoImplantsState";
+import { useCatalogue } from "./useCatalogue";
+import type { ImplantFilterState } from "./useImplantFilter";
+import { useRecentImplants } from "./useRecentImplants";
 
 interface ImplantBrowserProps {
-  filter: ImplantFilter;
-  onFilterChange: (filter: ImplantFilter) => void;
+  filterState: ImplantFilterState;
+  /** Its procedure and body weight order the list. */
+  project?: Project;
+  /** Shown between the filters and the rows. */
+  notice?: ReactElement;
+  /** Whether a row opens a screen. */
+  hasChevrons: boolean;
   onSelect: (implant: Implant) => void;
 }
 
 export function ImplantBrowser({
-  filter,
-  onFilterChange,
+  filterState,
+  project,
+  notice,
+  hasChevrons,
   onSelect,
 }: ImplantBrowserProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Implant>>(null);
-  const { implants } = loadBundledCatalogue();
-  const availableTypes = IMPLANT_TYPES.filter((type) =>
-    implants.some((implant) => implant.type === type),
+  const { implants } = useCatalogue();
+  const { recentImplantIds } = useRecentImplants();
+  const procedure = project?.procedure ?? "other";
+  const bodyWeightKg = project?.bodyWeightKg ?? null;
+
+  const usualSizes = useMemo(() => listUsualSizes(bodyWeightKg), [bodyWeightKg]);
+  const types = useMemo(() => {
+    const availableTypes = new Set(implants.map(({ type }) => type));
+    return listTypesForProcedure(procedure).filter((type) => availableTypes.has(type));
+  }, [implants, procedure]);
+  const searchIndex = useMemo(
+    () => createSearchIndex(sortImplants(implants, { recentImplantIds, types, usualSizes })),
+    [implants, recentImplantIds, types, usualSizes],
   );
-  const matchingImplants = filterImplants(implants, filter);
+  const matchingImplants = filterImplants(searchIndex, filterState.filter);
 
   function handleQueryChange(query: string): void {
-    onFilterChange({ ...filter, query });
+    filterState.updateFilter({ query });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -43,7 +63,7 @@ export function ImplantBrowser({
       <View className="px-5 pb-2.5">
         <SearchField
           placeholder={t("implants.searchPlaceholder")}
-          value={filter.query}
+          value={filterState.filter.query}
           onChangeText={handleQueryChange}
         />
       </View>
@@ -53,7 +73,13 @@ export function ImplantBrowser({
         keyExtractor={(implant) => implant.id}
         renderItem={({ item }) => (
           <View className="px-5 pb-2.5">
-            <ImplantRow implant={item} onPress={() => onSelect(item)} />
+            <ImplantRow
+              implant={item}
+              isRecent={recentImplantIds.includes(item.id)}
+              isUsualSize={hasUsualSize(item, usualSizes)}
+              hasChevron={hasChevrons}
+              onPress={() => onSelect(item)}
+            />
           </View>
         )}
         keyboardShouldPersistTaps="handled"
@@ -62,32 +88,18 @@ export function ImplantBrowser({
         maintainVisibleContentPosition={{ disabled: true }}
         // The controls scroll with the rows, which leaves room for results above the keyboard.
         ListHeaderComponent={
-          <ImplantFilterControls
-            filter={filter}
-            availableTypes={availableTypes}
-            onFilterChange={onFilterChange}
-          />
+          <>
+            <ImplantFilterControls filterState={filterState} availableTypes={types} />
+            {matchingImplants.length > 0 && (
+              <View className="px-5 pb-2.5">
+                {notice}
+                <Text variant="secondary">{t("implants.genericSummary")}</Text>
+              </View>
+            )}
+          </>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t("implants.noResults.title")}
-            message={t("implants.noResults.message")}
-          >
-            <Button
-              variant="secondary"
-              label={t("implants.noResults.action")}
-              onPress={() => onFilterChange(EMPTY_IMPLANT_FILTER)}
-            />
-          </EmptyState>
-        }
-        ListFooterComponent={
-          matchingImplants.length > 0 ? (
-            <Text variant="secondary" className="px-8 pb-6 pt-2 text-center">
-              {t("implants.genericNotice")}
-            </Text>
-          ) : null
-        }
+        ListEmptyComponent={<NoImplantsState searchIndex={searchIndex} filterState={filterState} />}
+        contentContainerStyle={{ paddingBottom: 12 }}
       />
     </View>
   );

@@ -6,21 +6,20 @@ import { ScrollView, View } from "react-native";
 import { Chip } from "../../components/ui/Chip";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import type { ImplantFilter } from "./filterImplants";
+import type { ImplantFilterState } from "./useImplantFilter";
 
 interface ImplantFilterControlsProps {
-  filter: ImplantFilter;
+  filterState: ImplantFilterState;
   availableTypes: ImplantType[];
-  onFilterChange: (filter: ImplantFilter) => void;
 }
 
 export function ImplantFilterControls({
-  filter,
+  filterState: { filter, updateFilter },
   availableTypes,
-  onFilterChange,
 }: ImplantFilterControlsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="gap-1.5 pb-2">
+    <View className="gap-1.5 pb-1.5">
       <View className="px-5">
         <SegmentedControl<ImplantFilter["size"]>
           label={t("implants.sizeFilter")}
@@ -29,7 +28,7 @@ export function ImplantFilterControls({
             ...IMPLANT_SIZES.map((size) => ({ value: size, label: size })),
           ]}
           value={filter.size}
-          onChange={(size) => onFilterChange({ ...filter, size })}
+          onChange={(size) => updateFilter({ size })}
         />
       </View>
       <ScrollView
@@ -45,14 +44,14 @@ export function ImplantFilterControls({
           <Chip
             label={t("implants.allTypes")}
             isSelected={filter.type === "all"}
-            onPress={() => onFilterChange({ ...filter, type: "all" })}
+            onPress={() => updateFilter({ type: "all" })}
           />
           {availableTypes.map((type) => (
             <Chip
               key={type}
               label={t(`implants.types.${type}`)}
               isSelected={filter.type === type}
-              onPress={() => onFilterChange({ ...filter, type })}
+              onPress={() => updateFilter({ type })}
             />
           ))}
         </View>

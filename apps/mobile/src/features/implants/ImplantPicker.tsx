@@ -1,23 +1,35 @@
 import type { Implant } from "@kerf/shared";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { BottomSheet } from "../../components/ui/BottomSheet";
-import { EMPTY_IMPLANT_FILTER } from "./filterImplants";
+import type { Project } from "../../storage";
 import { ImplantBrowser } from "./ImplantBrowser";
+import { getDefaultType } from "./implantOrder";
+import { PickerNotices } from "./PickerNotices";
+import { useImplantFilter } from "./useImplantFilter";
 
 interface ImplantPickerProps {
   isOpen: boolean;
+  /** Undefined when the project's record is unreadable. */
+  project: Project | undefined;
+  isCalibrated: boolean;
   onClose: () => void;
   /** Called once per choice, directly after `onClose`. */
   onSelect: (implant: Implant) => void;
 }
 
-export function ImplantPicker({ isOpen, onClose, onSelect }: ImplantPickerProps): ReactElement {
+export function ImplantPicker({
+  isOpen,
+  project,
+  isCalibrated,
+  onClose,
+  onSelect,
+}: ImplantPickerProps): ReactElement {
   const { t } = useTranslation();
   // Held above the sheet's content, which unmounts, so that reopening shows the same list.
-  const [filter, setFilter] = useState(EMPTY_IMPLANT_FILTER);
+  const filterState = useImplantFilter(getDefaultType(project?.procedure ?? "other"));
 
   function handleClose(): void {
     Keyboard.dismiss();
@@ -32,8 +44,14 @@ export function ImplantPicker({ isOpen, onClose, onSelect }: ImplantPickerProps)
   }
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={handleClose} title={t("implants.title")} height="78%">
-      <ImplantBrowser filter={filter} onFilterChange={setFilter} onSelect={handleSelect} />
+    <BottomSheet isOpen={isOpen} onClose={handleClose} title={t("implants.title")} height="84%">
+      <ImplantBrowser
+        filterState={filterState}
+        project={project}
+        notice={<PickerNotices project={project} isCalibrated={isCalibrated} />}
+        hasChevrons={false}
+        onSelect={handleSelect}
+      />
     </BottomSheet>
   );
 }

@@ -1,14 +1,16 @@
 import type { Implant } from "@kerf/shared";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Circle, G, Polygon } from "react-native-svg";
+import Svg, { G } from "react-native-svg";
 
 import { usePalette } from "../../theme";
+import { ImplantShape } from "./ImplantShape";
 
-const TILE_WIDTH_PT = 104;
+const TILE_WIDTH_PT = 92;
 const TILE_HEIGHT_PT = 64;
-const TILE_PADDING_PT = 7;
-const STROKE_WIDTH_PT = 1;
+const TILE_PADDING_PT = 6;
+/** Keeps a short screw visibly shorter than a long one. */
+const MAX_PT_PER_MM = 4;
 
 interface ImplantPreviewProps {
   implant: Implant;
@@ -20,6 +22,7 @@ export const ImplantPreview = memo(function ImplantPreview({
 }: ImplantPreviewProps): ReactElement {
   const palette = usePalette();
   const ptPerMm = Math.min(
+    MAX_PT_PER_MM,
     (TILE_WIDTH_PT - 2 * TILE_PADDING_PT) / implant.lengthMm,
     (TILE_HEIGHT_PT - 2 * TILE_PADDING_PT) / implant.widthMm,
   );
@@ -27,25 +30,8 @@ export const ImplantPreview = memo(function ImplantPreview({
   return (
     <View aria-hidden className="rounded-tile" style={{ backgroundColor: palette.accentTint }}>
       <Svg width={TILE_WIDTH_PT} height={TILE_HEIGHT_PT}>
-        <G
-          transform={`translate(${TILE_WIDTH_PT / 2} ${TILE_HEIGHT_PT / 2}) rotate(-90) scale(${ptPerMm})`}
-          stroke={palette.heading}
-          strokeWidth={STROKE_WIDTH_PT / ptPerMm}
-          strokeLinejoin="round"
-        >
-          <Polygon
-            points={implant.outline.map(({ x, y }) => `${x},${y}`).join(" ")}
-            fill={palette.surface}
-          />
-          {implant.holeCentres.map(({ x, y }, holeIndex) => (
-            <Circle
-              key={holeIndex}
-              cx={x}
-              cy={y}
-              r={(implant.holeDiametersMm[holeIndex] ?? 0) / 2}
-              fill={palette.accentTint}
-            />
-          ))}
+        <G transform={`translate(${TILE_WIDTH_PT / 2} ${TILE_HEIGHT_PT / 2}) rotate(-90)`}>
+          <ImplantShape implant={implant} ptPerMm={ptPerMm} />
         </G>
       </Svg>
     </View>

@@ -1,11 +1,25 @@
 import { loadBundledCatalogue } from "@kerf/catalogue";
 
-import { EMPTY_IMPLANT_FILTER, filterImplants, type ImplantFilter } from "./filterImplants";
+import {
+  createSearchIndex,
+  EMPTY_IMPLANT_FILTER,
+  filterImplants,
+  type ImplantFilter,
+} from "./filterImplants";
 
 const { implants } = loadBundledCatalogue();
+const searchIndex = createSearchIndex(implants);
+
+function listMatches(filter: Partial<ImplantFilter>) {
+  return filterImplants(searchIndex, { ...EMPTY_IMPLANT_FILTER, ...filter });
+}
 
 function listMatchingIds(filter: Partial<ImplantFilter>) {
-  return filterImplants(implants, { ...EMPTY_IMPLANT_FILTER, ...filter }).map(({ id }) => id);
+  return listMatches(filter).map(({ id }) => id);
+}
+
+function listMatchingScrews(query: string) {
+  return listMatches({ query }).map(({ size, screwLengthMm }) => `${size} × ${screwLengthMm}`);
 }
 
 describe("filterImplants", () => {
@@ -17,7 +31,7 @@ describe("filterImplants", () => {
     expect(listMatchingIds({ size: "2.7", type: "tplo" })).toEqual(["tplo-2.7-standard"]);
   });
 
-  it.each(["2.4 tplo", "TPLO 2,4", " tplo, 2.4mm ", "2.4 mm tp"])(
+  it.each(["2.4 tplo", "TPLO 2,4", " tplo, 2.4mm ", "2.4 mm tplo plates", "left 2.4 tplo"])(
     "finds the 2.4 TPLO plate for %j",
     (query) => {
       expect(listMatchingIds({ query })).toEqual(["tplo-2.4-standard"]);
@@ -33,7 +47,27 @@ describe("filterImplants", () => {
   });
 
   it.each(["50", "50 mm", "50,0mm"])("reads %j as a length", (query) => {
-    expect(listMatchingIds({ query })).toEqual(["multiHole-2.4-6"]);
+    expect(listMatchingIds({ query, size: "2.4", type: "multiHole" })).toEqual(["multiHole-2.4-6"]);
+  });
+
+  it("finds a screw length in every size", () => {
+    expect(listMatchingScrews("screw 24")).toEqual([
+      "2.0 × 24",
+      "2.4 × 24",
+      "2.7 × 24",
+      "3.5 × 24",
+    ]);
+  });
+
+  it.each(["screws 3.5x24", "screw 3,5 × 24 mm", "3.5mm x 24mm screw"])(
+    "reads %j as a screw's size and length",
+    (query) => {
+      expect(listMatchingScrews(query)).toEqual(["3.5 × 24"]);
+    },
+  );
+
+  it.each(["t plate", "T-plate"])("finds only T plates for %j", (query) => {
+    expect(new Set(listMatches({ query }).map(({ type }) => type))).toEqual(new Set(["tPlate"]));
   });
 
   it.each(["multi-hole", "multi hole", "multihole"])("matches the spelling %j", (name) => {
@@ -41,7 +75,7 @@ describe("filterImplants", () => {
   });
 
   it("keeps matching while a size is half typed", () => {
-    expect(listMatchingIds({ query: "broad 3." })).toEqual(["tplo-3.5-broad"]);
+    expect(listMatchingIds({ query: "broad tplo 3." })).toEqual(["tplo-3.5-broad"]);
   });
 
   it("returns nothing when one term does not match", () => {

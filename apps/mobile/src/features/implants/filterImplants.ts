@@ -8,43 +8,77 @@ export interface ImplantFilter {
 
 export const EMPTY_IMPLANT_FILTER: ImplantFilter = { query: "", size: "all", type: "all" };
 
+interface SearchEntry {
+  implant: Implant;
+  /** Lower-case words, with a space before and after each. */
+  text: string;
+  /** The size, and the length both to one decimal and to the nearest millimetre. */
+  dimensionsMm: number[];
+}
+
+export type SearchIndex = readonly SearchEntry[];
+
+type SearchPredicate = (entry: SearchEntry) => boolean;
+
 /** A number with the word that follows it, if any, or a word alone: "3.5", "6 holes", "tplo". */
 const TERM_PATTERN = /(\d+(?:\.\d+)?)[\s-]*(holes?|hol?|h\b|mm?\b)?|\p{L}+/gu;
 
-type ImplantPredicate = (implant: Implant) => boolean;
+export function createSearchIndex(implants: readonly Implant[]): SearchIndex {
+  return implants.map((implant) => {
+    const { name, type, size, lengthMm, isHanded } = implant;
+    // `type` adds the unspaced spellings, such as "multihole" and "tplate".
+    const words = `${name} ${type} ${isHanded ? "left right" : ""}`;
+    return {
+      implant,
+      text: ` ${words.toLowerCase().replace(/[-,]/g, " ")} `,
+      dimensionsMm: [Number(size), Number(lengthMm.toFixed(1)), Math.round(lengthMm)],
+    };
+  });
+}
 
-/** Returns the implants that match the size, the type and every term of the query. */
-export function filterImplants(implants: Implant[], filter: ImplantFilter): Implant[] {
+/** Returns the implants that match the size, the type and every term of the query, in index order. */
+export function filterImplants(searchIndex: SearchIndex, filter: ImplantFilter): Implant[] {
   const predicates = parseQuery(filter.query);
-  return implants.filter(
-    (implant) =>
-      (filter.size === "all" || implant.size === filter.size) &&
-      (filter.type === "all" || implant.type === filter.type) &&
-      predicates.every((isMatch) => isMatch(implant)),
+  return searchIndex
+    .filter(
+      (entry) =>
+        (filter.size === "all" || entry.implant.size === filter.size) &&
+        (filter.type === "all" || entry.implant.type === filter.type) &&
+        predicates.every((isMatch) => isMatch(entry)),
+    )
+    .map(({ implant }) => implant);
+}
+
+function parseQuery(query: string): SearchPredicate[] {
+  const normalisedQuery = query
+    .toLowerCase()
+    .replace(/(\d),(\d)/g, "$1.$2")
+    // The multiplication sign in "3.5 x 24" is not a term.
+    .replace(/(\d|mm) ?x/g, "$1 ");
+  const terms = [...normalisedQuery.matchAll(TERM_PATTERN)];
+  return terms.map(([term, digits, unit], termIndex) =>
+    digits === undefined
+      ? createWordPredicate(term, termIndex === terms.length - 1)
+      : createNumberPredicate(digits, unit),
   );
 }
 
-function parseQuery(query: string): ImplantPredicate[] {
-  const normalisedQuery = query.toLowerCase().replace(/(\d),(\d)/g, "$1.$2");
-  return Array.from(normalisedQuery.matchAll(TERM_PATTERN), ([term, digits, unit]) =>
-    digits === undefined ? createWordPredicate(term) : createNumberPredicate(digits, unit),
-  );
+function createWordPredicate(word: string, isLastTerm: boolean): SearchPredicate {
+  // A letter before another term is a whole word, as in "T plate"; the last may be half typed.
+  const isWholeWord = word.length === 1 && !isLastTerm;
+  const singularWord = word.replace(/^(plate|screw)s$/, "$1");
+  const substring = isWholeWord ? ` ${word} ` : singularWord;
+  return ({ text }) => text.includes(substring);
 }
 
-function createWordPredicate(word: string): ImplantPredicate {
-  // Without its hyphens, "Multi-hole" also matches "multihole".
-  return ({ name }) => name.toLowerCase().replaceAll("-", "").includes(word);
-}
-
-function createNumberPredicate(digits: string, unit: string | undefined): ImplantPredicate {
+function createNumberPredicate(digits: string, unit: string | undefined): SearchPredicate {
   const value = Number(digits);
-  const hasHoleCount: ImplantPredicate = ({ holes }) => holes === value;
-  const hasDimension: ImplantPredicate = ({ size, lengthMm }) =>
-    Number(size) === value || lengthMm === value;
+  const hasHoleCount: SearchPredicate = ({ implant }) => implant.holes === value;
+  const hasDimension: SearchPredicate = ({ dimensionsMm }) => dimensionsMm.includes(value);
 
   if (unit?.startsWith("h")) return hasHoleCount;
   if (unit?.startsWith("m")) return hasDimension;
   // A bare number may be the start of a size that is still being typed.
-  return (implant) =>
-    hasHoleCount(implant) || hasDimension(implant) || implant.size.startsWith(digits);
+  return (entry) =>
+    hasHoleCount(entry) || hasDimension(entry) || entry.implant.size.startsWith(digits);
 }

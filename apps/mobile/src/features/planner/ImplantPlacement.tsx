@@ -1,11 +1,15 @@
 import type { Implant } from "@kerf/shared";
-import { useState, type ReactElement } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { useProject, useStorage } from "../../storage";
 import type { ViewportController } from "../canvas/useViewport";
 import type { EditorStore } from "../editor/editorStore";
 import { ImplantPicker } from "../implants/ImplantPicker";
+import { useRecentImplants } from "../implants/useRecentImplants";
 
 interface ImplantPlacementProps {
   store: EditorStore;
@@ -15,7 +19,10 @@ interface ImplantPlacementProps {
   onCalibratePress: () => void;
 }
 
-/** Places the chosen implant at the centre of the view, or asks for a calibration first. */
+/**
+ * Places the chosen implant at the centre of the view. On an uncalibrated image it asks for a
+ * calibration, and places the implant when the planner regains focus with one.
+ */
 export function ImplantPlacement({
   store,
   viewport,
@@ -24,28 +31,62 @@ export function ImplantPlacement({
   onCalibratePress,
 }: ImplantPlacementProps): ReactElement {
   const { t } = useTranslation();
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const storage = useStorage();
+  const { id: imageId, projectId } = store.getState().history.present.image;
+  const project = useProject(projectId);
+  const isCalibrated = useStore(store, ({ history }) => history.present.image.mmPerPx !== null);
+  const { addRecentImplant } = useRecentImplants();
+  const [promptedImplant, setPromptedImplant] = useState<Implant | null>(null);
+  const pendingImplantRef = useRef<Implant | null>(null);
 
-  function handleSelect(implant: Implant): void {
-    if (store.getState().history.present.image.mmPerPx === null) setIsPromptOpen(true);
-    else store.dispatch({ type: "placeImplant", implant, centre: viewport.getVisibleCentre() });
+  function placeImplant(implant: Implant): void {
+    store.dispatch({ type: "placeImplant", implant, centre: viewport.getVisibleCentre() });
+    addRecentImplant(implant.id);
   }
 
+  const placePendingImplant = useEffectEvent(() => {
+    if (pendingImplantRef.current !== null) placeImplant(pendingImplantRef.current);
+    pendingImplantRef.current = null;
+  });
+
+  useEffect(() => {
+    if (isCalibrated) placePendingImplant();
+  }, [isCalibrated]);
+
+  // Detects a cancelled calibration. Reads storage, because `store` may not have adopted it yet.
+  useFocusEffect(
+    useCallback(() => {
+      const plan = storage.getPlan(imageId);
+      if (plan.status !== "ready" || plan.value.image.mmPerPx === null) {
+        pendingImplantRef.current = null;
+      }
+    }, [storage, imageId]),
+  );
+
   function handleConfirm(): void {
-    setIsPromptOpen(false);
+    // The button stays mounted during the dialog's closing animation.
+    if (promptedImplant === null) return;
+    pendingImplantRef.current = promptedImplant;
+    setPromptedImplant(null);
     onCalibratePress();
   }
 
   return (
     <>
-      <ImplantPicker isOpen={isPickerOpen} onClose={onPickerClose} onSelect={handleSelect} />
+      <ImplantPicker
+        isOpen={isPickerOpen}
+        project={project.status === "ready" ? project.value : undefined}
+        isCalibrated={isCalibrated}
+        onClose={onPickerClose}
+        onSelect={isCalibrated ? placeImplant : setPromptedImplant}
+      />
       <ConfirmDialog
-        isOpen={isPromptOpen}
+        isOpen={promptedImplant !== null}
         title={t("planner.calibrationPrompt.title")}
         message={t("planner.calibrationPrompt.message")}
         confirmLabel={t("planner.calibrationPrompt.confirm")}
         onConfirm={handleConfirm}
-        onCancel={() => setIsPromptOpen(false)}
+        onCancel={() => setPromptedImplant(null)}
       />
     </>
   );

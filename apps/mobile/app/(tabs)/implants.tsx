@@ -1,0 +1,1 @@
+export { ImplantCatalogueScreen as default } from "../../src/features/implants/ImplantCatalogueScreen";

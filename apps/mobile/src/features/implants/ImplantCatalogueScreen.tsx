@@ -1,0 +1,28 @@
+import type { Implant } from "@kerf/shared";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+
+import { Screen } from "../../components/layout/Screen";
+import { TabHeader } from "../../components/layout/TabHeader";
+import { ImplantBrowser } from "./ImplantBrowser";
+import { useImplantFilter } from "./useImplantFilter";
+
+function openImplant({ id }: Implant): void {
+  Keyboard.dismiss();
+  router.navigate({ pathname: "/implants/[implantId]", params: { implantId: id } });
+}
+
+export function ImplantCatalogueScreen(): ReactElement {
+  const { t } = useTranslation();
+  const filterState = useImplantFilter("all");
+  return (
+    <Screen>
+      <TabHeader title={t("implants.title")} />
+      <View className="flex-1 pt-4">
+        <ImplantBrowser filterState={filterState} hasChevrons onSelect={openImplant} />
+      </View>
+    </Screen>
+  );
+}
