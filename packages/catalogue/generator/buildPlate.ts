@@ -13,6 +13,7 @@ interface PlateDesign extends Pick<Implant, "id" | "type" | "series" | "size" | 
   title: string;
   shape: Shape;
   holes: Hole[];
+  anchorHoleIndex?: number;
   /** Defaults to the nominal thickness of `size`. */
   thicknessMm?: number;
 }
@@ -21,9 +22,9 @@ interface PlateDesign extends Pick<Implant, "id" | "type" | "series" | "size" | 
 export function buildPlate(design: PlateDesign): Implant {
   const outline = traceOutline(design.shape);
   const { left, right, top, bottom } = getBoundsD(outline);
-  const centrePoint = ({ x, y }: PointD): PointD =>
+  const translateToOrigin = ({ x, y }: PointD): PointD =>
     roundPoint({ x: x - (left + right) / 2, y: y - (top + bottom) / 2 });
-  const centredOutline = outline.map(centrePoint);
+  const centredOutline = outline.map(translateToOrigin);
   const centredBounds = getBoundsD(centredOutline);
 
   return {
@@ -39,8 +40,9 @@ export function buildPlate(design: PlateDesign): Implant {
     isHanded: design.isHanded,
     isScrew: false,
     screwLengthMm: null,
-    holeCentres: design.holes.map(({ centre }) => centrePoint(centre)),
+    holeCentres: design.holes.map(({ centre }) => translateToOrigin(centre)),
     holeDiametersMm: design.holes.map(({ holeDiameterMm }) => holeDiameterMm),
+    anchorHoleIndex: design.anchorHoleIndex ?? 0,
     outline: centredOutline,
   };
 }

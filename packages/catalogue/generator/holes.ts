@@ -50,13 +50,13 @@ export function movePoint({ x, y }: PointD, distanceMm: number, headingDeg: numb
 }
 
 /** Returns the circle of metal around `hole`. */
-export function getLobe(hole: Hole): Circle {
+export function getHoleBoundaryCircle(hole: Hole): Circle {
   return { centre: hole.centre, radiusMm: hole.plateWidthMm / 2 };
 }
 
 /** Joins the lobes of `holes` with concave arcs of `waistRadiusMm`. */
 export function joinLobes(holes: Hole[], waistRadiusMm: number): Shape {
-  return blendShapes(holes.map(getLobe).map(createDisc), waistRadiusMm);
+  return blendShapes(holes.map(getHoleBoundaryCircle).map(createDisc), waistRadiusMm);
 }
 
 /** Returns the usual shaft: full width at each hole, with a shallow waist between holes. */

@@ -44,6 +44,7 @@ function buildLockingScrew(size: ImplantSize, lengthMm: number): Implant {
     id: `lockingScrew-${size}-${lengthMm}`,
     type: "lockingScrew",
     series: "lockingScrew",
+    anchorHoleIndex: 0,
     size,
     name: `Locking screw, ${lengthMm} mm`,
     holes: null,

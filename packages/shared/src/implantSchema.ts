@@ -49,6 +49,8 @@ export const implantSchema = z
     holeCentres: z.array(pointMmSchema),
     /** Parallel to `holeCentres`. */
     holeDiametersMm: z.array(dimensionMmSchema),
+    /** The hole that stays where it is when the planner steps to another item of the series. */
+    anchorHoleIndex: z.int().min(0).default(0),
     /** Whether left and right versions exist. The one entry is drawn with cranial at negative x. */
     isHanded: z.boolean(),
     isScrew: z.boolean(),

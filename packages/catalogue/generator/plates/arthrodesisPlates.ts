@@ -1,7 +1,7 @@
 import type { Implant, ImplantSize, ImplantType } from "@kerf/shared";
 
 import { buildPlate } from "../buildPlate";
-import { createShaft, getLobe, layOutHoleRow, movePoint } from "../holes";
+import { createShaft, getHoleBoundaryCircle, layOutHoleRow, movePoint } from "../holes";
 import { blendShapes, createBar, createDisc, mergeShapes } from "../shapes";
 import { SIZE_DIMENSIONS } from "../sizeDimensions";
 
@@ -150,7 +150,7 @@ function buildArthrodesisPlate(
         { centre: proximalEnd, radiusMm: plateWidthMm / 2 },
         { centre: jointStart, radiusMm: jointWidthMm / 2 },
       ),
-      ...jointHoles.map(getLobe).map(createDisc),
+      ...jointHoles.map(getHoleBoundaryCircle).map(createDisc),
       createBar(
         { centre: jointEnd, radiusMm: jointWidthMm / 2 },
         { centre: distalStart, radiusMm: distalDimensions.plateWidthMm / 2 },
@@ -173,5 +173,6 @@ function buildArthrodesisPlate(
       createShaft(distalHoles, distalDimensions.holePitchMm),
     ]),
     holes,
+    anchorHoleIndex: proximalCount,
   });
 }

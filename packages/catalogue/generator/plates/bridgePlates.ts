@@ -6,6 +6,7 @@ import { createBar, mergeShapes } from "../shapes";
 import { SIZE_DIMENSIONS } from "../sizeDimensions";
 
 interface BridgeVariant {
+  series: string;
   title: string;
   endHoleCount: number;
   /** The distance between the two innermost holes, in hole pitches. */
@@ -13,12 +14,12 @@ interface BridgeVariant {
 }
 
 const VARIANTS: BridgeVariant[] = [
-  { title: "Bridge plate", endHoleCount: 3, spanPitchCount: 3 },
-  { title: "Long bridge plate", endHoleCount: 3, spanPitchCount: 5 },
-  { title: "Bridge plate", endHoleCount: 4, spanPitchCount: 4 },
-  { title: "Long bridge plate", endHoleCount: 4, spanPitchCount: 6 },
-  { title: "Bridge plate", endHoleCount: 5, spanPitchCount: 5 },
-  { title: "Long bridge plate", endHoleCount: 5, spanPitchCount: 7 },
+  { series: "bridge", title: "Bridge plate", endHoleCount: 3, spanPitchCount: 3 },
+  { series: "bridge-long", title: "Long bridge plate", endHoleCount: 3, spanPitchCount: 5 },
+  { series: "bridge", title: "Bridge plate", endHoleCount: 4, spanPitchCount: 4 },
+  { series: "bridge-long", title: "Long bridge plate", endHoleCount: 4, spanPitchCount: 6 },
+  { series: "bridge", title: "Bridge plate", endHoleCount: 5, spanPitchCount: 5 },
+  { series: "bridge-long", title: "Long bridge plate", endHoleCount: 5, spanPitchCount: 7 },
 ];
 
 export function buildBridgePlates(): Implant[] {
@@ -28,7 +29,7 @@ export function buildBridgePlates(): Implant[] {
 }
 
 function buildBridgePlate(size: ImplantSize, variant: BridgeVariant): Implant {
-  const { title, endHoleCount, spanPitchCount } = variant;
+  const { series, title, endHoleCount, spanPitchCount } = variant;
   const dimensions = SIZE_DIMENSIONS[size];
   const { holePitchMm, plateWidthMm } = dimensions;
   const spanStart = { x: 0, y: (endHoleCount - 1) * holePitchMm };
@@ -40,7 +41,7 @@ function buildBridgePlate(size: ImplantSize, variant: BridgeVariant): Implant {
   return buildPlate({
     id: `bridge-${size}-${2 * endHoleCount}-span${spanPitchCount}`,
     type: "bridge",
-    series: "bridge",
+    series,
     size,
     title,
     isHanded: false,
@@ -50,5 +51,6 @@ function buildBridgePlate(size: ImplantSize, variant: BridgeVariant): Implant {
       createShaft(distalHoles, holePitchMm),
     ]),
     holes: [...proximalHoles, ...distalHoles],
+    anchorHoleIndex: endHoleCount - 1,
   });
 }

@@ -2,7 +2,7 @@ import { IMPLANT_SIZES, type Implant, type ImplantSize, type ImplantType } from 
 import type { PointD } from "clipper2-ts";
 
 import { buildPlate } from "../buildPlate";
-import { createShaft, getLobe, layOutHoleRow } from "../holes";
+import { createShaft, getHoleBoundaryCircle, layOutHoleRow } from "../holes";
 import { blendShapes, createBar, createRoundedPolygon, mergeShapes } from "../shapes";
 import { SIZE_DIMENSIONS } from "../sizeDimensions";
 
@@ -177,7 +177,7 @@ function buildHeadedPlate(
       radiusMm: (widthMm * HEAD_LOBE_TO_SHAFT_WIDTH_RATIO) / 2,
     },
   );
-  const head = createRoundedPolygon(headHoles.map(getLobe));
+  const head = createRoundedPolygon(headHoles.map(getHoleBoundaryCircle));
   const holes = [...headHoles, ...shaftHoles];
 
   return buildPlate({

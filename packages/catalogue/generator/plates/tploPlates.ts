@@ -2,7 +2,7 @@ import type { Implant, ImplantSize } from "@kerf/shared";
 import type { PointD } from "clipper2-ts";
 
 import { buildPlate } from "../buildPlate";
-import { createShaft, getLobe, layOutHoleRow } from "../holes";
+import { createShaft, getHoleBoundaryCircle, layOutHoleRow } from "../holes";
 import { blendShapes, createBar, createDisc } from "../shapes";
 import { SIZE_DIMENSIONS } from "../sizeDimensions";
 
@@ -84,7 +84,7 @@ function buildTploPlate(dimensions: TploDimensions): Implant {
     plateWidthMm: widthMm,
     holeDiameterMm,
   });
-  const lobes = headHoles.map(getLobe).map(createDisc);
+  const lobes = headHoles.map(getHoleBoundaryCircle).map(createDisc);
   const shaft = createShaft(shaftHoles, holePitchMm);
   // The neck crosses the osteotomy, so it has neither a hole nor a waist.
   const neck = createBar(

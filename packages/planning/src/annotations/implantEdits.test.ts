@@ -64,12 +64,24 @@ describe("stepping", () => {
     expect(findAdjacentSize(CATALOGUE, TEST_PLATE, -1)).toBe(SMALL_PLATE);
   });
 
-  it("keeps a plate's proximal hole where it is", () => {
+  it("keeps a plate's anchor hole where it is", () => {
     expect(replaceWith(placeImplant(TEST_PLATE), LONG_PLATE).transform).toEqual({
       dx: 500,
       dy: 600,
       rotDeg: 0,
     });
+  });
+
+  it("keeps a screw in the anchor hole when a hole is added before it", () => {
+    const holeCentres = [
+      { x: 2, y: -25 },
+      { x: 2, y: -15 },
+    ];
+    const plate = { ...LONG_PLATE, holeCentres, holeDiametersMm: [4, 4], anchorHoleIndex: 1 };
+    expect(replaceWith(placePlateWithScrew(20), plate).screws).toEqual([
+      null,
+      { size: "3.5", lengthMm: 20 },
+    ]);
   });
 
   it("keeps a screw's head where it is", () => {

@@ -78,23 +78,24 @@ export function findHoleScrew(
   return findNearest(screws, (screw) => Math.abs(screw.lengthMm - lengthMm)) ?? null;
 }
 
-/** Returns a plate's most proximal hole, or the top of a screw's head, in catalogue millimetres. */
-function getProximalPoint({ holeCentres, lengthMm }: Implant): Point {
-  return findNearest(holeCentres, ({ y }) => y) ?? { x: 0, y: -lengthMm / 2 };
+/** Returns a plate's anchor hole, or the top of a screw's head, in catalogue millimetres. */
+function getAnchorPoint({ holeCentres, anchorHoleIndex, lengthMm }: Implant): Point {
+  return holeCentres[anchorHoleIndex] ?? { x: 0, y: -lengthMm / 2 };
 }
 
-/** Swaps in another implant at the same proximal point. Each filled hole gets the nearest screw. */
+/** Swaps in another implant at the same anchor. Screws keep their position relative to it. */
 export function replaceImplant(
   placed: PlacedImplant,
   implant: Implant,
   catalogue: readonly Implant[],
   context: PlanContext,
 ): AnnotationEdit<PlacedImplant> {
-  const offsetMm = subtractPoints(getProximalPoint(placed.implant), getProximalPoint(implant));
+  const offsetMm = subtractPoints(getAnchorPoint(placed.implant), getAnchorPoint(implant));
   const { x, y } = transformVector(computeImplantMatrix(placed, context), offsetMm);
   const { dx, dy, rotDeg } = placed.transform;
   const screws = implant.holeCentres.map((_, holeIndex) => {
-    const screw = placed.screws[holeIndex];
+    const screw =
+      placed.screws[holeIndex - implant.anchorHoleIndex + placed.implant.anchorHoleIndex];
     return screw ? findHoleScrew(catalogue, implant, holeIndex, screw.lengthMm) : null;
   });
   return {

@@ -3,8 +3,7 @@ import type { ImplantSize } from "@kerf/shared";
 import type { Plan } from "./planSchema";
 
 export type ImplantListEntry = { size: ImplantSize; quantity: number } & (
-  | { kind: "plate"; name: string; lengthMm: number; isHanded: boolean }
-  | { kind: "screw"; lengthMm: number }
+  { kind: "plate"; name: string; isHanded: boolean } | { kind: "screw"; lengthMm: number }
 );
 
 /** Counts what to lay out in theatre: plates in order of placement, then screws by size and length. */
@@ -30,7 +29,7 @@ export function listImplants({ annotations }: Plan): ImplantListEntry[] {
       continue;
     }
     const quantity = (plates.get(id)?.quantity ?? 0) + 1;
-    plates.set(id, { kind: "plate", size, name, lengthMm, isHanded, quantity });
+    plates.set(id, { kind: "plate", size, name, isHanded, quantity });
     for (const screw of annotation.screws) {
       if (screw !== null) countScrew(screw.size, screw.lengthMm);
     }

@@ -72,6 +72,7 @@ export const TEST_PLATE: Implant = {
   ],
   holeCentres: [{ x: 2, y: -15 }],
   holeDiametersMm: [4],
+  anchorHoleIndex: 0,
   isHanded: false,
   isScrew: false,
   screwLengthMm: null,

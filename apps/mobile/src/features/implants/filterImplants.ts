@@ -78,7 +78,10 @@ function createNumberPredicate(digits: string, unit: string | undefined): Search
 
   if (unit?.startsWith("h")) return hasHoleCount;
   if (unit?.startsWith("m")) return hasDimension;
-  // A bare number may be the start of a size that is still being typed.
+  // A bare number may be the start of a size that is still being typed, or a plate's bend.
   return (entry) =>
-    hasHoleCount(entry) || hasDimension(entry) || entry.implant.size.startsWith(digits);
+    hasHoleCount(entry) ||
+    hasDimension(entry) ||
+    entry.implant.size.startsWith(digits) ||
+    entry.text.includes(`(${digits}°`);
 }

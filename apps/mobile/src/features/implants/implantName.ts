@@ -3,7 +3,7 @@ import type { Implant } from "@kerf/shared";
 
 import { i18n } from "../../i18n";
 
-export interface ImplantRow {
+export interface ImplantQuantityRow {
   name: string;
   quantity: number;
 }
@@ -17,7 +17,7 @@ export function formatImplantName(
   return isHanded ? i18n.t(`common.implantList.sided.${limbSide}`, { name: sizedName }) : sizedName;
 }
 
-export function buildImplantRows(plan: Plan): ImplantRow[] {
+export function buildImplantRows(plan: Plan): ImplantQuantityRow[] {
   return listImplants(plan).map((entry) => ({
     quantity: entry.quantity,
     name:
