@@ -45,11 +45,11 @@ export function RowCard({
       >
         {leading}
         <View className="flex-1">
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="title" numberOfLines={3}>
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="secondary" numberOfLines={2}>
+            <Text variant="secondary" numberOfLines={3}>
               {subtitle}
             </Text>
           )}
