@@ -95,7 +95,7 @@ function buildTploPlate(dimensions: TploDimensions): Implant {
   return buildPlate({
     id: `tplo-${size}-${variant}`,
     type: "tplo",
-    series: "tplo",
+    series: `tplo-${headHoles.length}`,
     size,
     title,
     isHanded: true,

@@ -17,7 +17,7 @@ import {
 import { computeDirectionDeg, type Point } from "../geometry/point";
 import type { AnnotationBase, AnnotationOfKind } from "../plan/annotationSchema";
 import type { AnnotationDefinition, AnnotationEdit, PlanContext } from "./definition";
-import { createPolyline, createShape } from "./graphics";
+import { createLabel, createPolyline, createShape } from "./graphics";
 
 export type PlacedImplant = AnnotationOfKind<"implant">;
 
@@ -40,7 +40,8 @@ export function createPlacedImplant(
       kind: "implant",
       implantId: implant.id,
       implant,
-      transform: { dx: centre.x, dy: centre.y, rotDeg: 0 },
+      // A bone is usually upright in its image: a plate lies along it and a screw across it.
+      transform: { dx: centre.x, dy: centre.y, rotDeg: implant.isScrew ? -90 : 0 },
       isFlipped: false,
       screws: implant.holeCentres.map(() => null),
     },
@@ -100,7 +101,13 @@ export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
     const shapes = [createShape(placed, [outline, ...holes], { fillOpacity: FILL_OPACITY })];
     if (screwHeads.length > 0)
       shapes.push(createShape(placed, screwHeads, { fillOpacity: SCREW_FILL_OPACITY }));
-    return { shapes, labels: [] };
+    const labels = holes.flatMap(({ centre }, index) => {
+      const screw = placed.screws[index];
+      return screw
+        ? [createLabel(placed, `${screw.lengthMm} mm`, centre, placed.transform.rotDeg)]
+        : [];
+    });
+    return { shapes, labels };
   },
 
   getHandles(placed, context) {

@@ -85,7 +85,7 @@ describe("stepping", () => {
   });
 
   it("keeps a screw's head where it is", () => {
-    expect(replaceWith(placeImplant(SCREWS[0]), SCREWS[1]).transform.dy).toBe(650);
+    expect(replaceWith(placeImplant(SCREWS[0]), SCREWS[1]).transform.dx).toBe(650);
   });
 
   it("gives a filled hole the nearest screw of the new size", () => {
