@@ -43,3 +43,4 @@ export * from "./plan/orientation";
 export * from "./plan/planSchema";
 export * from "./plan/reorientPlan";
 export * from "./plan/uncutPlan";
+export * from "./registration/registration";

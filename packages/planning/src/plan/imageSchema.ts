@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { pointSchema } from "./pointSchema";
+
 export const MAX_IMAGE_SIDE_PX = 4096;
 export const MIN_GAMMA = 0.25;
 export const MAX_GAMMA = 4;
@@ -10,6 +12,20 @@ export const phaseSchema = z.enum(["preop", "postop"]);
 
 const sideLengthSchema = z.int().min(1).max(MAX_IMAGE_SIDE_PX);
 const adjustmentSchema = z.int().min(-100).max(100);
+
+const landmarkPairSchema = z
+  .tuple([pointSchema, pointSchema])
+  .refine(([first, second]) => first.x !== second.x || first.y !== second.y, {
+    error: "the two points of a registration must differ",
+  });
+
+/** Points and mirroring refer to the source files, so they hold after any crop or mirror. */
+const registrationSchema = z.object({
+  preopImageId: z.uuid(),
+  preopPoints: landmarkPairSchema,
+  postopPoints: landmarkPairSchema,
+  isMirrored: z.boolean(),
+});
 
 export const planImageSchema = z.object({
   id: z.uuid(),
@@ -45,11 +61,15 @@ export const planImageSchema = z.object({
     .object({ x1: z.number(), y1: z.number(), x2: z.number(), y2: z.number() })
     .nullable(),
 
+  /** Aligns this image, as the postop one, with each preop image at most once. */
+  registrations: z.array(registrationSchema).default([]),
+
   createdAt: z.iso.datetime(),
 });
 
 export type LimbSide = z.infer<typeof limbSideSchema>;
 export type Phase = z.infer<typeof phaseSchema>;
+export type Registration = z.infer<typeof registrationSchema>;
 export type PlanImage = z.infer<typeof planImageSchema>;
 export type ImageOrientation = Pick<PlanImage, "mirrored" | "rotationDeg" | "cropRect">;
 export type ImageAdjustments = Pick<

@@ -34,6 +34,7 @@ export function createTestPlan(overrides: Partial<PlanImage> = {}): Plan {
     ...DEFAULT_IMAGE_ADJUSTMENTS,
     mmPerPx: 0.1,
     calibrationLine: { x1: 0, y1: 0, x2: 250, y2: 0 },
+    registrations: [],
     createdAt: TIMESTAMP,
     ...overrides,
   });

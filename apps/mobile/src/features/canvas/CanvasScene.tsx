@@ -17,6 +17,7 @@ import { HandlePaths } from "./HandlePaths";
 import { ImageFrame } from "./ImageFrame";
 import { LabelOverlay } from "./LabelOverlay";
 import { Magnifier } from "./Magnifier";
+import type { DecodedOverlay, ImageOverlay } from "./OverlayLayers";
 import { PixelCanvas } from "./PixelCanvas";
 import { computeScaleBarBounds, ScaleBarPath, ScaleBarText } from "./ScaleBar";
 import type { CanvasLayout, Size, Viewport } from "./viewport";
@@ -24,6 +25,7 @@ import type { CanvasLayout, Size, Viewport } from "./viewport";
 export interface SceneContent {
   layers: readonly PixelLayer[];
   adjustments?: ImageAdjustments;
+  overlay?: ImageOverlay | null;
   items?: readonly DisplayItem[];
   handles?: readonly Handle[];
   selectedHandleId?: string | null;
@@ -37,7 +39,8 @@ export interface SceneContent {
   rightInset?: number;
 }
 
-interface CanvasSceneProps extends SceneContent {
+interface CanvasSceneProps extends Omit<SceneContent, "overlay"> {
+  overlay: DecodedOverlay | null;
   image: SkImage;
   canvasSize: Size;
   layout: CanvasLayout;
@@ -51,6 +54,7 @@ export function CanvasScene({
   layout: { imageSize, visibleSize },
   viewport,
   layers,
+  overlay,
   adjustments = DEFAULT_IMAGE_ADJUSTMENTS,
   items = [],
   handles = [],
@@ -66,7 +70,13 @@ export function CanvasScene({
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.scene]}>
-      <PixelCanvas image={image} adjustments={adjustments} layers={layers} viewport={viewport} />
+      <PixelCanvas
+        image={image}
+        adjustments={adjustments}
+        layers={layers}
+        overlay={overlay}
+        viewport={viewport}
+      />
       <Svg {...canvasSize} style={StyleSheet.absoluteFill}>
         <ImageFrame imageSize={imageSize} viewport={viewport} />
         {items.map((item) => (
@@ -89,6 +99,7 @@ export function CanvasScene({
         image={image}
         adjustments={adjustments}
         layers={layers}
+        overlay={overlay}
         items={magnifierItems}
         availableWidthPt={canvasSize.width - rightInset}
         viewport={viewport}

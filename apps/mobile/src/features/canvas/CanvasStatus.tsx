@@ -5,7 +5,12 @@ import { ActivityIndicator, ScrollView, View } from "react-native";
 
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
+import { Notice } from "../../components/ui/Notice";
 import { colors } from "../../theme";
+import type { Radiograph } from "./useRadiograph";
+
+/** Clears the scale bar. */
+const OVERLAY_STATUS_MARGIN_PT = 48;
 
 export function CanvasLoading({ bottomInset }: { bottomInset: number }): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +21,33 @@ export function CanvasLoading({ bottomInset }: { bottomInset: number }): ReactEl
         size="large"
         color={colors.dark.textSecondary}
       />
+    </View>
+  );
+}
+
+interface OverlayStatusProps {
+  radiograph: Radiograph;
+  bottomInset: number;
+}
+
+/** Reports an overlay that is not drawn, and leaves the image below it usable. */
+export function OverlayStatus({
+  radiograph,
+  bottomInset,
+}: OverlayStatusProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (radiograph.status === "ready") return null;
+  return (
+    <View className="absolute inset-x-3" style={{ bottom: bottomInset + OVERLAY_STATUS_MARGIN_PT }}>
+      {radiograph.status === "loading" ? (
+        <ActivityIndicator aria-label={t("canvas.loading")} color={colors.dark.textSecondary} />
+      ) : (
+        <Notice
+          tone="warning"
+          message={t("canvas.overlayFailed")}
+          action={{ label: t("common.retry"), onPress: radiograph.retry }}
+        />
+      )}
     </View>
   );
 }

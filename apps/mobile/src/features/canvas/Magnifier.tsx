@@ -19,6 +19,7 @@ import {
   MAGNIFIER_DIAMETER_PT,
   MAGNIFIER_MARGIN_PT,
 } from "./magnifierLayout";
+import type { DecodedOverlay } from "./OverlayLayers";
 import { formatCross } from "./pathData";
 import { PixelCanvas } from "./PixelCanvas";
 import { convertImageToScreen, type Viewport } from "./viewport";
@@ -38,6 +39,7 @@ interface MagnifierProps {
   image: SkImage;
   adjustments: ImageAdjustments;
   layers: readonly PixelLayer[];
+  overlay: DecodedOverlay | null;
   items: readonly DisplayItem[];
   availableWidthPt: number;
   viewport: DerivedValue<Viewport>;
@@ -49,6 +51,7 @@ export function Magnifier({
   image,
   adjustments,
   layers,
+  overlay,
   items,
   availableWidthPt,
   viewport,
@@ -67,6 +70,7 @@ export function Magnifier({
         image={image}
         adjustments={adjustments}
         layers={point ? layers : NO_LAYERS}
+        overlay={point ? overlay : null}
         viewport={magnifierViewport}
       />
       {point && (

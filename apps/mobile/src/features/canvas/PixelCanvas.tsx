@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 
+import { type DecodedOverlay, OverlayLayers } from "./OverlayLayers";
 import { RadiographLayers } from "./RadiographLayers";
 import type { Viewport } from "./viewport";
 
@@ -11,6 +12,7 @@ interface PixelCanvasProps {
   image: SkImage;
   adjustments: ImageAdjustments;
   layers: readonly PixelLayer[];
+  overlay: DecodedOverlay | null;
   viewport: DerivedValue<Viewport>;
 }
 
@@ -19,6 +21,7 @@ export const PixelCanvas = memo(function PixelCanvas({
   image,
   adjustments,
   layers,
+  overlay,
   viewport,
 }: PixelCanvasProps): ReactElement {
   const transform = useDerivedValue(() => {
@@ -29,6 +32,7 @@ export const PixelCanvas = memo(function PixelCanvas({
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
         <RadiographLayers image={image} adjustments={adjustments} layers={layers} />
+        {overlay && <OverlayLayers {...overlay} />}
       </Group>
     </Canvas>
   );

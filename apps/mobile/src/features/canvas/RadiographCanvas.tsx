@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import { colors } from "../../theme";
 import { CanvasScene, type SceneContent } from "./CanvasScene";
-import { CanvasFailure, CanvasLoading } from "./CanvasStatus";
+import { CanvasFailure, CanvasLoading, OverlayStatus } from "./CanvasStatus";
 import type { PointerEventHandler } from "./pointerDispatcher";
 import { useCanvasGesture } from "./useCanvasGesture";
 import { useRadiograph } from "./useRadiograph";
@@ -41,9 +41,18 @@ function CanvasBody({
   bottomInset = 0,
   onPointerEvent,
   canDoubleTapFit = false,
+  overlay = null,
   ...content
 }: CanvasBodyProps): ReactElement {
   const radiograph = useRadiograph(imagePath);
+  const overlayRadiograph = useRadiograph(overlay?.imagePath ?? null);
+  const decodedOverlay = useMemo(
+    () =>
+      overlay && overlayRadiograph.status === "ready"
+        ? { ...overlay, image: overlayRadiograph.image }
+        : null,
+    [overlay, overlayRadiograph],
+  );
   const isMeasured = canvasSize !== null && bottomInset !== null;
   const visibleWidth = isMeasured ? canvasSize.width : 0;
   const visibleHeight = isMeasured ? Math.max(canvasSize.height - bottomInset, 0) : 0;
@@ -67,17 +76,21 @@ function CanvasBody({
     return <CanvasLoading bottomInset={bottomInset ?? 0} />;
   }
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <CanvasScene
-          {...content}
-          image={radiograph.image}
-          canvasSize={canvasSize}
-          layout={layout}
-          viewport={viewport.sharedViewport}
-        />
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <CanvasScene
+            {...content}
+            image={radiograph.image}
+            overlay={decodedOverlay}
+            canvasSize={canvasSize}
+            layout={layout}
+            viewport={viewport.sharedViewport}
+          />
+        </View>
+      </GestureDetector>
+      {overlay && <OverlayStatus radiograph={overlayRadiograph} bottomInset={bottomInset} />}
+    </>
   );
 }
 

@@ -20,13 +20,17 @@ export async function decodeRadiograph(fileSystem: FileSystem, path: string): Pr
   return image;
 }
 
-/** Decodes the file at a `FileSystem` path, and disposes of the image when it is no longer used. */
-export function useRadiograph(path: string): Radiograph {
+/**
+ * Decodes the file at a `FileSystem` path, and disposes of the image when it is no longer used.
+ * A null path stays "loading".
+ */
+export function useRadiograph(path: string | null): Radiograph {
   const { fileSystem } = useServices();
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState<{ path: string; radiograph: Radiograph } | null>(null);
 
   useEffect(() => {
+    if (path === null) return;
     let isCurrent = true;
     const retry = (): void => setAttemptCount(attemptCount + 1);
     const decoding = decodeRadiograph(fileSystem, path).catch(() => null);
