@@ -59,6 +59,7 @@ export async function addImage(
       id,
       sourceUri: `${id}-source${getExtension(sourcePath)}`,
       ...createProcessedFileUris(id, { processedPath, thumbnailPath }),
+      registrations: [],
       createdAt: new Date().toISOString(),
     }),
   );

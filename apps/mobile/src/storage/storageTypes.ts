@@ -23,7 +23,7 @@ export interface ProjectPlans {
 
 export type NewImage = Omit<
   PlanImage,
-  "id" | "createdAt" | "sourceUri" | "processedUri" | "thumbnailUri"
+  "id" | "createdAt" | "registrations" | "sourceUri" | "processedUri" | "thumbnailUri"
 >;
 
 /** Distinct files, by paths relative to the document directory: see `createTemporaryPath`. */
