@@ -7,10 +7,14 @@ import { createBrowserKeyValueStore } from "./services/browserKeyValueStore";
 import { createBrowserLinkOpener } from "./services/browserLinkOpener";
 import { createBrowserShareSheet } from "./services/browserShareSheet";
 import { createBrowserViewCapture } from "./services/browserViewCapture";
+import { createZipArchiver } from "../services/zipArchiver";
+import { createBrowserDocumentPicker } from "./services/browserDocumentPicker";
 
 export async function createBrowserServices(): Promise<Services> {
   const fileSystem = await createBrowserFileSystem();
   return {
+    archiver: createZipArchiver(fileSystem),
+    documentPicker: createBrowserDocumentPicker(),
     fileSystem,
     haptics: createBrowserHaptics(),
     imagePicker: createBrowserImagePicker(),

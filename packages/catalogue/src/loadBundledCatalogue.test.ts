@@ -128,7 +128,8 @@ describe("loadBundledCatalogue", () => {
   it("marks the asymmetric series as handed", () => {
     const handedSeries = plates.filter(({ isHanded }) => isHanded).map(({ series }) => series);
     expect([...new Set(handedSeries)]).toEqual([
-      "tplo",
+      "tplo-3",
+      "tplo-4",
       "ctwo",
       "diaphysealFemur",
       "ilium-3",

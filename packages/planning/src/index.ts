@@ -40,6 +40,7 @@ export { findAnnotation } from "./plan/editPlan";
 export * from "./plan/implantList";
 export * from "./plan/imageSchema";
 export * from "./plan/orientation";
+export * from "./plan/planIntegrity";
 export * from "./plan/planSchema";
 export * from "./plan/reorientPlan";
 export * from "./plan/uncutPlan";

@@ -14,8 +14,10 @@ import implants from "./en/implants.json";
 import planner from "./en/planner.json";
 import projects from "./en/projects.json";
 import settings from "./en/settings.json";
+import bundle from "./en/bundle.json";
 
 const translation = {
+  bundle,
   calibration,
   canvas,
   common,

@@ -12,7 +12,7 @@ import {
 import { createKeyedQueue } from "./keyedQueue";
 import { createPreferenceAccessors } from "./preferences";
 import { deleteProject } from "./projectDeletion";
-import { createProject, duplicateProject, updateProject } from "./projectOperations";
+import { createProject, duplicateProject, importProject, updateProject } from "./projectOperations";
 import { readPlan, readProject } from "./queries";
 import { createQueryCache } from "./queryCache";
 import { recoverDatabase } from "./recovery";
@@ -56,6 +56,10 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
       return enqueueTask(originalId, () =>
         runWrite(id, () => duplicateProject(database, originalId, { id, title })),
       );
+    },
+    importProject(content) {
+      const id = createUuid();
+      return runWrite(id, () => importProject(database, id, content));
     },
     deleteProject: (id) => runWrite(id, () => deleteProject(database, id)),
 

@@ -1,7 +1,7 @@
 import type { Plan } from "@kerf/planning";
 
 import type { Database } from "./database";
-import { duplicatePlan } from "./duplicatePlan";
+import { duplicatePlans } from "./duplicatePlans";
 import { requireValue, runDeferrable } from "./errors";
 import {
   getImageFileUris,
@@ -14,6 +14,7 @@ import { projectFieldsSchema, type Project, type ProjectFields } from "./project
 import { writeToProject } from "./projectWrite";
 import { buildIndexEntry, readProject, readProjectPlans } from "./queries";
 import { getRecordCopy } from "./recordCopies";
+import type { ProjectContent } from "./storageTypes";
 
 const getStagingDirectory = (projectId: string) => `${STAGING_DIRECTORY}/${projectId}`;
 
@@ -104,14 +105,32 @@ export async function duplicateProject(
   { id, title }: Pick<Project, "id" | "title">,
 ): Promise<Project> {
   const project = buildProject(id, { ...requireProject(database, originalId), title });
-  const plans = requireValue(
+  const original = requireValue(
     readProjectPlans(database, originalId),
     database.imageLists.getKey(originalId),
-  ).plans.map((plan) => duplicatePlan(plan, id));
+  );
+  const plans = duplicatePlans(original.plans, id);
 
   for (const fileUri of plans.flatMap(({ image }) => getImageFileUris(image))) {
     await database.fileSystem.copyFile(
       getProjectFilePath(originalId, fileUri),
+      `${getStagingDirectory(id)}/${fileUri}`,
+    );
+  }
+  await installProject(database, project, plans);
+  return project;
+}
+
+export async function importProject(
+  database: Database,
+  id: string,
+  content: ProjectContent,
+): Promise<Project> {
+  const project = { ...content.project, id };
+  const plans = duplicatePlans(content.plans, id);
+  for (const fileUri of plans.flatMap(({ image }) => getImageFileUris(image))) {
+    await database.fileSystem.moveFile(
+      `${content.filesDirectory}/${fileUri}`,
       `${getStagingDirectory(id)}/${fileUri}`,
     );
   }

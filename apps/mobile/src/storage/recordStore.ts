@@ -26,7 +26,8 @@ export interface RecordStore<Value> {
   restore(id: string, text: string): void;
 }
 
-function parseJson(text: string): unknown {
+/** Returns null for text that is not JSON. */
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

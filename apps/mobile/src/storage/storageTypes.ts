@@ -21,6 +21,14 @@ export interface ProjectPlans {
   unreadableImageIds: string[];
 }
 
+/** A whole project from outside storage. */
+export interface ProjectContent {
+  project: Project;
+  plans: Plan[];
+  /** Holds the files that the plans name. They are moved out of it. */
+  filesDirectory: string;
+}
+
 export type NewImage = Omit<
   PlanImage,
   "id" | "createdAt" | "registrations" | "sourceUri" | "processedUri" | "thumbnailUri"
@@ -54,6 +62,8 @@ export interface Storage {
   updateProject(projectId: string, fields: ProjectFields): Promise<Project>;
   /** The duplicate has new ids and its own copies of the readable images. */
   duplicateProject(projectId: string, title: string): Promise<Project>;
+  /** Adds `content` as a new project, with new ids. */
+  importProject(content: ProjectContent): Promise<Project>;
   /** Also deletes an unreadable project. */
   deleteProject(projectId: string): Promise<void>;
 

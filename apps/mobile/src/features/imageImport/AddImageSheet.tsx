@@ -13,8 +13,9 @@ import { RowCard } from "../../components/ui/RowCard";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import type { ImageOrigin, PickedImage } from "../../services/imagePicker";
 import { useServices } from "../../services/ServicesContext";
-import { useStorage } from "../../storage";
+import { useProjectPlans, useStorage } from "../../storage";
 import { openImportScreen } from "./importRequest";
+import { MAX_IMAGE_COUNT } from "../bundle/bundleError";
 
 const ORIGIN_OPTIONS = [
   { origin: "camera", icon: Camera },
@@ -43,11 +44,14 @@ export function AddImageSheet({
   const { imagePicker, linkOpener } = useServices();
   const storage = useStorage();
   const [phase, setPhase] = useState(initialPhase);
-  const [problem, setProblem] = useState<PickerError | null>(null);
+  const [pickerError, setPickerError] = useState<PickerError | null>(null);
+  const projectPlans = useProjectPlans(projectId);
+  const isFull =
+    projectPlans.status === "ready" && projectPlans.value.plans.length >= MAX_IMAGE_COUNT;
   const settingsAction = useAsyncAction(() => linkOpener.openAppSettings());
 
   function closeSheet(): void {
-    setProblem(null);
+    setPickerError(null);
     onClose();
   }
 
@@ -62,10 +66,10 @@ export function AddImageSheet({
   }
 
   const pickAction = useAsyncAction(async (origin: ImageOrigin) => {
-    setProblem(null);
+    setPickerError(null);
     try {
       if (!(await imagePicker.requestPermission(origin))) {
-        setProblem({ origin, kind: "denied" });
+        setPickerError({ origin, kind: "denied" });
         return;
       }
       const pickedImage = await pickRecoverableImage(origin);
@@ -73,10 +77,22 @@ export function AddImageSheet({
       closeSheet();
       openImportScreen({ projectId, phase, origin, pickedImage });
     } catch {
-      setProblem({ origin, kind: "failed" });
+      setPickerError({ origin, kind: "failed" });
     }
   });
 
+  if (isFull) {
+    return (
+      <BottomSheet isOpen={isOpen} onClose={closeSheet} title={t("imageImport.sheet.title")}>
+        <View className="px-5 pb-6 pt-1">
+          <Notice
+            tone="warning"
+            message={t("bundle.error.tooManyImages", { maxImageCount: MAX_IMAGE_COUNT })}
+          />
+        </View>
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet isOpen={isOpen} onClose={closeSheet} title={t("imageImport.sheet.title")}>
       <ScrollView alwaysBounceVertical={false}>
@@ -90,13 +106,13 @@ export function AddImageSheet({
             value={phase}
             onChange={setPhase}
           />
-          {problem !== null && (
+          {pickerError !== null && (
             <Notice
-              tone={problem.kind === "denied" ? "warning" : "danger"}
-              title={t(`imageImport.sheet.${problem.origin}.${problem.kind}Title`)}
-              message={t(`imageImport.sheet.${problem.origin}.${problem.kind}Message`)}
+              tone={pickerError.kind === "denied" ? "warning" : "danger"}
+              title={t(`imageImport.sheet.${pickerError.origin}.${pickerError.kind}Title`)}
+              message={t(`imageImport.sheet.${pickerError.origin}.${pickerError.kind}Message`)}
               action={
-                problem.kind === "denied"
+                pickerError.kind === "denied"
                   ? { label: t("imageImport.sheet.openSettings"), onPress: settingsAction.run }
                   : undefined
               }

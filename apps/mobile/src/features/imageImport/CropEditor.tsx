@@ -27,6 +27,8 @@ interface CropEditorProps {
   confirmLabel: string;
   isSaving: boolean;
   hasSaveFailed: boolean;
+  /** The cause of the failure, if it is not a lack of storage. */
+  failureMessage?: string;
   onConfirm: (orientation: ImageOrientation) => void;
 }
 
@@ -38,6 +40,7 @@ export function CropEditor({
   confirmLabel,
   isSaving,
   hasSaveFailed,
+  failureMessage,
   onConfirm,
 }: CropEditorProps): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +72,7 @@ export function CropEditor({
             <Notice
               tone="danger"
               title={t("imageImport.unsaved.title")}
-              message={t("imageImport.unsaved.message")}
+              message={failureMessage ?? t("imageImport.unsaved.message")}
             />
           )}
           {mirrored && (

@@ -13,6 +13,7 @@ import { CropEditor } from "./CropEditor";
 import { createDefaultOrientation } from "./cropOrientation";
 import type { ImportRequest } from "./importRequest";
 import type { SourceImage } from "./writeSourceImage";
+import { BundleError, describeBundleError } from "../bundle/bundleError";
 
 interface CropStepProps {
   project: Project;
@@ -56,6 +57,11 @@ export function CropStep({ project, request, source }: CropStepProps): ReactElem
         confirmLabel={t("imageImport.crop.confirm")}
         isSaving={saveAction.isPending}
         hasSaveFailed={saveAction.hasFailed}
+        failureMessage={
+          saveAction.error instanceof BundleError
+            ? describeBundleError(saveAction.error, t)
+            : undefined
+        }
         onConfirm={saveAction.run}
       />
       <ConfirmDialog

@@ -10,6 +10,7 @@ import type { Project, Storage } from "../../storage";
 import { deleteTemporaryFiles, type ImageServices } from "./imageFiles";
 import { writeOrientedImage } from "./writeOrientedImage";
 import type { SourceImage } from "./writeSourceImage";
+import { checkImageAddition } from "../bundle/bundleLimits";
 
 interface ImportedImage {
   project: Project;
@@ -40,6 +41,13 @@ export async function addProjectImage(
     orientation,
   );
   try {
+    const existing = storage.getProjectPlans(project.id);
+    const plans = existing.status === "ready" ? existing.value.plans : [];
+    await checkImageAddition(services.fileSystem, plans, [
+      source.path,
+      processedPath,
+      thumbnailPath,
+    ]);
     return await storage.addImage(
       {
         projectId: project.id,

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import FolderOpen from "lucide-react-native/icons/folder-open";
+import Import from "lucide-react-native/icons/import";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactElement } from "react";
@@ -17,6 +18,9 @@ import { filterProjects, type ProjectFilter } from "./filterProjects";
 import { ProjectFilterBar } from "./ProjectFilterBar";
 import { ProjectList } from "./ProjectList";
 import { UnreadableNotice } from "./UnreadableNotice";
+import { BundleImportNotice } from "../bundle/BundleImportNotice";
+import { useBundleImport } from "../bundle/useBundleImport";
+import { IconButton } from "../../components/ui/IconButton";
 
 const EMPTY_FILTER: ProjectFilter = { query: "", procedure: null };
 const FLOATING_BUTTON_CLEARANCE_PT = 96;
@@ -27,6 +31,7 @@ export function ProjectListScreen(): ReactElement {
   const storage = useStorage();
   const { projects, unreadableProjectIds } = useProjectList();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const bundleImport = useBundleImport();
   const hasProjects = projects.length > 0;
 
   function handleNewProjectPress(): void {
@@ -73,7 +78,18 @@ export function ProjectListScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t("projects.list.title")} />
+      <TabHeader
+        title={t("projects.list.title")}
+        actions={
+          <IconButton
+            icon={Import}
+            label={t("bundle.import")}
+            isDisabled={bundleImport.isPending}
+            onPress={bundleImport.start}
+          />
+        }
+      />
+      <BundleImportNotice bundleImport={bundleImport} />
       {unreadableProjectIds.length > 0 && (
         <View className="px-5 pt-4">
           <UnreadableNotice

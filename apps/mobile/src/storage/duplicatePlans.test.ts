@@ -2,7 +2,7 @@ import type { Plan } from "@kerf/planning";
 import { v4 as createUuid } from "uuid";
 
 import { createStorageFixture } from "../../../../dev/testing/storageFixture";
-import { duplicatePlan } from "./duplicatePlan";
+import { duplicatePlans } from "./duplicatePlans";
 
 /** A line with one end on the fragment of a circular cut. */
 async function createCutPlan(): Promise<Plan> {
@@ -62,13 +62,13 @@ async function createCutPlan(): Promise<Plan> {
 it("keeps no id of the original", async () => {
   const plan = await createCutPlan();
   const originalIds = [plan.image, ...plan.annotations, ...plan.fragments].map(({ id }) => id);
-  const duplicateText = JSON.stringify(duplicatePlan(plan, createUuid()));
+  const duplicateText = JSON.stringify(duplicatePlans([plan], createUuid())[0]);
   expect(originalIds.filter((id) => duplicateText.includes(`"${id}"`))).toEqual([]);
 });
 
 it("points every reference at the new ids", async () => {
   const projectId = createUuid();
-  const duplicate = duplicatePlan(await createCutPlan(), projectId);
+  const duplicate = duplicatePlans([await createCutPlan()], projectId)[0];
   const imageId = duplicate.image.id;
   expect(duplicate).toMatchObject({
     image: { projectId },

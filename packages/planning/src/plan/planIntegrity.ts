@@ -1,0 +1,41 @@
+import { getDefinition } from "../annotations/registry";
+import { getFragmentTree } from "../fragments/fragmentTree";
+import type { AnnotationKind } from "./annotationSchema";
+import type { Plan } from "./planSchema";
+
+const CUT_KINDS: readonly AnnotationKind[] = ["freeCut", "wedgeCut", "circularCut"];
+
+/** Checks what `planSchema` cannot: that the references in a plan from outside the app resolve. */
+export function isPlanConsistent(plan: Plan): boolean {
+  const { image, annotations, fragments } = plan;
+  const cutIds = new Set(
+    annotations.filter(({ kind }) => CUT_KINDS.includes(kind)).map(({ id }) => id),
+  );
+  const tree = getFragmentTree(fragments);
+  const hasFragmentForEachCut =
+    cutIds.size === fragments.length && [...cutIds].every((id) => tree.findFragmentOfCut(id));
+  if (!hasFragmentForEachCut) return false;
+
+  const rootedIds = findRootedFragmentIds(plan);
+  return (
+    rootedIds.size === fragments.length + 1 &&
+    annotations.every(
+      (annotation) =>
+        (annotation.kind !== "implant" || image.mmPerPx !== null) &&
+        getDefinition(annotation)
+          .getFragmentIds(annotation, tree)
+          .every((id) => rootedIds.has(id)),
+    )
+  );
+}
+
+/** Returns null, for the image, and the fragments that descend from it. A cycle does not. */
+function findRootedFragmentIds({ fragments }: Plan): Set<string | null> {
+  const childIds = new Map<string | null, string[]>();
+  for (const { id, parentId } of fragments)
+    childIds.set(parentId, [...(childIds.get(parentId) ?? []), id]);
+  const rootedIds = new Set<string | null>([null]);
+  // A set's iterator also visits the entries that are added on the way.
+  for (const parentId of rootedIds) childIds.get(parentId)?.forEach((id) => rootedIds.add(id));
+  return rootedIds;
+}
