@@ -5,6 +5,7 @@ import { createBrowserImagePicker } from "./services/browserImagePicker";
 import { createBrowserImageProcessor } from "./services/browserImageProcessor";
 import { createBrowserKeyValueStore } from "./services/browserKeyValueStore";
 import { createBrowserLinkOpener } from "./services/browserLinkOpener";
+import { createBrowserPdfPrinter } from "./services/browserPdfPrinter";
 import { createBrowserShareSheet } from "./services/browserShareSheet";
 import { createBrowserViewCapture } from "./services/browserViewCapture";
 import { createZipArchiver } from "../services/zipArchiver";
@@ -21,6 +22,7 @@ export async function createBrowserServices(): Promise<Services> {
     imageProcessor: createBrowserImageProcessor(),
     keyValueStore: createBrowserKeyValueStore(),
     linkOpener: createBrowserLinkOpener(),
+    pdfPrinter: createBrowserPdfPrinter(fileSystem),
     shareSheet: createBrowserShareSheet(fileSystem),
     viewCapture: createBrowserViewCapture(),
   };

@@ -13,6 +13,7 @@ import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
 import planner from "./en/planner.json";
 import projects from "./en/projects.json";
+import report from "./en/report.json";
 import settings from "./en/settings.json";
 import bundle from "./en/bundle.json";
 
@@ -27,6 +28,7 @@ const translation = {
   implants,
   planner,
   projects,
+  report,
   settings,
 };
 
