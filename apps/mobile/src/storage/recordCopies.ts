@@ -32,17 +32,17 @@ export function getRecordCopy<Value>(
     }
   }
 
-  async function write(value: Value): Promise<void> {
+  async function writeText(text: string): Promise<void> {
     await finishInterruptedMove();
-    await fileSystem.writeText(temporaryPath, store.serialise(value));
+    await fileSystem.writeText(temporaryPath, text);
     await fileSystem.moveFile(temporaryPath, path);
   }
 
   return {
-    write,
+    write: async (value) => writeText(store.serialise(value)),
     async update() {
-      const record = store.read(id);
-      if (record.status === "ready") await write(record.value);
+      const text = keyValueStore.getString(key);
+      if (text !== undefined && store.read(id).status === "ready") await writeText(text);
     },
     async restoreIfKeyMissing() {
       if (keyValueStore.getString(key) !== undefined) return;
