@@ -1,0 +1,37 @@
+import { findRegistration, findScaleMismatchPercent, formatDecimal } from "@kerf/planning";
+
+import { i18n } from "../../i18n";
+import { createImageHeading, createTextBlocks } from "./blocks";
+import { createFigureBlock } from "./figureBlock";
+import { sumHeights } from "./markup";
+import type { ContentSize } from "./pageFrame";
+import type { Block, Page, Report, ReportComparison } from "./reportTypes";
+
+function createAlignmentNotes({ preop, postop }: ReportComparison, widthPt: number): Block[] {
+  const isAligned = findRegistration(preop.plan.image, postop.plan.image) !== null;
+  const status = i18n.t(isAligned ? "report.comparison.aligned" : "report.comparison.notAligned");
+  const notes = createTextBlocks("secondary figure-note", status, widthPt);
+  const mismatchPercent = findScaleMismatchPercent(preop.plan.image, postop.plan.image);
+  if (mismatchPercent === null) return notes;
+  const percent = formatDecimal(Math.abs(mismatchPercent));
+  const warning = i18n.t("report.comparison.scaleMismatch", { percent });
+  return [...notes, ...createTextBlocks("warning figure-note", warning, widthPt)];
+}
+
+export function buildComparisonPages(
+  { comparisons, project }: Report,
+  { widthPt, heightPt }: ContentSize,
+): Page[] {
+  return comparisons.map((comparison) => {
+    const { preop, postop, mode, figure } = comparison;
+    const headings = [preop, postop].map((image) =>
+      createImageHeading(image, project.limbSide, widthPt),
+    );
+    const notes = createAlignmentNotes(comparison, widthPt);
+    const figureBlock = createFigureBlock(
+      [{ caption: i18n.t(`report.comparison.${mode}`), figure }],
+      { widthPt, heightPt: heightPt - sumHeights([...headings, ...notes]) },
+    );
+    return [...headings, figureBlock, ...notes];
+  });
+}
