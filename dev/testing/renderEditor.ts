@@ -26,11 +26,13 @@ interface RenderedEditor {
 export async function renderEditor(
   path: string,
   image: Partial<NewImage> = {},
+  otherImages: Partial<NewImage>[] = [],
 ): Promise<RenderedEditor> {
   const services = await createServicesWithAcceptedDisclaimer();
   const project = await seedProject(services);
   const size = { widthPx: IMAGE_SIZE.width, heightPx: IMAGE_SIZE.height };
   const imageId = (await seedImage(services, project.id, { ...size, ...image })).image.id;
+  for (const otherImage of otherImages) await seedImage(services, project.id, otherImage);
   const app = renderApp({ services, initialUrl: `/images/${imageId}${path}` });
 
   const layout = { width: CANVAS_SIZE.width, height: PANEL_HEIGHT_PT };

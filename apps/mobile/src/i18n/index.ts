@@ -11,6 +11,7 @@ import exportTranslations from "./en/export.json";
 import image from "./en/image.json";
 import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
+import limbTemplate from "./en/limbTemplate.json";
 import planner from "./en/planner.json";
 import projects from "./en/projects.json";
 import report from "./en/report.json";
@@ -26,6 +27,7 @@ const translation = {
   image,
   imageImport,
   implants,
+  limbTemplate,
   planner,
   projects,
   report,

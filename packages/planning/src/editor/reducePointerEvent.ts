@@ -10,7 +10,7 @@ import {
 } from "./editorState";
 import { finishSelectGesture, startSelectGesture, updateSelectGesture } from "./selectGesture";
 
-const DRAG_THRESHOLD_PT = 4;
+export const DRAG_THRESHOLD_PT = 4;
 
 /** Turns one finger's events into a draft and, when it lifts, into at most one commit. */
 export function reducePointerEvent(

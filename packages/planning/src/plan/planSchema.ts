@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { limbTemplateSchema } from "../limbTemplate/limbTemplateSchema";
 import { annotationSchema } from "./annotationSchema";
 import { planImageSchema, type PlanImage } from "./imageSchema";
 import { pointSchema } from "./pointSchema";
@@ -28,6 +29,8 @@ export const planSchema = z.object({
   annotations: z.array(annotationSchema),
   /** In order of creation, which decides the pixels that each fragment holds. */
   fragments: z.array(cutFragmentSchema),
+  /** A planning aid that no export draws. */
+  limbTemplate: limbTemplateSchema.optional(),
 });
 
 export type CutFragment = z.infer<typeof cutFragmentSchema>;

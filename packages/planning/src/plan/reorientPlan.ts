@@ -31,6 +31,7 @@ export function reorientPlan(plan: Plan, reorientation: Reorientation): Plan {
   const image = { ...plan.image, ...reorientation };
   const matrix = computeReorientationMatrix(plan.image, image);
   return {
+    ...plan,
     image: { ...image, ...transformCalibration(image, matrix) },
     annotations: plan.annotations.map((annotation) =>
       getDefinition(annotation).transform(annotation, matrix),

@@ -9,6 +9,7 @@ import {
   getDisplayedPlan,
   getMagnifierPoint,
   type DisplayItem,
+  type Handle,
   type Plan,
   type Point,
   type PointerEvent,
@@ -19,12 +20,20 @@ import { useShallow } from "zustand/react/shallow";
 
 import { getProjectFilePath } from "../../storage";
 import { colors } from "../../theme";
+import type { SceneContent } from "../canvas/CanvasScene";
 import { getAdjustments } from "../canvas/imageAdjustments";
 import { RadiographCanvas } from "../canvas/RadiographCanvas";
 import type { ViewportController } from "../canvas/useViewport";
 import type { EditorStore } from "./editorStore";
 
-interface EditorCanvasProps {
+/** Edits something that is not an annotation. */
+export interface CanvasTool {
+  guides: DisplayItem;
+  handles: readonly Handle[];
+  onPointerEvent: (event: PointerEvent) => void;
+}
+
+interface EditorCanvasProps extends Pick<SceneContent, "overlay"> {
   store: EditorStore;
   viewport: ViewportController;
   bottomInset: number | null;
@@ -33,6 +42,8 @@ interface EditorCanvasProps {
   isReadOnly?: boolean;
   /** Shows the plan before surgery. Requires `isReadOnly`. */
   isUncut?: boolean;
+  /** Takes one-finger input in place of the viewport. Requires `isReadOnly`. */
+  tool?: CanvasTool;
   children?: ReactNode;
 }
 
@@ -57,6 +68,7 @@ export function EditorCanvas({
   store,
   isReadOnly = false,
   isUncut = false,
+  tool,
   ...canvasProps
 }: EditorCanvasProps): ReactElement {
   // A pan changes only `gesture`, which is left out here so that a pan renders nothing.
@@ -117,14 +129,14 @@ export function EditorCanvas({
       imageSize={{ width: image.widthPx, height: image.heightPx }}
       layers={layers}
       adjustments={adjustments}
-      items={items}
-      handles={handles}
+      items={tool ? [...items, tool.guides] : items}
+      handles={tool?.handles ?? handles}
       selectedHandleId={selection?.handleId}
       magnifierPoint={magnifierPoint}
       magnifierItems={selectMagnifierItems(items, preview, plan, magnifierPoint, editScale)}
       mmPerPx={image.mmPerPx}
       canDoubleTapFit={drawing === null}
-      onPointerEvent={isReadOnly ? undefined : handlePointerEvent}
+      onPointerEvent={isReadOnly ? tool?.onPointerEvent : handlePointerEvent}
     />
   );
 }

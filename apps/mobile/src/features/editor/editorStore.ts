@@ -1,8 +1,10 @@
-import type { EditorAction, EditorEnvironment, EditorState } from "@kerf/planning";
+import type { EditorAction, EditorEnvironment, EditorState, Plan } from "@kerf/planning";
 import { createStore, type StoreApi } from "zustand";
 
 export interface EditorStore extends StoreApi<EditorState> {
   dispatch: (action: EditorAction) => void;
+  /** Displays `plan` without an undo step, until the next commit or cancelled gesture. */
+  setDraft: (plan: Plan | null) => void;
   getEnvironment: () => EditorEnvironment;
 }
 
@@ -21,6 +23,7 @@ export function createEditorStore(
   return {
     ...store,
     getEnvironment,
+    setDraft: (draft) => store.setState({ draft }),
     dispatch: (action) => store.setState(reduce(store.getState(), action, getEnvironment()), true),
   };
 }

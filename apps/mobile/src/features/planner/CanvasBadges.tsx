@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 
 import { Badge } from "../../components/ui/Badge";
 import type { EditorStore } from "../editor/editorStore";
+import { TemplateBadge } from "../limbTemplate/TemplateBadge";
 
 interface CanvasBadgesProps {
   store: EditorStore;
@@ -34,6 +35,7 @@ export function CanvasBadges({
         {isUncut && <Badge label={t("image.uncut.title")} tone="accent" icon={Eye} />}
         {limbSide !== "none" && <Badge label={t(`common.limbSide.${limbSide}`)} />}
         {mirrored && <Badge label={t("planner.mirrored")} tone="warning" />}
+        <TemplateBadge store={store} />
       </View>
       {mmPerPx === null && (
         <Pressable

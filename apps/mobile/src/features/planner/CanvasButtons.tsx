@@ -1,3 +1,4 @@
+import Bone from "lucide-react-native/icons/bone";
 import Eye from "lucide-react-native/icons/eye";
 import Layers from "lucide-react-native/icons/layers";
 import Scan from "lucide-react-native/icons/scan";
@@ -74,6 +75,12 @@ export function CanvasButtons({
             label={t("image.uncut.action")}
             isSelected={mode === "uncut"}
             onPress={() => toggleMode("uncut")}
+          />
+          <IconButton
+            icon={Bone}
+            label={t("limbTemplate.title")}
+            isSelected={mode === "template"}
+            onPress={() => toggleMode("template")}
           />
         </ScrollView>
       </View>

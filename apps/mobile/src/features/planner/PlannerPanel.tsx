@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { Notice } from "../../components/ui/Notice";
 import { AdjustmentsPanel } from "../adjustments/AdjustmentsPanel";
 import type { ViewportController } from "../canvas/useViewport";
+import { TemplatePanel } from "../limbTemplate/TemplatePanel";
 import { DrawingPanel } from "./DrawingPanel";
 import type { PlannerMode } from "./plannerMode";
 import { SelectionPanel } from "./selection/SelectionPanel";
@@ -48,6 +49,11 @@ export function PlannerPanel({
           onCalibratePress={onCalibratePress}
           onClose={onModeClose}
         />
+      );
+    }
+    if (mode === "template") {
+      return (
+        <TemplatePanel store={store} onCalibratePress={onCalibratePress} onClose={onModeClose} />
       );
     }
     if (drawing !== null) {

@@ -8,12 +8,12 @@ import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { useStorage } from "../../storage";
 import { useViewport } from "../canvas/useViewport";
 import { BottomPanel } from "../editor/BottomPanel";
-import { EditorCanvas } from "../editor/EditorCanvas";
-import { CANVAS_BUTTONS_INSET_PT, CanvasButtons } from "./CanvasButtons";
+import { CanvasButtons } from "./CanvasButtons";
 import { CanvasBadges } from "./CanvasBadges";
 import { ImplantPlacement } from "./ImplantPlacement";
 import { ItemListSheet } from "./itemList/ItemListSheet";
 import { MirrorFailureDialog } from "./MirrorFailureDialog";
+import { PlannerCanvas } from "./PlannerCanvas";
 import { PlannerHeader } from "./PlannerHeader";
 import type { PlannerMode } from "./plannerMode";
 import { PlannerPanel } from "./PlannerPanel";
@@ -59,7 +59,12 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
   const openScreen = useAsyncAction(async (screenName: "calibrate" | "crop" | "share") => {
     if (!(await autosaver.flush())) return;
     changeMode("edit");
-    router.navigate(`/images/${initialPlan.image.id}/${screenName}`);
+    const { id, projectId } = initialPlan.image;
+    router.navigate(
+      screenName === "share"
+        ? `/projects/${projectId}/share?imageId=${id}`
+        : `/images/${id}/${screenName}`,
+    );
   });
   const openCalibration = () => openScreen.run("calibrate");
 
@@ -67,14 +72,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
     <Screen appearance="dark">
       <Stack.Screen options={{ gestureEnabled: false }} />
       <PlannerHeader session={session} onSharePress={() => openScreen.run("share")} />
-      <EditorCanvas
-        store={store}
-        viewport={viewport}
-        bottomInset={panelHeight}
-        rightInset={CANVAS_BUTTONS_INSET_PT}
-        isReadOnly={mode !== "edit"}
-        isUncut={mode === "uncut"}
-      >
+      <PlannerCanvas store={store} viewport={viewport} mode={mode} bottomInset={panelHeight}>
         <CanvasBadges store={store} isUncut={mode === "uncut"} onCalibratePress={openCalibration} />
         <CanvasButtons
           mode={mode}
@@ -84,7 +82,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
           onFitPress={viewport.fitImage}
           onItemsPress={openItemList}
         />
-      </EditorCanvas>
+      </PlannerCanvas>
       <BottomPanel onHeightChange={setPanelHeight}>
         <PlannerPanel
           session={session}

@@ -1,2 +1,2 @@
-/** The canvas takes edits only in `edit`. In the other modes, one finger pans. */
-export type PlannerMode = "edit" | "adjust" | "uncut";
+/** One finger edits annotations in `edit`, moves the template in `template`, and otherwise pans. */
+export type PlannerMode = "edit" | "adjust" | "uncut" | "template";

@@ -15,6 +15,7 @@ export function useHardwareBack(
     useCallback(() => {
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
         if (mode !== "edit") {
+          store.dispatch({ type: "pointer", event: { type: "cancel" } });
           setMode("edit");
           return true;
         }

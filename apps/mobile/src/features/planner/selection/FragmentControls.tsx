@@ -11,7 +11,7 @@ import { View } from "react-native";
 
 import { Button } from "../../../components/ui/Button";
 import { Text } from "../../../components/ui/Text";
-import { RotationControl } from "./RotationControl";
+import { RotationControl } from "../../editor/RotationControl";
 import type { SelectionProps } from "./selectionTypes";
 
 /** Rotates and resets the fragment of the selected cut. */

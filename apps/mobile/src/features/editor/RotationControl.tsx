@@ -4,8 +4,8 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../../components/ui/Button";
-import { Stepper } from "../../../components/ui/Stepper";
+import { Button } from "../../components/ui/Button";
+import { Stepper } from "../../components/ui/Stepper";
 
 const ROTATION_STEP_DEG = 0.5;
 
