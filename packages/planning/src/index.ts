@@ -49,4 +49,5 @@ export * from "./plan/planIntegrity";
 export * from "./plan/planSchema";
 export * from "./plan/reorientPlan";
 export * from "./plan/uncutPlan";
+export * from "./registration/landmarkEditor";
 export * from "./registration/registration";

@@ -7,6 +7,7 @@ import { initReactI18next } from "react-i18next";
 import calibration from "./en/calibration.json";
 import canvas from "./en/canvas.json";
 import common from "./en/common.json";
+import compare from "./en/compare.json";
 import exportTranslations from "./en/export.json";
 import image from "./en/image.json";
 import imageImport from "./en/imageImport.json";
@@ -23,6 +24,7 @@ const translation = {
   calibration,
   canvas,
   common,
+  compare,
   export: exportTranslations,
   image,
   imageImport,

@@ -10,7 +10,7 @@ interface ActionTileProps {
   icon: IconComponent;
   label: string;
   isPrimary?: boolean;
-  /** Disables the tile and is shown below its label. */
+  /** Disables the tile and is read by screen readers. */
   disabledReason?: string;
   onPress: () => void;
 }
@@ -38,7 +38,7 @@ export function ActionTile({
         accessibilityHint={disabledReason}
         disabled={isDisabled}
         onPress={() => onPress()}
-        className="flex-row items-center gap-3 p-3.5 active:opacity-70"
+        className="grow items-center gap-2 px-2 py-3.5 active:opacity-70"
       >
         <View
           className="size-11 items-center justify-center rounded-tile"
@@ -50,12 +50,14 @@ export function ActionTile({
             color={isDisabled ? colors.textSecondary : enabledIconColor}
           />
         </View>
-        <View className="flex-1">
-          <Text variant="button" color={isDisabled ? "textSecondary" : enabledLabelColor}>
-            {label}
-          </Text>
-          {isDisabled && <Text variant="caption">{disabledReason}</Text>}
-        </View>
+        <Text
+          variant="label"
+          color={isDisabled ? "textSecondary" : enabledLabelColor}
+          maxFontSizeMultiplier={1.6}
+          className="text-center"
+        >
+          {label}
+        </Text>
       </Pressable>
     </Card>
   );

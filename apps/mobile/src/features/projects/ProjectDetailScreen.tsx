@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import Bone from "lucide-react-native/icons/bone";
 import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -17,11 +16,10 @@ import { SectionHeading } from "../../components/ui/SectionHeading";
 import { Text } from "../../components/ui/Text";
 import { useProjectPlans, useStorage, type Project } from "../../storage";
 import { AddImageSheet } from "../imageImport/AddImageSheet";
-import { ActionTile } from "./ActionTile";
 import { ImageGrid } from "./ImageGrid";
 import { ImplantSection } from "./ImplantSection";
 import { PatientCard } from "./PatientCard";
-import { SharePlanTile } from "./SharePlanTile";
+import { ProjectActions } from "./ProjectActions";
 import { UnreadableNotice } from "./UnreadableNotice";
 
 export function ProjectDetailScreen({ project }: { project: Project }): ReactElement {
@@ -52,15 +50,11 @@ export function ProjectDetailScreen({ project }: { project: Project }): ReactEle
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <View className="gap-3 px-5 pb-6 pt-4">
           <PatientCard project={project} />
-          <View className="flex-row gap-3">
-            <ActionTile
-              icon={Plus}
-              label={t("projects.detail.addImage")}
-              isPrimary
-              onPress={() => setIsAddImageSheetOpen(true)}
-            />
-            <SharePlanTile images={images} />
-          </View>
+          <ProjectActions
+            projectId={project.id}
+            plans={projectPlans.value.plans}
+            onAddImagePress={() => setIsAddImageSheetOpen(true)}
+          />
 
           <SectionHeading title={t("projects.detail.images")} />
           {unreadableImageIds.length > 0 && (

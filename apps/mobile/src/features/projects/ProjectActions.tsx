@@ -1,0 +1,59 @@
+import type { Plan } from "@kerf/planning";
+import { router } from "expo-router";
+import Columns from "lucide-react-native/icons/columns-2";
+import Plus from "lucide-react-native/icons/plus";
+import Share from "lucide-react-native/icons/share";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "../../components/ui/Text";
+import { selectComparisonPair } from "../compare/comparisonPair";
+import { ActionTile } from "./ActionTile";
+
+interface ProjectActionsProps {
+  projectId: string;
+  plans: Plan[];
+  onAddImagePress: () => void;
+}
+
+export function ProjectActions({
+  projectId,
+  plans,
+  onAddImagePress,
+}: ProjectActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const compareReason = selectComparisonPair(plans) ? undefined : t("compare.needsImages");
+  const shareReason = plans.length > 0 ? undefined : t("projects.detail.shareNeedsImage");
+  const hint = [compareReason, shareReason].filter(Boolean).join(" ");
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <ActionTile
+          icon={Plus}
+          label={t("projects.detail.addImage")}
+          isPrimary
+          onPress={onAddImagePress}
+        />
+        <ActionTile
+          icon={Columns}
+          label={t("compare.title")}
+          disabledReason={compareReason}
+          onPress={() => router.navigate(`/projects/${projectId}/compare`)}
+        />
+        <ActionTile
+          icon={Share}
+          label={t("projects.detail.share")}
+          disabledReason={shareReason}
+          onPress={() => router.navigate(`/projects/${projectId}/share`)}
+        />
+      </View>
+      {hint !== "" && (
+        <Text variant="caption" className="text-center">
+          {hint}
+        </Text>
+      )}
+    </>
+  );
+}
