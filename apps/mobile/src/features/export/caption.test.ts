@@ -1,10 +1,16 @@
 import type { Annotation, PlanImage } from "@kerf/planning";
 
 import { createTestPlan, TEST_PLATE } from "../../../../../packages/planning/src/testing/fixtures";
-import { buildCaption } from "./caption";
+import { buildCaption, buildComparisonCaption } from "./caption";
 
 const SOURCE = {
-  project: { title: "Left stifle", patientName: "Bruno" },
+  project: {
+    title: "Left stifle",
+    patientName: "Bruno",
+    species: "dog",
+    procedure: "TPLO",
+  } as const,
+  isAnonymous: false,
   plan: createTestPlan(),
   omittedLabels: [],
   date: new Date(2027, 0, 10),
@@ -31,7 +37,7 @@ it("names the patient, the project, the image and the date", () => {
 });
 
 it("is headed by the project's title when the patient has no name", () => {
-  const project = { title: "Left stifle", patientName: null };
+  const project = { ...SOURCE.project, patientName: null };
 
   expect(buildCaption({ ...SOURCE, project })).toMatchObject({
     heading: "Left stifle",
@@ -61,6 +67,33 @@ it("counts identical implants", () => {
 
 it("lists the labels that the figure has no room for", () => {
   expect(buildCaption({ ...SOURCE, omittedLabels: ["1.0 mm", "2.0 mm"] }).notes).toEqual([
-    "Too close together to label: 1.0 mm · 2.0 mm",
+    "Not labelled in the picture: 1.0 mm · 2.0 mm",
   ]);
+});
+
+it("names only the procedure and the species when anonymous", () => {
+  expect(buildCaption({ ...SOURCE, isAnonymous: true })).toMatchObject({
+    heading: "TPLO plan",
+    subheading: "Canine patient",
+  });
+});
+
+describe("a comparison", () => {
+  const postop = createTestPlan({ phase: "postop", limbSide: "right", mirrored: true });
+  const comparison = { preop: SOURCE.plan, postop, mode: "overlay", opacity: 40 } as const;
+
+  it("shows the side and the mirroring of each image", () => {
+    expect(buildComparisonCaption(comparison, SOURCE).badges.map(({ label }) => label)).toEqual([
+      "Preop · Left limb",
+      "Postop · Right limb",
+      "Postop · Mirrored",
+      "Not aligned",
+    ]);
+  });
+
+  it("states the opacity of an overlay", () => {
+    expect(buildComparisonCaption(comparison, SOURCE).notes).toEqual([
+      "Postop laid over preop at 40%. Measurements and scale are the preop image’s.",
+    ]);
+  });
 });

@@ -1,9 +1,16 @@
-import type { Plan } from "@kerf/planning";
+import {
+  computeComparisonMatrix,
+  findLandmarks,
+  isReflection,
+  type Plan,
+  type PlanImage,
+} from "@kerf/planning";
 import { format } from "date-fns/format";
 
 import { i18n } from "../../i18n";
 import type { Project } from "../../storage";
 import { buildImplantRows } from "../implants/implantName";
+import type { Comparison } from "./renderComparisonFigure";
 
 export interface CaptionBadge {
   label: string;
@@ -19,8 +26,9 @@ export interface Caption {
 }
 
 interface CaptionSource {
-  project: Pick<Project, "title" | "patientName">;
-  plan: Plan;
+  project: Pick<Project, "title" | "patientName" | "species" | "procedure">;
+  /** Leaves out the patient's name, the title and the names of images. */
+  isAnonymous: boolean;
   omittedLabels: readonly string[];
   date: Date;
 }
@@ -49,18 +57,70 @@ function buildImplantNotes(plan: Plan): string[] {
   return [i18n.t("export.caption.implants", { count, names })];
 }
 
-export function buildCaption({ project, plan, omittedLabels, date }: CaptionSource): Caption {
-  const { patientName, title } = project;
+function buildComparisonBadges(image: PlanImage, isMirrored: boolean): CaptionBadge[] {
+  const phase = i18n.t(`common.phase.${image.phase}`);
+  const badges = [{ label: i18n.t(`export.caption.limbSide.${image.limbSide}`), isWarning: false }];
+  if (isMirrored) badges.push({ label: i18n.t("export.caption.mirrored"), isWarning: true });
+  return badges.map((badge) => ({ ...badge, label: phase + LIST_SEPARATOR + badge.label }));
+}
+
+function buildNotes(plan: Plan, omittedLabels: readonly string[]): string[] {
   const notes = buildImplantNotes(plan);
   if (omittedLabels.length > 0) {
     const labels = omittedLabels.join(LIST_SEPARATOR);
     notes.push(i18n.t("export.caption.omittedLabels", { labels }));
   }
+  return notes;
+}
+
+function buildTitleBlock(
+  { project, isAnonymous, date }: CaptionSource,
+  subject: string,
+): Pick<Caption, "heading" | "subheading" | "date"> {
+  const { patientName, title, species, procedure } = project;
+  const dateText = format(date, "d MMM yyyy");
+  if (isAnonymous) {
+    const heading = i18n.t(`export.caption.anonymousHeading.${procedure}`);
+    const subheading = i18n.t(`export.caption.anonymousSubheading.${species}`);
+    return { heading, subheading, date: dateText };
+  }
   return {
     heading: patientName || title,
-    subheading: patientName ? title + LIST_SEPARATOR + plan.image.name : plan.image.name,
-    date: format(date, "d MMM yyyy"),
+    subheading: patientName ? title + LIST_SEPARATOR + subject : subject,
+    date: dateText,
+  };
+}
+
+export function buildCaption({ plan, ...source }: CaptionSource & { plan: Plan }): Caption {
+  return {
+    ...buildTitleBlock(source, plan.image.name),
     badges: buildBadges(plan),
-    notes,
+    notes: buildNotes(plan, source.omittedLabels),
+  };
+}
+
+export function buildComparisonCaption(
+  { preop, postop, mode, opacity }: Comparison,
+  source: CaptionSource,
+): Caption {
+  // The alignment may mirror the postop image, or mirror it back.
+  const isReflected = isReflection(computeComparisonMatrix(preop.image, postop.image));
+  const badges = [
+    ...buildComparisonBadges(preop.image, preop.image.mirrored),
+    ...buildComparisonBadges(postop.image, postop.image.mirrored !== isReflected),
+  ];
+  if (findLandmarks(preop.image, postop.image) === null) {
+    badges.push({ label: i18n.t("export.caption.notAligned"), isWarning: true });
+  }
+  if (preop.image.mmPerPx === null) {
+    badges.push({ label: i18n.t("export.caption.notCalibrated"), isWarning: true });
+  }
+  return {
+    ...buildTitleBlock(source, i18n.t("export.comparison")),
+    badges,
+    notes: [
+      i18n.t(`export.caption.mode.${mode}`, { opacity }),
+      ...buildNotes(preop, source.omittedLabels),
+    ],
   };
 }

@@ -8,7 +8,7 @@ import { Skia } from "@shopify/react-native-skia";
 import { PNG } from "pngjs";
 
 import { enableSkiaOffscreen } from "../../../../../dev/testing/enableSkiaOffscreen";
-import { flattenRadiograph } from "./flattenRadiograph";
+import { flattenRadiographs } from "./flattenRadiograph";
 
 /** One image pixel is 25 pt, which is 64 px; the image's origin is at (192, 0) px. */
 const LAYOUT = {
@@ -28,7 +28,8 @@ async function flattenCutImage(adjustments = DEFAULT_IMAGE_ADJUSTMENTS) {
     { id: "image", matrix: IDENTITY_MATRIX, includePolygons: [], excludePolygons: [polygon] },
     { id: "fragment", matrix, includePolygons: [polygon], excludePolygons: [] },
   ];
-  return PNG.sync.read(Buffer.from(await flattenRadiograph(image, adjustments, layers, LAYOUT)));
+  const radiograph = { decodeImage: async () => image, adjustments, layers, opacity: 1 };
+  return PNG.sync.read(Buffer.from(await flattenRadiographs([radiograph], LAYOUT)));
 }
 
 function readPixel(png: PNG, x: number, y: number) {

@@ -3,18 +3,25 @@ import {
   computePolarPoint,
   type DisplayItem,
   type Label,
+  type Point,
   type Shape,
 } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import { colors, fonts } from "../../theme";
-import { LABEL_FONT_SIZE_PT, layoutLabels, type Rectangle } from "../canvas/labelLayout";
+import {
+  estimateLabelWidth,
+  LABEL_FONT_SIZE_PT,
+  LABEL_HEIGHT_PT,
+  layoutLabels,
+  type Rectangle,
+} from "../canvas/labelLayout";
 import { formatCircle, formatPolyline } from "../canvas/pathData";
 import { computeScaleBarLength } from "../canvas/scaleBarLength";
 import { buildShapePath, DASH_PATTERN_PT, OUTLINE_EXTRA_WIDTH_PT } from "../canvas/shapePath";
 import { clampValue, convertImageToScreen, type Viewport } from "../canvas/viewport";
 import { FIGURE_MARGIN_PT, type FigureLayout } from "./figureLayout";
-import { escapeXmlText } from "./xmlText";
+import { escapeXmlText, serialiseElement, type Attributes } from "./xmlText";
 
 const SCALE_BAR_MAX_LENGTH_PT = 150;
 const SCALE_BAR_TEXT_WIDTH_PT = 70;
@@ -25,20 +32,24 @@ const LEADER_DOT_RADIUS_PT = 0.6;
 /** From the middle of a digit to its baseline. */
 const BASELINE_OFFSET_PT = 0.33 * LABEL_FONT_SIZE_PT;
 
-type Attributes = Record<string, string | number>;
+/** Names one of a figure's images. */
+export interface FigureHeading {
+  text: string;
+  /** The middle of the image's top edge, in image pixels. */
+  anchor: Point;
+}
+
+/** A graphic that labels keep clear of. */
+interface FixedGraphic {
+  markup: string;
+  rectangle: Rectangle;
+}
 
 export interface Overlay {
   /** An SVG document whose user units are the figure's points. */
   svg: string;
-  /** The text of labels for which there was no free position. */
+  /** The text of labels that are outside the figure or have no free position. */
   omittedLabels: string[];
-}
-
-function serialiseElement(tag: string, attributes: Attributes, content = ""): string {
-  const attributeList = Object.entries(attributes)
-    .map(([name, value]) => ` ${name}="${escapeXmlText(String(value))}"`)
-    .join("");
-  return `<${tag}${attributeList}>${content}</${tag}>`;
 }
 
 function serialiseText(text: string, attributes: Attributes): string {
@@ -93,7 +104,7 @@ function serialiseLeader(label: Label, rectangle: Rectangle, viewport: Viewport)
   return serialiseStroke(pathData, LEADER_STROKE);
 }
 
-function serialiseLabel(label: Label, rectangle: Rectangle): string {
+function serialiseLabel(label: Pick<Label, "text" | "color">, rectangle: Rectangle): string {
   const background = serialiseElement("rect", {
     ...rectangle,
     rx: rectangle.height / 2,
@@ -108,10 +119,7 @@ function serialiseLabel(label: Label, rectangle: Rectangle): string {
   return background + text;
 }
 
-function buildScaleBar(
-  mmPerPx: number,
-  { size, viewport }: FigureLayout,
-): { markup: string; rectangle: Rectangle } {
+function buildScaleBar(mmPerPx: number, { size, viewport }: FigureLayout): FixedGraphic {
   const { lengthMm, lengthPt } = computeScaleBarLength(
     mmPerPx,
     viewport.scale,
@@ -121,6 +129,7 @@ function buildScaleBar(
   const right = left + lengthPt;
   const bottom = size.height - SCALE_BAR_BOTTOM_PT;
   const top = bottom - SCALE_BAR_END_HEIGHT_PT;
+  const middle = (top + bottom) / 2;
   const bar = serialiseElement("path", {
     d: formatPolyline([
       { x: left, y: top },
@@ -143,7 +152,29 @@ function buildScaleBar(
     width: lengthPt + SCALE_BAR_TEXT_WIDTH_PT,
     height: LABEL_FONT_SIZE_PT + SCALE_BAR_BOTTOM_PT,
   };
-  return { markup: bar + text, rectangle };
+  // A close-up has bone, not the black margin, behind the bar.
+  const background = serialiseElement("path", {
+    d: formatPolyline([
+      { x: left, y: middle },
+      { x: right + SCALE_BAR_TEXT_WIDTH_PT - LABEL_HEIGHT_PT / 2, y: middle },
+    ]),
+    stroke: colors.canvas.background,
+    "stroke-width": LABEL_HEIGHT_PT,
+    "stroke-linecap": "round",
+  });
+  return { markup: background + bar + text, rectangle };
+}
+
+function buildHeading({ text, anchor }: FigureHeading, viewport: Viewport): FixedGraphic {
+  const { x, y } = convertImageToScreen(anchor, viewport);
+  const width = estimateLabelWidth(text);
+  const rectangle = {
+    x: x - width / 2,
+    y: y - LABEL_HEIGHT_PT / 2,
+    width,
+    height: LABEL_HEIGHT_PT,
+  };
+  return { markup: serialiseLabel({ text, color: colors.dark.heading }, rectangle), rectangle };
 }
 
 /** Serialises a display list with its labels, and a scale bar unless `mmPerPx` is null. */
@@ -151,11 +182,13 @@ export function buildOverlay(
   items: readonly DisplayItem[],
   layout: FigureLayout,
   mmPerPx: number | null,
+  headings: readonly FigureHeading[] = [],
 ): Overlay {
   const { size, viewport } = layout;
-  const scaleBar = mmPerPx === null ? null : buildScaleBar(mmPerPx, layout);
+  const fixedGraphics = headings.map((heading) => buildHeading(heading, viewport));
+  if (mmPerPx !== null) fixedGraphics.push(buildScaleBar(mmPerPx, layout));
   const labels = items.flatMap((item) => item.labels);
-  const obstacles = scaleBar ? [scaleBar.rectangle] : [];
+  const obstacles = fixedGraphics.map(({ rectangle }) => rectangle);
   const rectangles = layoutLabels(labels, viewport, { size, rightInset: 0, obstacles });
   const placedLabels = labels.flatMap((label, index) => {
     const rectangle = rectangles[index];
@@ -166,7 +199,7 @@ export function buildOverlay(
     ...items.flatMap((item) => item.shapes).map((shape) => serialiseShape(shape, viewport)),
     ...placedLabels.map(({ label, rectangle }) => serialiseLeader(label, rectangle, viewport)),
     ...placedLabels.map(({ label, rectangle }) => serialiseLabel(label, rectangle)),
-    scaleBar?.markup ?? "",
+    ...fixedGraphics.map(({ markup }) => markup),
   ].join("");
   return {
     svg: serialiseElement("svg", { viewBox: `0 0 ${size.width} ${size.height}` }, content),

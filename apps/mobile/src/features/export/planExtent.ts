@@ -22,7 +22,7 @@ function listPrimitivePoints(primitive: Primitive): readonly Point[] {
   }
 }
 
-function listItemPoints({ shapes, labels }: DisplayItem): Point[] {
+export function listItemPoints({ shapes, labels }: DisplayItem): Point[] {
   const shapePoints = shapes.flatMap((shape) => shape.primitives.flatMap(listPrimitivePoints));
   return [...shapePoints, ...labels.map((label) => label.anchor)];
 }

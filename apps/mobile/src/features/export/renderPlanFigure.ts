@@ -1,36 +1,31 @@
-import { buildDisplayList, buildPixelLayers, type Plan } from "@kerf/planning";
+import { buildDisplayList, buildPixelLayers, type Bounds, type Plan } from "@kerf/planning";
 
 import type { FileSystem } from "../../services/fileSystem";
-import { createTemporaryPath, getProjectFilePath } from "../../storage";
-import { decodeRadiograph } from "../canvas/useRadiograph";
-import type { Size } from "../canvas/viewport";
-import { computeFigureLayout } from "./figureLayout";
-import { flattenRadiograph } from "./flattenRadiograph";
-import { buildOverlay, type Overlay } from "./overlaySvg";
+import type { RasterOptions } from "./flattenRadiograph";
 import { computePlanExtent } from "./planExtent";
+import { renderFigure, type PlanFigure } from "./renderFigure";
 
-/** A plan as a picture and an SVG overlay that cover the same rectangle. */
-export interface PlanFigure {
-  /** In points; see `EXPORT_PIXELS_PER_POINT`. */
-  size: Size;
-  /** A PNG in the temporary directory, which is emptied at start-up. */
-  radiographPath: string;
-  overlay: Overlay;
+export type { PlanFigure };
+
+interface PlanFigureOptions extends RasterOptions {
+  /** The part to show, in image pixels. Defaults to the image and all that is drawn outside it. */
+  extent?: Bounds;
 }
 
-export async function renderPlanFigure(plan: Plan, fileSystem: FileSystem): Promise<PlanFigure> {
-  const { projectId, processedUri, mmPerPx } = plan.image;
+export function renderPlanFigure(
+  plan: Plan,
+  fileSystem: FileSystem,
+  options: PlanFigureOptions = {},
+): Promise<PlanFigure> {
+  const { image } = plan;
   const layers = buildPixelLayers(plan);
   const items = buildDisplayList(plan);
-  const extent = computePlanExtent(plan.image, layers, items);
-  const layout = computeFigureLayout(extent, mmPerPx !== null);
-
-  const image = await decodeRadiograph(fileSystem, getProjectFilePath(projectId, processedUri));
-  const pngBytes = await flattenRadiograph(image, plan.image, layers, layout).finally(() =>
-    image.dispose(),
-  );
-  const radiographPath = createTemporaryPath("png");
-  await fileSystem.writeBytes(radiographPath, pngBytes);
-
-  return { size: layout.size, radiographPath, overlay: buildOverlay(items, layout, mmPerPx) };
+  const content = {
+    radiographs: [{ image, layers, opacity: 1 }],
+    items,
+    headings: [],
+    extent: options.extent ?? computePlanExtent(image, layers, items),
+    mmPerPx: image.mmPerPx,
+  };
+  return renderFigure(content, fileSystem, options);
 }

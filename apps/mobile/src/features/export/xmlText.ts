@@ -18,3 +18,13 @@ export function unescapeXmlText(text: string): string {
     text,
   );
 }
+
+export type Attributes = Record<string, string | number>;
+
+/** `content` is markup, and is not escaped. */
+export function serialiseElement(tag: string, attributes: Attributes, content = ""): string {
+  const attributeList = Object.entries(attributes)
+    .map(([name, value]) => ` ${name}="${escapeXmlText(String(value))}"`)
+    .join("");
+  return `<${tag}${attributeList}>${content}</${tag}>`;
+}

@@ -12,7 +12,8 @@ async function createSeededServices() {
   (await openStorage(services)).setPreference("isDisclaimerAccepted", true);
   const project = await seedProject(services, { title: "Left TPLO", patientName: "Bella" });
   const { image } = await seedImage(services, project.id);
-  return { services, initialUrl: `/images/${image.id}/share` };
+  const shareUrl = `/projects/${project.id}/share`;
+  return { services, project, image, shareUrl, initialUrl: `${shareUrl}?imageId=${image.id}` };
 }
 
 const getShareButton = () => screen.getByRole("button", { name: "Share PNG" });
@@ -130,9 +131,109 @@ it("shows a failure when the flattened picture cannot be displayed", async () =>
 });
 
 it("says when the image no longer exists", async () => {
-  const { services } = await createSeededServices();
+  const { services, shareUrl } = await createSeededServices();
 
-  renderApp({ services, initialUrl: "/images/deleted/share" });
+  renderApp({ services, initialUrl: `${shareUrl}?imageId=deleted` });
 
   expect(await screen.findByText("Image not found")).toBeOnTheScreen();
+});
+
+const chooseOption = (name: string) => fireEvent.press(screen.getByRole("radio", { name }));
+const getAnonymitySwitch = () => screen.getByLabelText("Hide patient details");
+
+async function hidePatientDetails() {
+  fireEvent(getAnonymitySwitch(), "valueChange", true);
+  fireEvent(await screen.findByTestId("export-radiograph"), "display");
+}
+
+async function openFormat(name: string) {
+  const app = await openDisplayedPreview();
+  chooseOption(name);
+  return app;
+}
+
+const pressButton = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+it("leaves names out of an anonymous picture", async () => {
+  await openDisplayedPreview();
+
+  await hidePatientDetails();
+
+  expect(screen.queryByText(/Bella|Left TPLO|Lateral/)).toBeNull();
+});
+
+it("leaves names out of an anonymous file name", async () => {
+  const { services } = await openDisplayedPreview();
+  await hidePatientDetails();
+
+  await pressShare();
+
+  expect(services.shareSheet.requests[0]?.path).toMatch(/\/TPLO-plan_Preop_[\d-]+\.png$/);
+});
+
+it("previews the chosen image", async () => {
+  const options = await createSeededServices();
+  await seedImage(options.services, options.project.id, { phase: "postop", name: "Recheck" });
+  renderApp(options);
+  await screen.findByTestId("export-view");
+
+  chooseOption("Postop · Recheck");
+
+  expect(await screen.findByText("Left TPLO · Recheck")).toBeOnTheScreen();
+});
+
+it("previews the comparison that it was opened for", async () => {
+  const { services, project, image, shareUrl } = await createSeededServices();
+  const postop = await seedImage(services, project.id, { phase: "postop", mirrored: true });
+
+  renderApp({
+    services,
+    initialUrl: `${shareUrl}?preopId=${image.id}&postopId=${postop.image.id}`,
+  });
+
+  expect(await screen.findByText("Postop · Mirrored")).toBeOnTheScreen();
+});
+
+it("says when the project has no image", async () => {
+  const { services } = await createSeededServices();
+  const project = await seedProject(services);
+
+  renderApp({ services, initialUrl: `/projects/${project.id}/share` });
+
+  expect(await screen.findByText("No image to share")).toBeOnTheScreen();
+});
+
+it("says that an unreadable image is left out of a report", async () => {
+  const options = await createSeededServices();
+  const { image } = await seedImage(options.services, options.project.id);
+  options.services.keyValueStore.setString(`image:${image.id}`, "{");
+
+  renderApp({ ...options, initialUrl: `${options.shareUrl}?format=pdf` });
+
+  expect(await screen.findByText("1 image cannot be opened and is left out.")).toBeOnTheScreen();
+});
+
+it("cannot hide the patient's details in a bundle", async () => {
+  await openFormat("Bundle");
+
+  expect(getAnonymitySwitch()).toHaveProp("disabled", true);
+});
+
+it("shows progress while a report is written", async () => {
+  const { services } = await openFormat("PDF");
+  jest.spyOn(services.fileSystem, "readBytes").mockReturnValue(new Promise(() => undefined));
+
+  await pressButton("Share PDF");
+
+  expect(screen.getByRole("progressbar", { name: "Preparing the report" })).toBeOnTheScreen();
+});
+
+it("shows a failed report", async () => {
+  const { services } = await openFormat("PDF");
+  jest.spyOn(services.fileSystem, "readBytes").mockRejectedValue(new Error("I/O error"));
+
+  await pressButton("Share PDF");
+
+  expect(await screen.findByText("Cannot share the report")).toBeOnTheScreen();
 });
