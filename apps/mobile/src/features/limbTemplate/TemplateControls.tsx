@@ -1,7 +1,6 @@
 import {
   computeTemplateRotationDeg,
   flipTemplate,
-  isTemplateMirrored,
   removeLimbTemplate,
   setLimbTemplate,
   setTemplateRotation,
@@ -16,7 +15,6 @@ import { View } from "react-native";
 
 import { Button } from "../../components/ui/Button";
 import { IconButton } from "../../components/ui/IconButton";
-import { SwitchRow } from "../../components/ui/SwitchRow";
 import { Text } from "../../components/ui/Text";
 import type { EditorStore } from "../editor/editorStore";
 import { NudgePad } from "../editor/NudgePad";
@@ -84,14 +82,14 @@ export function TemplateControls({
         }
       />
       <RotationControl rotationDeg={rotationDeg} onChange={handleRotationChange} />
-      <View className="flex-row items-center gap-5">
-        <View className="flex-1">
-          <SwitchRow
-            label={t("planner.mirrored")}
-            value={isTemplateMirrored(placement)}
-            onChange={() => commitTemplate(store, flipTemplate(placement))}
-          />
-        </View>
+      <View className="flex-row items-center gap-3">
+        <Button
+          label={t("limbTemplate.mirror")}
+          variant="secondary"
+          isCompact
+          className="flex-1"
+          onPress={() => commitTemplate(store, flipTemplate(placement))}
+        />
         <NudgePad
           onNudge={(offset) => commitTemplate(store, translateTemplate(placement, offset))}
         />
