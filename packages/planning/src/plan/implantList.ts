@@ -9,7 +9,7 @@ export type ImplantListEntry = { size: ImplantSize; quantity: number } & (
 /** Counts what to lay out in theatre: plates in order of placement, then screws by size and length. */
 export function listImplants({ annotations }: Plan): ImplantListEntry[] {
   const plates = new Map<string, ImplantListEntry>();
-  const screws = new Map<string, ImplantListEntry>();
+  const screws = new Map<string, ImplantListEntry & { kind: "screw" }>();
 
   function countScrew(size: ImplantSize, lengthMm: number): void {
     const key = `${size} ${lengthMm}`;
