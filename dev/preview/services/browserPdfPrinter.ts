@@ -28,6 +28,8 @@ export function createBrowserPdfPrinter(fileSystem: FileSystem): PdfPrinter {
       try {
         const pdf = await PDFDocument.create();
         for (const element of frame.contentDocument!.querySelectorAll<HTMLElement>("body > *")) {
+          // html-to-image copies no computed style into an SVG, so the page takes the style sheet.
+          element.append(element.ownerDocument.querySelector("style")!.cloneNode(true));
           const options = {
             pixelRatio: 2,
             quality: 0.9,

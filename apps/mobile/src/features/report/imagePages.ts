@@ -5,10 +5,12 @@ import { sumHeights } from "./markup";
 import type { ContentSize } from "./pageFrame";
 import { computeSectionsHeight, paginate } from "./paginate";
 import { buildPlanSections } from "./planSections";
-import type { Page, Report, ReportImage } from "./reportTypes";
+import type { Block, Page, Report, ReportFigure, ReportImage } from "./reportTypes";
 
 /** Figures shrink to this share of the page to keep their tables beside them, and no further. */
-const MIN_FIGURE_HEIGHT_FRACTION = 0.56;
+const MIN_FIGURE_HEIGHT_FRACTION = 0.48;
+/** Applies when the tables need further pages anyway. */
+const DEFAULT_FIGURE_HEIGHT_FRACTION = 0.66;
 
 function listFigures({ plan, uncutFigure, plannedFigure }: ReportImage): CaptionedFigure[] {
   if (uncutFigure === null) {
@@ -29,26 +31,41 @@ function listWarnings(image: ReportImage): string[] {
   return warnings;
 }
 
-/** Each image starts a page with its figures. Its tables continue on as many pages as they need. */
-export function buildImagePages({ images, project }: Report, content: ContentSize): Page[] {
+function buildPlanPages(image: ReportImage, heading: Block, content: ContentSize): Page[] {
   const { widthPt, heightPt } = content;
+  const warnings = listWarnings(image).flatMap((text) =>
+    createTextBlocks("warning figure-note", text, widthPt),
+  );
+  const sections = buildPlanSections(image.plan);
+  const freeHeightPt =
+    heightPt - sumHeights([heading, ...warnings]) - computeSectionsHeight(sections);
+  const fitsOnePage = freeHeightPt >= heightPt * MIN_FIGURE_HEIGHT_FRACTION;
+  const figures = createFigureBlock(listFigures(image), {
+    widthPt,
+    heightPt: fitsOnePage ? freeHeightPt : heightPt * DEFAULT_FIGURE_HEIGHT_FRACTION,
+  });
+  return paginate({
+    heightPt,
+    repeatedBlocks: [heading],
+    leadingBlocks: [figures, ...warnings],
+    sections,
+  });
+}
+
+function buildCloseUpPage(figure: ReportFigure, heading: Block, content: ContentSize): Page {
+  const maxSize = { ...content, heightPt: content.heightPt - heading.heightPt };
+  return [
+    heading,
+    createFigureBlock([{ caption: i18n.t("report.figure.closeUp"), figure }], maxSize),
+  ];
+}
+
+/** For each image: its figures, its tables on as many pages as they need, then its close-up. */
+export function buildImagePages({ images, project }: Report, content: ContentSize): Page[] {
   return images.flatMap((image) => {
-    const heading = createImageHeading(image, project.limbSide, widthPt);
-    const warnings = listWarnings(image).flatMap((text) =>
-      createTextBlocks("warning figure-note", text, widthPt),
-    );
-    const sections = buildPlanSections(image.plan);
-    const freeHeightPt =
-      heightPt - sumHeights([heading, ...warnings]) - computeSectionsHeight(sections);
-    const figures = createFigureBlock(listFigures(image), {
-      widthPt,
-      heightPt: Math.max(freeHeightPt, heightPt * MIN_FIGURE_HEIGHT_FRACTION),
-    });
-    return paginate({
-      heightPt,
-      repeatedBlocks: [heading],
-      leadingBlocks: [figures, ...warnings],
-      sections,
-    });
+    const heading = createImageHeading(image, project.limbSide, content.widthPt);
+    const pages = buildPlanPages(image, heading, content);
+    if (image.closeUpFigure === null) return pages;
+    return [...pages, buildCloseUpPage(image.closeUpFigure, heading, content)];
   });
 }

@@ -1,4 +1,5 @@
 import {
+  createUncutPlan,
   formatQuantity,
   getFragmentOfCut,
   getFragmentTree,
@@ -17,7 +18,7 @@ import { createBlock, renderText } from "./markup";
 import type { Section } from "./paginate";
 import type { Block } from "./reportTypes";
 
-const CUT_KINDS: readonly AnnotationKind[] = ["circularCut", "wedgeCut", "freeCut"];
+export const CUT_KINDS: readonly AnnotationKind[] = ["circularCut", "wedgeCut", "freeCut"];
 const IMPLANT_ROW_HEIGHT_PT = 18;
 
 function buildValue(plan: Plan, annotation: Annotation, measurement: Measurement): RowValue {
@@ -31,29 +32,48 @@ function buildValue(plan: Plan, annotation: Annotation, measurement: Measurement
   return { ...value, direction: i18n.t(`report.direction.${direction}`) };
 }
 
-/** Returns no row for an annotation without values, such as a drawing. */
-function buildAnnotationRows(plan: Plan, annotations: readonly Annotation[]): Block[] {
-  return annotations.flatMap((annotation) => {
-    const measurements = measureAnnotation(plan, annotation);
-    if (measurements.length === 0) return [];
-    const kindTitle = getAnnotationTitle(annotation, plan.image.limbSide, i18n.t);
-    const subtitles = annotation.label === null ? [] : [kindTitle];
-    if (annotation.isHidden) subtitles.push(i18n.t("report.hidden"));
-    return createValueRow({
-      title: annotation.label ?? kindTitle,
-      subtitles,
-      color: annotation.color,
-      values: measurements.map((measurement) => buildValue(plan, annotation, measurement)),
-    });
+function listValues(plan: Plan, annotation: Annotation): RowValue[] {
+  return measureAnnotation(plan, annotation).map((measurement) =>
+    buildValue(plan, annotation, measurement),
+  );
+}
+
+function createAnnotationRow(plan: Plan, annotation: Annotation, stage?: string): Block {
+  const kindTitle = getAnnotationTitle(annotation, plan.image.limbSide, i18n.t);
+  const subtitles = [];
+  if (stage !== undefined) subtitles.push(stage);
+  else if (annotation.label !== null) subtitles.push(kindTitle);
+  if (annotation.isHidden) subtitles.push(i18n.t("report.hidden"));
+  return createValueRow({
+    title: annotation.label ?? kindTitle,
+    subtitles,
+    color: annotation.color,
+    values: listValues(plan, annotation),
   });
+}
+
+/** A measurement that the cuts change has a row for each stage. A drawing has no values or row. */
+function buildMeasurementRows(plan: Plan): Block[] {
+  const uncutPlan = createUncutPlan(plan);
+  return plan.annotations
+    .filter(({ kind }) => !CUT_KINDS.includes(kind) && kind !== "implant")
+    .flatMap((annotation) => {
+      const values = listValues(plan, annotation);
+      if (values.length === 0) return [];
+      const uncutValues = listValues(uncutPlan, annotation);
+      if (values.every(({ text }, index) => text === uncutValues[index]?.text)) {
+        return [createAnnotationRow(plan, annotation)];
+      }
+      return [
+        createAnnotationRow(uncutPlan, annotation, i18n.t("report.figure.uncut")),
+        createAnnotationRow(plan, annotation, i18n.t("report.figure.planned")),
+      ];
+    });
 }
 
 /** In the order of use in theatre, so that a long list of measurements never displaces the cuts. */
 export function buildPlanSections(plan: Plan): Section[] {
   const cuts = plan.annotations.filter(({ kind }) => CUT_KINDS.includes(kind));
-  const measurements = plan.annotations.filter(
-    ({ kind }) => !CUT_KINDS.includes(kind) && kind !== "implant",
-  );
   const implantRows = buildImplantRows(plan).map(({ name, quantity }) =>
     createBlock("row", IMPLANT_ROW_HEIGHT_PT, [
       renderText("count", `${quantity} ×`),
@@ -64,9 +84,9 @@ export function buildPlanSections(plan: Plan): Section[] {
     {
       heading: i18n.t("report.cuts"),
       hint: i18n.t("report.cutsHint"),
-      rows: buildAnnotationRows(plan, cuts),
+      rows: cuts.map((cut) => createAnnotationRow(plan, cut)),
     },
     { heading: i18n.t("report.implants"), hint: i18n.t("report.implantsHint"), rows: implantRows },
-    { heading: i18n.t("report.measurements"), rows: buildAnnotationRows(plan, measurements) },
+    { heading: i18n.t("report.measurements"), rows: buildMeasurementRows(plan) },
   ];
 }

@@ -20,6 +20,8 @@ export interface ReportImage {
   /** Null if it would be the same as `plannedFigure`. */
   uncutFigure: ReportFigure | null;
   plannedFigure: ReportFigure;
+  /** The cuts and implants, enlarged. Null if they already fill the image. */
+  closeUpFigure: ReportFigure | null;
 }
 
 export interface ReportComparison {

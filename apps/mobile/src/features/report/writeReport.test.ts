@@ -37,6 +37,8 @@ function drawCut(rotDeg: number): Plan {
 }
 
 beforeEach(async () => {
+  // `drawAsPicture` awaits the commit of its own React root, which `act` would defer.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   enableSkiaOffscreen();
   services = createFakeServices();
   project = await seedProject(services, { title: "Second side", notes: "Owner away" });

@@ -3,6 +3,7 @@ import {
   buildPixelLayers,
   createUncutPlan,
   findRegistration,
+  type Bounds,
   type Plan,
 } from "@kerf/planning";
 import { fromByteArray } from "base64-js";
@@ -14,8 +15,10 @@ import type { Project } from "../../storage";
 import { renderComparisonFigure } from "../export/renderComparisonFigure";
 import type { PlanFigure } from "../export/renderFigure";
 import { renderPlanFigure } from "../export/renderPlanFigure";
+import { findCloseUpExtent } from "./closeUpExtent";
 import { LIST_SEPARATOR } from "./markup";
 import { getPaperSize } from "./paperSize";
+import { removeLabels } from "./removeLabels";
 import { buildReportHtml } from "./reportHtml";
 import type { ReportComparison, ReportFigure, ReportImage } from "./reportTypes";
 
@@ -52,11 +55,6 @@ async function embedFigure(figure: PlanFigure, fileSystem: FileSystem): Promise<
   }
 }
 
-function removeLabels(plan: Plan): Plan {
-  const annotations = plan.annotations.map((annotation) => ({ ...annotation, label: null }));
-  return { ...plan, annotations };
-}
-
 function serialiseAppearance(plan: Plan): string {
   return JSON.stringify([buildPixelLayers(plan), buildDisplayList(plan)]);
 }
@@ -66,15 +64,20 @@ async function renderImage(
   title: string,
   fileSystem: FileSystem,
 ): Promise<ReportImage> {
-  const renderPlan = async (shownPlan: Plan) =>
-    embedFigure(await renderPlanFigure(shownPlan, fileSystem, RASTER_OPTIONS), fileSystem);
+  const renderPlan = async (shownPlan: Plan, extent?: Bounds) =>
+    embedFigure(
+      await renderPlanFigure(shownPlan, fileSystem, { ...RASTER_OPTIONS, extent }),
+      fileSystem,
+    );
   const uncutPlan = createUncutPlan(plan);
   const isUnchanged = serialiseAppearance(uncutPlan) === serialiseAppearance(plan);
+  const closeUpExtent = findCloseUpExtent(plan);
   return {
     plan,
     title,
     uncutFigure: isUnchanged ? null : await renderPlan(uncutPlan),
     plannedFigure: await renderPlan(plan),
+    closeUpFigure: closeUpExtent && (await renderPlan(plan, closeUpExtent)),
   };
 }
 
