@@ -12,13 +12,13 @@ import { i18n } from "../../i18n";
 import type { FileSystem } from "../../services/fileSystem";
 import type { Services } from "../../services/services";
 import type { Project } from "../../storage";
+import { removeLabels } from "../export/removeLabels";
 import { renderComparisonFigure } from "../export/renderComparisonFigure";
 import type { PlanFigure } from "../export/renderFigure";
 import { renderPlanFigure } from "../export/renderPlanFigure";
 import { findCloseUpExtent } from "./closeUpExtent";
 import { LIST_SEPARATOR } from "./markup";
 import { getPaperSize } from "./paperSize";
-import { removeLabels } from "./removeLabels";
 import { buildReportHtml } from "./reportHtml";
 import type { ReportComparison, ReportFigure, ReportImage } from "./reportTypes";
 
