@@ -12,7 +12,7 @@ import { FramedIcon } from "../../components/ui/FramedIcon";
 import { Text } from "../../components/ui/Text";
 import { colors } from "../../theme";
 import { Thumbnail } from "../projects/Thumbnail";
-import type { DocumentFormat } from "./documentContents";
+import type { ContentKey, DocumentFormat } from "./documentContents";
 
 const FORMAT_ICONS = { pdf: FileText, bundle: FileArchive };
 
@@ -44,8 +44,7 @@ interface DocumentSummaryProps {
   format: DocumentFormat;
   fileName: string;
   plans: readonly Plan[];
-  /** Keys of `export.contents`. */
-  contentKeys: readonly string[];
+  contentKeys: readonly ContentKey[];
 }
 
 export function DocumentSummary({

@@ -4,13 +4,28 @@ import type { ShareSource } from "./shareFileName";
 
 export type DocumentFormat = "pdf" | "bundle";
 
-/** Returns what the file will hold, as keys of `export.contents`. */
+const REPORT_CONTENTS = [
+  "patient",
+  "procedure",
+  "images",
+  "measurements",
+  "implants",
+  "comparison",
+  "notes",
+  "calibration",
+] as const;
+const BUNDLE_CONTENTS = ["details", "radiographs", "plans", "pictures"] as const;
+
+/** A key of `export.contents`. */
+export type ContentKey = (typeof REPORT_CONTENTS | typeof BUNDLE_CONTENTS)[number];
+
+/** Returns what the file will hold. */
 export function listDocumentContents(
   format: DocumentFormat,
   { project, isAnonymous }: ShareSource,
   plans: readonly Plan[],
-): string[] {
-  if (format === "bundle") return ["details", "radiographs", "plans", "pictures"];
+): readonly ContentKey[] {
+  if (format === "bundle") return BUNDLE_CONTENTS;
 
   const phases = new Set(plans.map(({ image }) => image.phase));
   const isIncludedByKey = {
@@ -25,7 +40,5 @@ export function listDocumentContents(
     notes: !isAnonymous && Boolean(project.notes),
     calibration: true,
   };
-  return Object.entries(isIncludedByKey)
-    .filter(([, isIncluded]) => isIncluded)
-    .map(([key]) => key);
+  return REPORT_CONTENTS.filter((key) => isIncludedByKey[key]);
 }
