@@ -53,13 +53,8 @@ export function SideBySideView({
   const postopScene = useMemo(() => buildPostopScene(postop, matrix), [postop, matrix]);
 
   return (
-    <View className="flex-1 flex-row gap-0.5">
-      <RadiographCanvas
-        {...preopScene}
-        viewport={preopViewport}
-        bottomInset={bottomInset}
-        canDoubleTapFit
-      >
+    <View className="flex-1 flex-row gap-0.5" style={{ marginBottom: bottomInset }}>
+      <RadiographCanvas {...preopScene} viewport={preopViewport} canDoubleTapFit>
         <BadgeArea>
           <ComparisonBadges image={preop.image} />
         </BadgeArea>
@@ -70,7 +65,6 @@ export function SideBySideView({
         {...postopScene}
         imageSize={(isAligned ? preopScene : postopScene).imageSize}
         viewport={isAligned ? preopViewport : postopViewport}
-        bottomInset={bottomInset}
         canDoubleTapFit
       >
         <BadgeArea>
