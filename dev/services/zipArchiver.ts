@@ -35,8 +35,7 @@ export function createZipArchiver(fileSystem: FileSystem): Archiver {
         filter: ({ name }) => entryPaths.includes(name),
       });
       for (const [entryPath, bytes] of Object.entries(files)) {
-        // Both native libraries read a backslash as a separator.
-        await fileSystem.writeBytes(`${directoryPath}/${entryPath.replaceAll("\\", "/")}`, bytes);
+        await fileSystem.writeBytes(`${directoryPath}/${entryPath}`, bytes);
       }
     },
   };

@@ -1,5 +1,5 @@
 import { toJpeg } from "html-to-image";
-import { PDFDocument } from "pdf-lib";
+import { PDFDocument } from "@cantoo/pdf-lib";
 
 import type { FileSystem } from "../../../apps/mobile/src/services/fileSystem";
 import type { PaperSize, PdfPrinter } from "../../../apps/mobile/src/services/pdfPrinter";

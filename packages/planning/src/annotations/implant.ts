@@ -104,7 +104,7 @@ export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
     const labels = holes.flatMap(({ centre }, index) => {
       const screw = placed.screws[index];
       return screw
-        ? [createLabel(placed, `${screw.lengthMm} mm`, centre, placed.transform.rotDeg)]
+        ? [createLabel(placed, String(screw.lengthMm), centre, placed.transform.rotDeg)]
         : [];
     });
     return { shapes, labels };

@@ -112,3 +112,7 @@ export type AnnotationBase = z.infer<typeof baseSchema>;
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationKind = Annotation["kind"];
 export type AnnotationOfKind<Kind extends AnnotationKind> = Extract<Annotation, { kind: Kind }>;
+
+export function isCut({ kind }: Annotation): boolean {
+  return kind === "freeCut" || kind === "wedgeCut" || kind === "circularCut";
+}

@@ -1,16 +1,12 @@
 import { getDefinition } from "../annotations/registry";
 import { getFragmentTree } from "../fragments/fragmentTree";
-import type { AnnotationKind } from "./annotationSchema";
+import { isCut } from "./annotationSchema";
 import type { Plan } from "./planSchema";
-
-const CUT_KINDS: readonly AnnotationKind[] = ["freeCut", "wedgeCut", "circularCut"];
 
 /** Checks what `planSchema` cannot: that the references in a plan from outside the app resolve. */
 export function isPlanConsistent(plan: Plan): boolean {
   const { image, annotations, fragments } = plan;
-  const cutIds = new Set(
-    annotations.filter(({ kind }) => CUT_KINDS.includes(kind)).map(({ id }) => id),
-  );
+  const cutIds = new Set(annotations.filter(isCut).map(({ id }) => id));
   const tree = getFragmentTree(fragments);
   const hasFragmentForEachCut =
     cutIds.size === fragments.length && [...cutIds].every((id) => tree.findFragmentOfCut(id));

@@ -1,5 +1,6 @@
 import {
   composeMatrices,
+  isReflection,
   computeMatrixScale,
   createRotationMatrix,
   createScaleMatrix,
@@ -125,4 +126,9 @@ export function findScaleMismatchPercent(preop: PlanImage, postop: PlanImage): n
   // Rounded as it is shown, so that a warning never reads 5.0%.
   const percent = Math.round(1000 * (scale / calibratedScale - 1)) / 10;
   return Math.abs(percent) > MAX_SCALE_MISMATCH_PERCENT ? percent : null;
+}
+
+/** Whether `image`, drawn through `matrix`, is the mirror image of the radiograph as it was taken. */
+export function isShownMirrored(image: PlanImage, matrix: Matrix): boolean {
+  return image.mirrored !== isReflection(matrix);
 }

@@ -10,7 +10,7 @@ const UNSAFE_PATH_PATTERN = /^\/|^[A-Za-z]:|(^|\/)\.\.(\/|$)/;
 const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
 
 /** Some Windows tools write backslashes. */
-function normalisePath({ path }: ArchiveEntry): string {
+function normalisePath({ path }: Pick<ArchiveEntry, "path">): string {
   return path.replaceAll("\\", "/");
 }
 
@@ -27,7 +27,7 @@ function findRootPrefix(entries: readonly ArchiveEntry[]): string {
 
 /** Checks the archive's listing, then unpacks it into `directory`. Returns the bundle's root. */
 export async function extractBundle(
-  { archiver }: BundleServices,
+  { archiver, fileSystem }: BundleServices,
   archivePath: string,
   directory: string,
 ): Promise<string> {
@@ -51,5 +51,10 @@ export async function extractBundle(
     .filter((entry) => !normalisePath(entry).startsWith(`${rootPrefix}${PICTURES_DIRECTORY}/`))
     .map(({ path }) => path);
   await enqueueArchiveTask(() => archiver.extractEntries(archivePath, entryPaths, directory));
+  // Android reads a backslash as a separator, but iOS keeps it in the file's name.
+  for (const path of entryPaths.filter((entryPath) => entryPath.includes("\\"))) {
+    if (!(await fileSystem.exists(`${directory}/${path}`))) continue;
+    await fileSystem.moveFile(`${directory}/${path}`, `${directory}/${normalisePath({ path })}`);
+  }
   return `${directory}/${rootPrefix}`.slice(0, -1);
 }

@@ -109,11 +109,11 @@ async function checkImageFiles(
   filesDirectory: string,
   plans: readonly Plan[],
 ): Promise<void> {
-  const unclaimedNames = new Set(await fileSystem.listDirectory(filesDirectory));
+  const unreferencedFileNames = new Set(await fileSystem.listDirectory(filesDirectory));
   for (const fileUri of plans.flatMap(({ image }) => getImageFileUris(image))) {
     if (!IMAGE_FILE_NAME_PATTERN.test(fileUri))
       throw new BundleError("unsafePath", `fileUri ${fileUri} is not a plain image name`);
-    if (!unclaimedNames.delete(fileUri))
+    if (!unreferencedFileNames.delete(fileUri))
       throw new BundleError("damaged", `fileUri ${fileUri} is missing or used twice`);
   }
 }

@@ -1,4 +1,4 @@
-import { IDENTITY_MATRIX, isReflection, type Matrix, type PlanImage } from "@kerf/planning";
+import { IDENTITY_MATRIX, isShownMirrored, type Matrix, type PlanImage } from "@kerf/planning";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,7 +25,6 @@ export function ComparisonBadges({
   matrix = IDENTITY_MATRIX,
 }: ComparisonBadgesProps): ReactElement {
   const { t } = useTranslation();
-  const isShownMirrored = image.mirrored !== isReflection(matrix);
   return (
     <View className="flex-row flex-wrap gap-1">
       <Badge
@@ -33,7 +32,7 @@ export function ComparisonBadges({
         label={t(`common.phase.${image.phase}`)}
       />
       {image.limbSide !== "none" && <Badge label={t(`common.limbSide.${image.limbSide}`)} />}
-      {isShownMirrored && <Badge tone="warning" label={t("planner.mirrored")} />}
+      {isShownMirrored(image, matrix) && <Badge tone="warning" label={t("planner.mirrored")} />}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import {
   computeComparisonMatrix,
   findLandmarks,
-  isReflection,
+  findScaleMismatchPercent,
+  isShownMirrored,
   type Plan,
   type PlanImage,
 } from "@kerf/planning";
@@ -104,13 +105,16 @@ export function buildComparisonCaption(
   source: CaptionSource,
 ): Caption {
   // The alignment may mirror the postop image, or mirror it back.
-  const isReflected = isReflection(computeComparisonMatrix(preop.image, postop.image));
+  const matrix = computeComparisonMatrix(preop.image, postop.image);
   const badges = [
     ...buildComparisonBadges(preop.image, preop.image.mirrored),
-    ...buildComparisonBadges(postop.image, postop.image.mirrored !== isReflected),
+    ...buildComparisonBadges(postop.image, isShownMirrored(postop.image, matrix)),
   ];
   if (findLandmarks(preop.image, postop.image) === null) {
     badges.push({ label: i18n.t("export.caption.notAligned"), isWarning: true });
+  }
+  if (findScaleMismatchPercent(preop.image, postop.image) !== null) {
+    badges.push({ label: i18n.t("export.caption.scaleMismatch"), isWarning: true });
   }
   if (preop.image.mmPerPx === null) {
     badges.push({ label: i18n.t("export.caption.notCalibrated"), isWarning: true });

@@ -3,6 +3,7 @@ import type { Caption } from "./caption";
 import { FIGURE_MARGIN_PT } from "./figureLayout";
 import type { PlanFigure } from "./renderFigure";
 import { escapeXmlText, serialiseElement } from "./xmlText";
+import { wrapText } from "./wrapText";
 
 const LINE_HEIGHT_EM = 1.45;
 const CAPTION_PADDING_PT = 14;
@@ -17,28 +18,6 @@ interface TextLine {
   color: string;
 }
 
-/** An upper estimate: a character outside the Latin scripts may be a full-width ideograph. */
-function estimateWidthEm(text: string): number {
-  return Array.from(text).reduce((sum, character) => sum + (character > "\u024F" ? 1 : 0.62), 0);
-}
-
-/** SVG does not wrap text. Breaks at spaces, and inside a word that is wider than a line. */
-function wrapText(text: string, maxWidthEm: number): string[] {
-  const segments = text
-    .split(" ")
-    .flatMap((word) => (estimateWidthEm(word) > maxWidthEm ? Array.from(`${word} `) : `${word} `));
-  const lines = [];
-  let line = "";
-  for (const segment of segments) {
-    if (estimateWidthEm((line + segment).trim()) > maxWidthEm) {
-      lines.push(line.trim());
-      line = "";
-    }
-    line += segment;
-  }
-  return [...lines, line.trim()];
-}
-
 function listCaptionLines(caption: Caption, widthPt: number): TextLine[] {
   const { heading, text, textSecondary, warning } = colors.dark;
   const badgeText = caption.badges.map(({ label }) => label).join(" · ");
@@ -50,7 +29,7 @@ function listCaptionLines(caption: Caption, widthPt: number): TextLine[] {
     ...caption.notes.map((note) => ({ text: note, fontSize: 12, color: text })),
   ];
   return paragraphs.flatMap((paragraph) =>
-    wrapText(paragraph.text, widthPt / paragraph.fontSize).map((line) => ({
+    wrapText(paragraph.text, widthPt, paragraph.fontSize).map((line) => ({
       ...paragraph,
       text: line,
     })),

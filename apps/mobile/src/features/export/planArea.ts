@@ -1,19 +1,7 @@
-import {
-  buildDisplayList,
-  computeBounds,
-  type Annotation,
-  type Bounds,
-  type Plan,
-} from "@kerf/planning";
+import { buildDisplayList, computeBounds, isCut, type Bounds, type Plan } from "@kerf/planning";
 
 import { listItemPoints } from "./planExtent";
 
-const SURGICAL_KINDS: readonly Annotation["kind"][] = [
-  "freeCut",
-  "wedgeCut",
-  "circularCut",
-  "implant",
-];
 /** On each side, as a fraction of the plan's longer side. */
 const PADDING_FRACTION = 0.25;
 /** The area's side as a fraction of the image's longer side: limits the magnification. */
@@ -27,7 +15,9 @@ const MAX_SIDE_FRACTION = 0.7;
  */
 export function findPlanArea(plan: Plan): Bounds | null {
   const surgicalIds = new Set(
-    plan.annotations.filter(({ kind }) => SURGICAL_KINDS.includes(kind)).map(({ id }) => id),
+    plan.annotations
+      .filter((annotation) => isCut(annotation) || annotation.kind === "implant")
+      .map(({ id }) => id),
   );
   const items = buildDisplayList(plan);
   const surgicalItems = items.filter(({ id }) => surgicalIds.has(id));

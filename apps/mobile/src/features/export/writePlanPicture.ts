@@ -1,11 +1,11 @@
 import type { Plan } from "@kerf/planning";
-import { fromByteArray } from "base64-js";
 
 import type { FileSystem } from "../../services/fileSystem";
 import type { Project } from "../../storage";
 import { buildCaption } from "./caption";
 import { buildPictureSvg } from "./pictureSvg";
 import { renderPlanFigure } from "./renderPlanFigure";
+import { consumeAsDataUri } from "./radiographDataUri";
 
 /** Writes a self-contained SVG file of `plan`. Unlike a PNG, it needs no mounted view. */
 export async function writePlanPicture(
@@ -15,8 +15,7 @@ export async function writePlanPicture(
   targetPath: string,
 ): Promise<void> {
   const figure = await renderPlanFigure(plan, fileSystem, { format: "jpeg" });
-  const jpegBytes = await fileSystem.readBytes(figure.radiographPath);
-  await fileSystem.deleteFile(figure.radiographPath);
+  const radiographUri = await consumeAsDataUri(figure, fileSystem);
 
   const { omittedLabels } = figure.overlay;
   const caption = buildCaption({
@@ -26,6 +25,5 @@ export async function writePlanPicture(
     isAnonymous: false,
     date: new Date(),
   });
-  const radiographUri = `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`;
   await fileSystem.writeText(targetPath, buildPictureSvg(figure, radiographUri, caption));
 }

@@ -10,7 +10,7 @@ import {
   VALUES_PER_LINE,
 } from "./reportStyles";
 import type { Block, ReportImage } from "./reportTypes";
-import { wrapText } from "./wrapText";
+import { wrapText } from "../export/wrapText";
 
 const ROW_PADDING_PT = 6;
 /** The badges, and the space above and below the heading. */
@@ -64,8 +64,9 @@ export function createImageHeading(
   { plan, title }: ReportImage,
   projectLimbSide: LimbSide,
   widthPt: number,
+  mirrored = plan.image.mirrored,
 ): Block {
-  const { limbSide, phase, mirrored, mmPerPx } = plan.image;
+  const { limbSide, phase, mmPerPx } = plan.image;
   const isOppositeLimb =
     limbSide !== projectLimbSide && limbSide !== "none" && projectLimbSide !== "none";
   const badges = [

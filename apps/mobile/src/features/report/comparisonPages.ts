@@ -1,4 +1,10 @@
-import { findRegistration, findScaleMismatchPercent, formatDecimal } from "@kerf/planning";
+import {
+  computeComparisonMatrix,
+  isShownMirrored,
+  findRegistration,
+  findScaleMismatchPercent,
+  formatDecimal,
+} from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import { createImageHeading, createTextBlocks } from "./blocks";
@@ -24,9 +30,16 @@ export function buildComparisonPages(
 ): Page[] {
   return comparisons.map((comparison) => {
     const { preop, postop, mode, figure } = comparison;
-    const headings = [preop, postop].map((image) =>
-      createImageHeading(image, project.limbSide, widthPt),
-    );
+    const matrix = computeComparisonMatrix(preop.plan.image, postop.plan.image);
+    const headings = [
+      createImageHeading(preop, project.limbSide, widthPt),
+      createImageHeading(
+        postop,
+        project.limbSide,
+        widthPt,
+        isShownMirrored(postop.plan.image, matrix),
+      ),
+    ];
     const notes = createAlignmentNotes(comparison, widthPt);
     const figureBlock = createFigureBlock(
       [{ caption: i18n.t(`report.comparison.${mode}`), figure }],

@@ -39,10 +39,10 @@ function buildPlanPages(image: ReportImage, heading: Block, content: ContentSize
   const sections = buildPlanSections(image.plan);
   const freeHeightPt =
     heightPt - sumHeights([heading, ...warnings]) - computeSectionsHeight(sections);
-  const fitsOnePage = freeHeightPt >= heightPt * MIN_FIGURE_HEIGHT_FRACTION;
+  const isSinglePage = freeHeightPt >= heightPt * MIN_FIGURE_HEIGHT_FRACTION;
   const figures = createFigureBlock(listFigures(image), {
     widthPt,
-    heightPt: fitsOnePage ? freeHeightPt : heightPt * DEFAULT_FIGURE_HEIGHT_FRACTION,
+    heightPt: isSinglePage ? freeHeightPt : heightPt * DEFAULT_FIGURE_HEIGHT_FRACTION,
   });
   return paginate({
     heightPt,

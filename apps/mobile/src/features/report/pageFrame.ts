@@ -12,7 +12,7 @@ import {
   PATIENT_TEXT,
 } from "./reportStyles";
 import type { Block, Page, Report } from "./reportTypes";
-import { wrapText } from "./wrapText";
+import { wrapText } from "../export/wrapText";
 
 const HEADER_GAP_PT = 10;
 

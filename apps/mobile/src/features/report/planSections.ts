@@ -5,7 +5,7 @@ import {
   getFragmentTree,
   measureAnnotation,
   type Annotation,
-  type AnnotationKind,
+  isCut,
   type Measurement,
   type Plan,
 } from "@kerf/planning";
@@ -18,7 +18,6 @@ import { createBlock, renderText } from "./markup";
 import type { Section } from "./paginate";
 import type { Block } from "./reportTypes";
 
-export const CUT_KINDS: readonly AnnotationKind[] = ["circularCut", "wedgeCut", "freeCut"];
 const IMPLANT_ROW_HEIGHT_PT = 18;
 
 function buildValue(plan: Plan, annotation: Annotation, measurement: Measurement): RowValue {
@@ -56,7 +55,7 @@ function createAnnotationRow(plan: Plan, annotation: Annotation, stage?: string)
 function buildMeasurementRows(plan: Plan): Block[] {
   const uncutPlan = createUncutPlan(plan);
   return plan.annotations
-    .filter(({ kind }) => !CUT_KINDS.includes(kind) && kind !== "implant")
+    .filter((annotation) => !isCut(annotation) && annotation.kind !== "implant")
     .flatMap((annotation) => {
       const values = listValues(plan, annotation);
       if (values.length === 0) return [];
@@ -73,7 +72,7 @@ function buildMeasurementRows(plan: Plan): Block[] {
 
 /** In the order of use in theatre, so that a long list of measurements never displaces the cuts. */
 export function buildPlanSections(plan: Plan): Section[] {
-  const cuts = plan.annotations.filter(({ kind }) => CUT_KINDS.includes(kind));
+  const cuts = plan.annotations.filter(isCut);
   const implantRows = buildImplantRows(plan).map(({ name, quantity }) =>
     createBlock("row", IMPLANT_ROW_HEIGHT_PT, [
       renderText("count", `${quantity} ×`),

@@ -7,7 +7,8 @@ const CHARACTER_WIDTHS: readonly (readonly [pattern: RegExp, widthEm: number])[]
   [/[0-9aceksvxyz]/, 0.58],
   [/[a-z]/, 0.62],
   [/[!-~]/, 0.8],
-  [/[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{Script=Han}]/u, 1.05],
+  [/[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/u, 1.05],
+  [/\p{Script=Han}/u, 1],
 ];
 /** Covers emoji and the remaining scripts. */
 const DEFAULT_WIDTH_EM = 1.4;
