@@ -16,6 +16,7 @@ import { StorageProvider } from "../src/storage";
 import { colors } from "../src/theme";
 import { fontAssets } from "../src/theme/fontAssets";
 import { paperThemes } from "../src/theme/paperTheme";
+import { UploadQueueProvider } from "../src/features/uploadQueue/UploadQueueProvider";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -54,9 +55,11 @@ export default function RootLayout(): ReactElement {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <StorageProvider>
-              <PaperProvider theme={paperThemes.light}>
-                <AppContent />
-              </PaperProvider>
+              <UploadQueueProvider>
+                <PaperProvider theme={paperThemes.light}>
+                  <AppContent />
+                </PaperProvider>
+              </UploadQueueProvider>
             </StorageProvider>
           </I18nextProvider>
         </KeyboardProvider>

@@ -1,3 +1,4 @@
+export * from "./api";
 export { catalogueSchema, type Catalogue } from "./catalogueSchema";
 export {
   IMPLANT_SIZES,

@@ -18,8 +18,14 @@ import projects from "./en/projects.json";
 import report from "./en/report.json";
 import settings from "./en/settings.json";
 import bundle from "./en/bundle.json";
+import uploads from "./en/uploads.json";
+import support from "./en/support.json";
+import backup from "./en/backup.json";
 
 const translation = {
+  backup,
+  support,
+  uploads,
   bundle,
   calibration,
   canvas,

@@ -25,7 +25,9 @@ export function SwitchRow({
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="button">{label}</Text>
+        <Text variant="button" color={isDisabled ? "textSecondary" : "heading"}>
+          {label}
+        </Text>
         {description !== undefined && <Text variant="secondary">{description}</Text>}
       </View>
       <Switch
@@ -34,6 +36,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={isDisabled}
         hitSlop={12}
+        style={isDisabled && { opacity: 0.4 }}
         color={palette.accent}
         thumbColor={palette.onPrimary}
         trackColor={{ false: palette.borderStrong, true: palette.accent }}

@@ -1,0 +1,222 @@
+import { errorResponseSchema } from "@kerf/shared";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Services } from "../../services/services";
+import type { ServerResponse } from "../../services/uploader";
+import { createRecordStore, parseJson } from "../../storage/recordStore";
+import {
+  uploadJobSchema,
+  type UploadFailure,
+  type UploadHandler,
+  type UploadJob,
+  type UploadKind,
+} from "./uploadJob";
+
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+const OFFLINE_POLL_INTERVAL_MS = 30_000;
+
+export interface UploadQueueState {
+  /** By `getJobKey`. */
+  jobs: ReadonlyMap<string, UploadJob>;
+  sendingKey: string | null;
+  isConnected: boolean;
+}
+
+export interface UploadQueue {
+  store: StoreApi<UploadQueueState>;
+  /** Jobs of `kind` wait until it has a handler. Returns a function that removes it. */
+  registerHandler(kind: UploadKind, handler: UploadHandler): () => void;
+  /** Starts the job afresh after `delayMs`, also after a current attempt. Throws if not stored. */
+  enqueue(kind: UploadKind, subjectId: string, delayMs?: number): void;
+  /** Removes the job, and aborts it if it is being sent. */
+  cancel(kind: UploadKind, subjectId: string): void;
+  /** Sends what is due. Call it when the app returns to the foreground, where timers resume. */
+  processJobs(): void;
+  /** Follows the network until the returned function is called. */
+  start(): () => void;
+}
+
+export function getJobKey(kind: UploadKind, subjectId: string): string {
+  return `${kind}:${subjectId}`;
+}
+
+function readFailure({ status, body }: ServerResponse): UploadFailure {
+  const fallback = status >= 400 && status < 500 ? "invalidRequest" : "unavailable";
+  return errorResponseSchema.safeParse(parseJson(body)).data?.code ?? fallback;
+}
+
+/** Sends support requests and backups one at a time. Its jobs survive a restart. */
+export function createUploadQueue({
+  keyValueStore,
+  networkMonitor,
+}: Pick<Services, "keyValueStore" | "networkMonitor">): UploadQueue {
+  const records = createRecordStore(keyValueStore, "upload", uploadJobSchema);
+  const storedJobs = records.findIds(keyValueStore.listKeys()).flatMap((key) => {
+    const record = records.read(key);
+    return record.status === "ready" ? [[key, record.value] as const] : [];
+  });
+  const store = createStore<UploadQueueState>(() => ({
+    jobs: new Map(storedJobs),
+    sendingKey: null,
+    isConnected: true,
+  }));
+  const handlers = new Map<UploadKind, UploadHandler>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let abortController: AbortController | null = null;
+  let isRunning = false;
+  let isProcessing = false;
+
+  /** Memory comes first, so that a full disk cannot make the queue repeat a finished attempt. */
+  function setJob(key: string, job: UploadJob | null): void {
+    const jobs = new Map(store.getState().jobs);
+    if (job === null) jobs.delete(key);
+    else jobs.set(key, job);
+    store.setState({ jobs });
+    if (job === null) records.remove(key);
+    else records.write(key, job);
+  }
+
+  function listScheduledJobs(): (UploadJob & { nextAttemptAtMs: number })[] {
+    return [...store.getState().jobs.values()].filter(
+      (job): job is UploadJob & { nextAttemptAtMs: number } =>
+        job.nextAttemptAtMs !== null && handlers.has(job.kind),
+    );
+  }
+
+  /** A message goes before backups, of which hundreds may be waiting. */
+  function findDueJob(): UploadJob | undefined {
+    const dueJobs = listScheduledJobs().filter((job) => job.nextAttemptAtMs <= Date.now());
+    return dueJobs.find(({ kind }) => kind === "support") ?? dueJobs[0];
+  }
+
+  async function checkConnection(): Promise<boolean> {
+    const isConnected = await networkMonitor.isConnected().catch(() => true);
+    store.setState({ isConnected });
+    return isConnected;
+  }
+
+  async function sendJob(job: UploadJob, handler: UploadHandler): Promise<UploadFailure | null> {
+    const controller = new AbortController();
+    abortController = controller;
+    const timeout = setTimeout(() => controller.abort(), handler.timeoutMs);
+    try {
+      const response = await handler.send(job.subjectId, controller.signal);
+      if (response === null) return null;
+      const statusClass = Math.floor(response.status / 100);
+      if (statusClass === 2) await handler.handleSuccess(job.subjectId, response);
+      else if (statusClass === 4) await handler.handleRefusal(job.subjectId, readFailure(response));
+      else return readFailure(response);
+      return null;
+    } catch {
+      return controller.signal.aborted ? "timeout" : "noResponse";
+    } finally {
+      clearTimeout(timeout);
+    }
+  }
+
+  async function attemptJob(job: UploadJob, handler: UploadHandler): Promise<void> {
+    const key = getJobKey(job.kind, job.subjectId);
+    store.setState({ sendingKey: key });
+    const failure = await sendJob(job, handler);
+    const wasInterrupted = failure !== null && !(isRunning && (await checkConnection()));
+    store.setState({ sendingKey: null });
+
+    // The job was cancelled or enqueued again meanwhile, or the connection was lost: no retry is used.
+    if (store.getState().jobs.get(key) !== job || wasInterrupted) return;
+    if (failure === null) return setJob(key, null);
+    const delayMs = RETRY_DELAYS_MS[job.failedAttemptCount];
+    setJob(key, {
+      ...job,
+      failedAttemptCount: job.failedAttemptCount + 1,
+      nextAttemptAtMs: delayMs === undefined ? null : Date.now() + delayMs,
+      lastFailure: failure,
+    });
+  }
+
+  async function sendDueJobs(): Promise<void> {
+    while (isRunning && findDueJob() !== undefined && (await checkConnection())) {
+      const job = findDueJob();
+      const handler = job && handlers.get(job.kind);
+      if (!job || !handler) return;
+      await attemptJob(job, handler).catch((error: unknown) => {
+        console.warn(
+          `The state of upload ${getJobKey(job.kind, job.subjectId)} was not stored`,
+          error,
+        );
+      });
+    }
+  }
+
+  function scheduleNextPass(): void {
+    const nextAttemptAtMs = listScheduledJobs().reduce(
+      (earliestMs, job) => Math.min(earliestMs, job.nextAttemptAtMs),
+      Infinity,
+    );
+    if (!isRunning || nextAttemptAtMs === Infinity) return;
+    // Offline, the connection is polled in case its event is missed.
+    const minDelayMs = store.getState().isConnected ? 0 : OFFLINE_POLL_INTERVAL_MS;
+    timer = setTimeout(processJobs, Math.max(minDelayMs, nextAttemptAtMs - Date.now()));
+  }
+
+  function processJobs(): void {
+    if (isProcessing) return;
+    isProcessing = true;
+    clearTimeout(timer);
+    void sendDueJobs().finally(() => {
+      isProcessing = false;
+      scheduleNextPass();
+    });
+  }
+
+  function handleConnectionChange(isConnected: boolean): void {
+    const hasReconnected = isConnected && !store.getState().isConnected;
+    store.setState({ isConnected });
+    if (!hasReconnected) return;
+    // Only memory changes: after a restart the stored time applies again.
+    const jobs = new Map(store.getState().jobs);
+    for (const [key, job] of jobs) {
+      const isBackingOff = job.failedAttemptCount > 0 && job.nextAttemptAtMs !== null;
+      if (isBackingOff && key !== store.getState().sendingKey)
+        jobs.set(key, { ...job, nextAttemptAtMs: Date.now() });
+    }
+    store.setState({ jobs });
+    processJobs();
+  }
+
+  return {
+    store,
+    processJobs,
+    registerHandler(kind, handler) {
+      handlers.set(kind, handler);
+      processJobs();
+      return () => void handlers.delete(kind);
+    },
+    enqueue(kind, subjectId, delayMs = 0) {
+      const nextAttemptAtMs = Date.now() + delayMs;
+      setJob(getJobKey(kind, subjectId), {
+        kind,
+        subjectId,
+        failedAttemptCount: 0,
+        nextAttemptAtMs,
+        lastFailure: null,
+      });
+      processJobs();
+    },
+    cancel(kind, subjectId) {
+      const key = getJobKey(kind, subjectId);
+      if (store.getState().sendingKey === key) abortController?.abort();
+      if (store.getState().jobs.has(key)) setJob(key, null);
+    },
+    start() {
+      isRunning = true;
+      const unsubscribe = networkMonitor.subscribe(handleConnectionChange);
+      void checkConnection().then(processJobs);
+      return () => {
+        isRunning = false;
+        clearTimeout(timer);
+        abortController?.abort();
+        unsubscribe();
+      };
+    },
+  };
+}
