@@ -17,6 +17,7 @@ import { colors } from "../src/theme";
 import { fontAssets } from "../src/theme/fontAssets";
 import { paperThemes } from "../src/theme/paperTheme";
 import { UploadQueueProvider } from "../src/features/uploadQueue/UploadQueueProvider";
+import { CatalogueProvider } from "../src/features/catalogueUpdate/CatalogueProvider";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -55,11 +56,13 @@ export default function RootLayout(): ReactElement {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <StorageProvider>
-              <UploadQueueProvider>
-                <PaperProvider theme={paperThemes.light}>
-                  <AppContent />
-                </PaperProvider>
-              </UploadQueueProvider>
+              <CatalogueProvider>
+                <UploadQueueProvider>
+                  <PaperProvider theme={paperThemes.light}>
+                    <AppContent />
+                  </PaperProvider>
+                </UploadQueueProvider>
+              </CatalogueProvider>
             </StorageProvider>
           </I18nextProvider>
         </KeyboardProvider>

@@ -1,7 +1,10 @@
-import { loadBundledCatalogue } from "@kerf/catalogue";
 import type { Catalogue } from "@kerf/shared";
+import { useSyncExternalStore } from "react";
 
-/** Returns the catalogue in use. The first call parses it; later calls return the same object. */
+import { useCatalogueSource } from "../catalogueUpdate/CatalogueProvider";
+
+/** Returns the catalogue in use. It is the same object until an update replaces it. */
 export function useCatalogue(): Catalogue {
-  return loadBundledCatalogue();
+  const { subscribe, getCatalogue } = useCatalogueSource();
+  return useSyncExternalStore(subscribe, getCatalogue);
 }
