@@ -6,6 +6,8 @@ import { createBrowserImageProcessor } from "./services/browserImageProcessor";
 import { createBrowserKeyValueStore } from "./services/browserKeyValueStore";
 import { createBrowserLinkOpener } from "./services/browserLinkOpener";
 import { createBrowserPdfPrinter } from "./services/browserPdfPrinter";
+import { createBrowserSecureStore } from "./services/browserSecureStore";
+import { createBrowserServerServices } from "./services/browserServerServices";
 import { createBrowserShareSheet } from "./services/browserShareSheet";
 import { createBrowserViewCapture } from "./services/browserViewCapture";
 import { createZipArchiver } from "../services/zipArchiver";
@@ -14,6 +16,7 @@ import { createBrowserDocumentPicker } from "./services/browserDocumentPicker";
 export async function createBrowserServices(): Promise<Services> {
   const fileSystem = await createBrowserFileSystem();
   return {
+    ...createBrowserServerServices(fileSystem),
     archiver: createZipArchiver(fileSystem),
     documentPicker: createBrowserDocumentPicker(),
     fileSystem,
@@ -23,6 +26,7 @@ export async function createBrowserServices(): Promise<Services> {
     keyValueStore: createBrowserKeyValueStore(),
     linkOpener: createBrowserLinkOpener(),
     pdfPrinter: createBrowserPdfPrinter(fileSystem),
+    secureStore: createBrowserSecureStore(),
     shareSheet: createBrowserShareSheet(fileSystem),
     viewCapture: createBrowserViewCapture(),
   };

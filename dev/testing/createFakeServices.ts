@@ -10,6 +10,10 @@ import { createFakeShareSheet } from "./fakeShareSheet";
 import { createFakeViewCapture } from "./fakeViewCapture";
 import { createZipArchiver } from "../services/zipArchiver";
 import { createFakeDocumentPicker } from "./fakeDocumentPicker";
+import { createFakeClients } from "../services/fakeClients";
+import { createFakeServer, type FakeServer } from "../services/fakeServer";
+import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
+import { createFakeSecureStore } from "./fakeSecureStore";
 
 export interface FakeServices extends Services {
   documentPicker: ReturnType<typeof createFakeDocumentPicker>;
@@ -19,14 +23,21 @@ export interface FakeServices extends Services {
   imageProcessor: ReturnType<typeof createFakeImageProcessor>;
   keyValueStore: ReturnType<typeof createFakeKeyValueStore>;
   linkOpener: ReturnType<typeof createFakeLinkOpener>;
+  networkMonitor: ReturnType<typeof createFakeNetworkMonitor>;
   pdfPrinter: ReturnType<typeof createFakePdfPrinter>;
+  secureStore: ReturnType<typeof createFakeSecureStore>;
+  /** What `uploader` and `downloadClient` talk to. */
+  server: FakeServer;
   shareSheet: ReturnType<typeof createFakeShareSheet>;
   viewCapture: ReturnType<typeof createFakeViewCapture>;
 }
 
-export function createFakeServices(): FakeServices {
+/** Pass another phone's `server` to share its backups. */
+export function createFakeServices(server: FakeServer = createFakeServer()): FakeServices {
   const fileSystem = createFakeFileSystem();
+  const networkMonitor = createFakeNetworkMonitor();
   return {
+    ...createFakeClients(server, fileSystem, networkMonitor),
     archiver: createZipArchiver(fileSystem),
     documentPicker: createFakeDocumentPicker(fileSystem),
     fileSystem,
@@ -35,7 +46,10 @@ export function createFakeServices(): FakeServices {
     imageProcessor: createFakeImageProcessor(fileSystem),
     keyValueStore: createFakeKeyValueStore(),
     linkOpener: createFakeLinkOpener(),
+    networkMonitor,
     pdfPrinter: createFakePdfPrinter(fileSystem),
+    secureStore: createFakeSecureStore(),
+    server,
     shareSheet: createFakeShareSheet(),
     viewCapture: createFakeViewCapture(),
   };

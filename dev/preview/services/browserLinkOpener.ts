@@ -8,5 +8,8 @@ export function createBrowserLinkOpener(): LinkOpener {
         grantAllPermissions();
       }
     },
+    async openUrl(url) {
+      window.open(url, "_self");
+    },
   };
 }

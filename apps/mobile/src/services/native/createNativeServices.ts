@@ -1,3 +1,6 @@
+import Constants from "expo-constants";
+
+import { createServerServices } from "../http/createServerServices";
 import type { Services } from "../services";
 import { createNativeFileSystem } from "./nativeFileSystem";
 import { createNativeHaptics } from "./nativeHaptics";
@@ -10,10 +13,17 @@ import { createNativeShareSheet } from "./nativeShareSheet";
 import { createNativeViewCapture } from "./nativeViewCapture";
 import { createNativeArchiver } from "./nativeArchiver";
 import { createNativeDocumentPicker } from "./nativeDocumentPicker";
+import { createNativeHttpTransport } from "./nativeHttpTransport";
+import { createNativeNetworkMonitor } from "./nativeNetworkMonitor";
+import { createNativeSecureStore } from "./nativeSecureStore";
 
 export function createNativeServices(): Services {
   const fileSystem = createNativeFileSystem();
+  // app.config.ts validates these build settings.
+  const { apiUrl, supportChannel } = Constants.expoConfig?.extra ?? {};
+  const transport = createNativeHttpTransport(fileSystem);
   return {
+    ...createServerServices(apiUrl, transport, createNativeNetworkMonitor()),
     archiver: createNativeArchiver(fileSystem),
     documentPicker: createNativeDocumentPicker(),
     fileSystem,
@@ -23,7 +33,9 @@ export function createNativeServices(): Services {
     keyValueStore: createNativeKeyValueStore(),
     linkOpener: createNativeLinkOpener(),
     pdfPrinter: createNativePdfPrinter(fileSystem),
+    secureStore: createNativeSecureStore(),
     shareSheet: createNativeShareSheet(fileSystem),
+    supportChannel,
     viewCapture: createNativeViewCapture(),
   };
 }

@@ -1,7 +1,12 @@
-import { openSettings } from "expo-linking";
+import { openSettings, openURL } from "expo-linking";
 
 import type { LinkOpener } from "../linkOpener";
 
 export function createNativeLinkOpener(): LinkOpener {
-  return { openAppSettings: () => openSettings() };
+  return {
+    openAppSettings: () => openSettings(),
+    async openUrl(url) {
+      await openURL(url);
+    },
+  };
 }
