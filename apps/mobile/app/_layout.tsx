@@ -11,6 +11,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorScreen } from "../src/components/layout/ErrorScreen";
 import { DisclaimerGate } from "../src/features/disclaimer/DisclaimerGate";
 import { PendingCaptureRecovery } from "../src/features/imageImport/PendingCaptureRecovery";
+import { SupportProvider } from "../src/features/support/SupportProvider";
 import { i18n } from "../src/i18n";
 import { StorageProvider } from "../src/storage";
 import { colors } from "../src/theme";
@@ -58,9 +59,11 @@ export default function RootLayout(): ReactElement {
             <StorageProvider>
               <CatalogueProvider>
                 <UploadQueueProvider>
-                  <PaperProvider theme={paperThemes.light}>
-                    <AppContent />
-                  </PaperProvider>
+                  <SupportProvider>
+                    <PaperProvider theme={paperThemes.light}>
+                      <AppContent />
+                    </PaperProvider>
+                  </SupportProvider>
                 </UploadQueueProvider>
               </CatalogueProvider>
             </StorageProvider>

@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import Folder from "lucide-react-native/icons/folder";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 
@@ -10,6 +11,7 @@ import { TabBar, type TabDefinition } from "../../src/components/layout/TabBar";
 const TABS: readonly TabDefinition[] = [
   { routeName: "index", labelKey: "projects.list.title", icon: Folder },
   { routeName: "implants", labelKey: "implants.title", icon: PlateIcon },
+  { routeName: "support", labelKey: "support.title", icon: LifeBuoy },
   { routeName: "settings", labelKey: "settings.title", icon: Settings },
 ];
 

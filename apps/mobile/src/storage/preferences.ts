@@ -21,6 +21,8 @@ export interface Preferences {
   pendingCapture: PendingCapture | null;
   /** The catalogue ids of the implants placed last, newest first. */
   recentImplantIds: readonly string[];
+  /** The reply address of the last support request. Empty for none. */
+  supportReplyAddress: string;
 }
 
 export type PreferenceName = keyof Preferences;
@@ -32,6 +34,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   defaultLineColor: colors.canvas.measurement,
   pendingCapture: null,
   recentImplantIds: [],
+  supportReplyAddress: "",
 };
 
 /** A missing or unreadable preference reads as its default. */
@@ -48,6 +51,7 @@ export function createPreferenceAccessors(
     defaultLineColor: createStore(z.string().regex(/^#[0-9A-F]{6}$/i)),
     pendingCapture: createStore(pendingCaptureSchema.nullable()),
     recentImplantIds: createStore(z.array(z.string()).readonly()),
+    supportReplyAddress: createStore(z.string()),
   };
 
   return {

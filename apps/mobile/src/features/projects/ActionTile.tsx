@@ -38,7 +38,7 @@ export function ActionTile({
         accessibilityHint={disabledReason}
         disabled={isDisabled}
         onPress={() => onPress()}
-        className="grow items-center gap-2 px-2 py-3.5 active:opacity-70"
+        className="grow items-center gap-2 px-1 py-3.5 active:opacity-70"
       >
         <View
           className="size-11 items-center justify-center rounded-tile"

@@ -1,6 +1,7 @@
 import type { Plan } from "@kerf/planning";
 import { router } from "expo-router";
 import Columns from "lucide-react-native/icons/columns-2";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Plus from "lucide-react-native/icons/plus";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
@@ -29,7 +30,7 @@ export function ProjectActions({
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-2.5">
         <ActionTile
           icon={Plus}
           label={t("projects.detail.addImage")}
@@ -47,6 +48,11 @@ export function ProjectActions({
           label={t("projects.detail.share")}
           disabledReason={shareReason}
           onPress={() => router.navigate(`/projects/${projectId}/share`)}
+        />
+        <ActionTile
+          icon={LifeBuoy}
+          label={t("support.contact")}
+          onPress={() => router.navigate(`/support/compose?projectId=${projectId}`)}
         />
       </View>
       {hint !== "" && (
