@@ -9,3 +9,11 @@ it("opens the app's system settings", async () => {
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
+
+it("rejects if no app handles the URL", async () => {
+  jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("No mail app"));
+
+  await expect(createNativeLinkOpener().openUrl("mailto:a@kerf.example")).rejects.toThrow(
+    "No mail app",
+  );
+});
