@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{packages,dev}/**/*.test.ts"],
+    include: ["{apps/server,packages,dev}/**/*.test.ts"],
     testTimeout: 60_000,
   },
 });

@@ -8,3 +8,4 @@ export {
   type ImplantSize,
   type ImplantType,
 } from "./implantSchema";
+export { isNewerCatalogue } from "./isNewerCatalogue";
