@@ -5,7 +5,9 @@ const supportDirectory = path.join(__dirname, "../../dev/testing/jest");
 /** Prefixes of the package names that publish ES modules or JSX only. */
 const transformedPackagePrefixes = [
   "@expo",
+  "@noble",
   "@react-native",
+  "@scure",
   "@shopify",
   "expo",
   "lucide-react-native",

@@ -12,12 +12,14 @@ import { createBrowserShareSheet } from "./services/browserShareSheet";
 import { createBrowserViewCapture } from "./services/browserViewCapture";
 import { createZipArchiver } from "../services/zipArchiver";
 import { createBrowserDocumentPicker } from "./services/browserDocumentPicker";
+import { createBrowserClipboard } from "./services/browserClipboard";
 
 export async function createBrowserServices(): Promise<Services> {
   const fileSystem = await createBrowserFileSystem();
   return {
     ...createBrowserServerServices(fileSystem),
     archiver: createZipArchiver(fileSystem),
+    clipboard: createBrowserClipboard(),
     documentPicker: createBrowserDocumentPicker(),
     fileSystem,
     haptics: createBrowserHaptics(),

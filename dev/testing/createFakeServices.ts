@@ -14,8 +14,10 @@ import { createFakeClients } from "../services/fakeClients";
 import { createFakeServer, type FakeServer } from "../services/fakeServer";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
 import { createFakeSecureStore } from "./fakeSecureStore";
+import { createFakeClipboard } from "./fakeClipboard";
 
 export interface FakeServices extends Services {
+  clipboard: ReturnType<typeof createFakeClipboard>;
   documentPicker: ReturnType<typeof createFakeDocumentPicker>;
   fileSystem: ReturnType<typeof createFakeFileSystem>;
   haptics: ReturnType<typeof createFakeHaptics>;
@@ -39,6 +41,7 @@ export function createFakeServices(server: FakeServer = createFakeServer()): Fak
   return {
     ...createFakeClients(server, fileSystem, networkMonitor),
     archiver: createZipArchiver(fileSystem),
+    clipboard: createFakeClipboard(),
     documentPicker: createFakeDocumentPicker(fileSystem),
     fileSystem,
     haptics: createFakeHaptics(),

@@ -9,6 +9,7 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorScreen } from "../src/components/layout/ErrorScreen";
+import { BackupProvider } from "../src/features/backup/BackupProvider";
 import { DisclaimerGate } from "../src/features/disclaimer/DisclaimerGate";
 import { PendingCaptureRecovery } from "../src/features/imageImport/PendingCaptureRecovery";
 import { SupportProvider } from "../src/features/support/SupportProvider";
@@ -60,9 +61,11 @@ export default function RootLayout(): ReactElement {
               <CatalogueProvider>
                 <UploadQueueProvider>
                   <SupportProvider>
-                    <PaperProvider theme={paperThemes.light}>
-                      <AppContent />
-                    </PaperProvider>
+                    <BackupProvider>
+                      <PaperProvider theme={paperThemes.light}>
+                        <AppContent />
+                      </PaperProvider>
+                    </BackupProvider>
                   </SupportProvider>
                 </UploadQueueProvider>
               </CatalogueProvider>

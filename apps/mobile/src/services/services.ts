@@ -13,10 +13,12 @@ import type { DownloadClient } from "./downloadClient";
 import type { NetworkMonitor } from "./networkMonitor";
 import type { SecureStore } from "./secureStore";
 import type { Uploader } from "./uploader";
+import type { Clipboard } from "./clipboard";
 
 /** Every capability that needs a device. The entry point chooses the implementations. */
 export interface Services {
   archiver: Archiver;
+  clipboard: Clipboard;
   documentPicker: DocumentPicker;
   downloadClient: DownloadClient;
   fileSystem: FileSystem;

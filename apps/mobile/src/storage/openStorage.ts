@@ -12,7 +12,13 @@ import {
 import { createKeyedQueue } from "./keyedQueue";
 import { createPreferenceAccessors } from "./preferences";
 import { deleteProject } from "./projectDeletion";
-import { createProject, duplicateProject, importProject, updateProject } from "./projectOperations";
+import {
+  createProject,
+  duplicateProject,
+  importProject,
+  restoreProject,
+  updateProject,
+} from "./projectOperations";
 import { readPlan, readProject } from "./queries";
 import { createQueryCache } from "./queryCache";
 import { recoverDatabase } from "./recovery";
@@ -26,6 +32,7 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
   const queryCache = createQueryCache(database);
   const enqueueTask = createKeyedQueue();
   const listeners = new Set<() => void>();
+  const projectListeners = new Set<(projectId: string) => void>();
   const notifyListeners = () => listeners.forEach((listener) => listener());
 
   function runWrite<Result>(projectId: string, write: () => Promise<Result>): Promise<Result> {
@@ -34,6 +41,7 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
         return await write();
       } finally {
         queryCache.invalidateProject(projectId);
+        projectListeners.forEach((listener) => listener(projectId));
         notifyListeners();
       }
     });
@@ -61,6 +69,8 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
       const id = createUuid();
       return runWrite(id, () => importProject(database, id, content));
     },
+    restoreProject: (content) =>
+      runWrite(content.project.id, () => restoreProject(database, content)),
     deleteProject: (id) => runWrite(id, () => deleteProject(database, id)),
 
     addImage: (image, files) => runWrite(image.projectId, () => addImage(database, image, files)),
@@ -81,6 +91,10 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
+    },
+    subscribeToProjectWrites(listener) {
+      projectListeners.add(listener);
+      return () => void projectListeners.delete(listener);
     },
   };
 }

@@ -12,6 +12,7 @@ export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 
 export interface Preferences {
   isDisclaimerAccepted: boolean;
+  isBackupEnabled: boolean;
   isSawSnappingEnabled: boolean;
   /** The radii that circular cuts snap to. Never empty. */
   bladeRadiiMm: readonly number[];
@@ -29,6 +30,7 @@ export type PreferenceName = keyof Preferences;
 
 const DEFAULT_PREFERENCES: Preferences = {
   isDisclaimerAccepted: false,
+  isBackupEnabled: false,
   isSawSnappingEnabled: false,
   bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
   defaultLineColor: colors.canvas.measurement,
@@ -46,6 +48,7 @@ export function createPreferenceAccessors(
     createRecordStore(keyValueStore, "preference", schema);
   const stores: { [Name in PreferenceName]: RecordStore<Preferences[Name]> } = {
     isDisclaimerAccepted: createStore(z.boolean()),
+    isBackupEnabled: createStore(z.boolean()),
     isSawSnappingEnabled: createStore(z.boolean()),
     bladeRadiiMm: createStore(z.array(z.number().positive()).min(1).readonly()),
     defaultLineColor: createStore(z.string().regex(/^#[0-9A-F]{6}$/i)),

@@ -37,3 +37,17 @@ export async function deleteProject(database: Database, projectId: string): Prom
   }
   await finishDeletion(database, projectId);
 }
+
+/** Makes the id of a deleted project usable again. Throws if the deletion cannot be finished. */
+export async function releaseDeletedProjectId(
+  database: Database,
+  projectId: string,
+): Promise<void> {
+  if (!database.deletedProjectIds.has(projectId)) return;
+  await finishDeletion(database, projectId);
+  // A directory left in the trash would make the next start-up delete the new project.
+  if (await database.fileSystem.exists(getTrashDirectory(projectId))) {
+    throw new Error(`The deletion of project ${projectId} is unfinished`);
+  }
+  database.deletedProjectIds.delete(projectId);
+}

@@ -9,7 +9,7 @@ import {
   getProjectFilePath,
   STAGING_DIRECTORY,
 } from "./paths";
-import { deleteProject } from "./projectDeletion";
+import { deleteProject, releaseDeletedProjectId } from "./projectDeletion";
 import { projectFieldsSchema, type Project, type ProjectFields } from "./projectSchema";
 import { writeToProject } from "./projectWrite";
 import { buildIndexEntry, readProject, readProjectPlans } from "./queries";
@@ -121,19 +121,42 @@ export async function duplicateProject(
   return project;
 }
 
+async function installContent(
+  database: Database,
+  { project, plans, filesDirectory }: ProjectContent,
+): Promise<Project> {
+  for (const fileUri of plans.flatMap(({ image }) => getImageFileUris(image))) {
+    await database.fileSystem.moveFile(
+      `${filesDirectory}/${fileUri}`,
+      `${getStagingDirectory(project.id)}/${fileUri}`,
+    );
+  }
+  await installProject(database, project, plans);
+  return project;
+}
+
 export async function importProject(
   database: Database,
   id: string,
   content: ProjectContent,
 ): Promise<Project> {
-  const project = { ...content.project, id };
   const plans = duplicatePlans(content.plans, id);
-  for (const fileUri of plans.flatMap(({ image }) => getImageFileUris(image))) {
-    await database.fileSystem.moveFile(
-      `${content.filesDirectory}/${fileUri}`,
-      `${getStagingDirectory(id)}/${fileUri}`,
-    );
+  return installContent(database, { ...content, project: { ...content.project, id }, plans });
+}
+
+export async function restoreProject(
+  database: Database,
+  content: ProjectContent,
+): Promise<Project> {
+  const { id } = content.project;
+  if (readProject(database, id).status !== "missing") throw new Error(`Project id ${id} is in use`);
+  await releaseDeletedProjectId(database, id);
+  for (const { image } of content.plans) {
+    if (database.plans.read(image.id).status !== "missing") {
+      throw new Error(`Image id ${image.id} is in use`);
+    }
   }
-  await installProject(database, project, plans);
-  return project;
+  // An earlier attempt that failed may have left files under the same id.
+  await database.fileSystem.deleteDirectory(getStagingDirectory(id));
+  return installContent(database, content);
 }

@@ -64,6 +64,8 @@ export interface Storage {
   duplicateProject(projectId: string, title: string): Promise<Project>;
   /** Adds `content` as a new project, with new ids. */
   importProject(content: ProjectContent): Promise<Project>;
+  /** Adds `content` with its own ids. Rejects if one of them is in use. */
+  restoreProject(content: ProjectContent): Promise<Project>;
   /** Also deletes an unreadable project. */
   deleteProject(projectId: string): Promise<void>;
 
@@ -83,4 +85,6 @@ export interface Storage {
 
   /** Calls `listener` after every write. Returns a function that unsubscribes. */
   subscribe(listener: () => void): () => void;
+  /** Calls `listener`, which must not throw, after every write to a project or its deletion. */
+  subscribeToProjectWrites(listener: (projectId: string) => void): () => void;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
@@ -12,6 +12,7 @@ interface DeleteDialogProps {
   failureMessage?: string;
   onDelete: () => Promise<void>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Closes once `onDelete` resolves, and stays open with an error if it rejects. */
@@ -22,6 +23,7 @@ export function DeleteDialog({
   failureMessage,
   onDelete,
   onClose,
+  children,
 }: DeleteDialogProps): ReactElement {
   const { t } = useTranslation();
   const deletion = useAsyncAction(async () => {
@@ -43,6 +45,8 @@ export function DeleteDialog({
         deletion.reset();
         onClose();
       }}
-    />
+    >
+      {children}
+    </ConfirmDialog>
   );
 }

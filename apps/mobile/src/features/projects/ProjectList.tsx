@@ -6,8 +6,9 @@ import { View } from "react-native";
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Notice } from "../../components/ui/Notice";
 import { useStorage, type Project, type ProjectSummary } from "../../storage";
+import { useBackupManager } from "../backup/BackupProvider";
 import { createCopyTitle } from "./createCopyTitle";
-import { DeleteDialog } from "./DeleteDialog";
+import { DeleteProjectDialog } from "./DeleteProjectDialog";
 import { ProjectOptionsSheet } from "./ProjectOptionsSheet";
 import { ProjectRow } from "./ProjectRow";
 import { SwipeableRow } from "./SwipeableRow";
@@ -35,7 +36,13 @@ export function ProjectList({
   const duplication = useAsyncAction((project: Project) =>
     storage.duplicateProject(project.id, createCopyTitle(project.title)),
   );
+  const backupManager = useBackupManager();
+  const [hasBackupDeletionFailed, setHasBackupDeletionFailed] = useState(false);
   const closeOverlay = () => setSelection((current) => current && { ...current, overlay: null });
+
+  function deleteBackup(projectId: string, backupKey: string): void {
+    backupManager.deleteBackup(projectId, backupKey).catch(() => setHasBackupDeletionFailed(true));
+  }
 
   function renderRow({ item: project }: { item: ProjectSummary }): ReactElement {
     return (
@@ -71,6 +78,15 @@ export function ProjectList({
           />
         </View>
       )}
+      {hasBackupDeletionFailed && (
+        <View className="px-5 py-1.5">
+          <Notice
+            tone="warning"
+            message={t("backup.delete.failedWithProject")}
+            action={{ label: t("common.close"), onPress: () => setHasBackupDeletionFailed(false) }}
+          />
+        </View>
+      )}
       {projects.length === 0 ? (
         emptyState
       ) : (
@@ -94,11 +110,10 @@ export function ProjectList({
             onDuplicate={() => duplication.run(selection.project)}
             onDelete={() => setSelection({ ...selection, overlay: "delete" })}
           />
-          <DeleteDialog
+          <DeleteProjectDialog
+            project={selection.project}
             isOpen={selection.overlay === "delete"}
-            title={t("projects.actions.deleteTitle")}
-            message={t("projects.actions.deleteMessage", { title: selection.project.title })}
-            onDelete={() => storage.deleteProject(selection.project.id)}
+            onDeleteBackup={(backupKey) => deleteBackup(selection.project.id, backupKey)}
             onClose={closeOverlay}
           />
         </>

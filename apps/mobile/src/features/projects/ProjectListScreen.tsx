@@ -14,6 +14,7 @@ import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useProjectList, useStorage } from "../../storage";
 import { shadows } from "../../theme";
+import { OverallBackupBadge } from "../backup/BackupBadges";
 import { filterProjects, type ProjectFilter } from "./filterProjects";
 import { ProjectFilterBar } from "./ProjectFilterBar";
 import { ProjectList } from "./ProjectList";
@@ -71,6 +72,11 @@ export function ProjectListScreen(): ReactElement {
           message={t("projects.list.empty.message")}
         >
           {newProjectButton}
+          <Button
+            variant="text"
+            label={t("backup.entry.open")}
+            onPress={() => router.navigate("/backups/restore")}
+          />
         </EmptyState>
       )}
     </ScrollView>
@@ -81,12 +87,15 @@ export function ProjectListScreen(): ReactElement {
       <TabHeader
         title={t("projects.list.title")}
         actions={
-          <IconButton
-            icon={Import}
-            label={t("bundle.import")}
-            isDisabled={bundleImport.isPending}
-            onPress={bundleImport.start}
-          />
+          <>
+            <OverallBackupBadge />
+            <IconButton
+              icon={Import}
+              label={t("bundle.import")}
+              isDisabled={bundleImport.isPending}
+              onPress={bundleImport.start}
+            />
+          </>
         }
       />
       <BundleImportNotice bundleImport={bundleImport} />

@@ -10,6 +10,7 @@ import { IconButton } from "../../components/ui/IconButton";
 import { RowCard } from "../../components/ui/RowCard";
 import type { ProjectSummary } from "../../storage";
 import { colors } from "../../theme";
+import { ProjectBackupBadge } from "../backup/BackupBadges";
 import { formatRelativeDate } from "./formatRelativeDate";
 import { SPECIES_ICONS } from "./speciesIcons";
 import { Thumbnail } from "./Thumbnail";
@@ -57,6 +58,7 @@ export function ProjectRow({ project, onOptionsPress }: ProjectRowProps): ReactE
           {project.hasUncalibratedImage && (
             <Badge tone="warning" label={t("projects.notCalibrated")} />
           )}
+          <ProjectBackupBadge projectId={project.id} />
         </>
       }
       trailing={

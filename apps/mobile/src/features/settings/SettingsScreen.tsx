@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 
 import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
+import { BackupSection } from "../backup/BackupSection";
 import { AboutSection } from "./AboutSection";
 import { DisclaimerSection } from "./DisclaimerSection";
 import { MeasurementSection } from "./MeasurementSection";
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t("settings.title")} />
       <ScrollView contentContainerClassName="gap-3 px-5 pb-6 pt-2">
+        <BackupSection />
         <MeasurementSection />
         <SawSection />
         <DisclaimerSection />

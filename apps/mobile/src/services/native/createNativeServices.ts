@@ -16,6 +16,7 @@ import { createNativeDocumentPicker } from "./nativeDocumentPicker";
 import { createNativeHttpTransport } from "./nativeHttpTransport";
 import { createNativeNetworkMonitor } from "./nativeNetworkMonitor";
 import { createNativeSecureStore } from "./nativeSecureStore";
+import { createNativeClipboard } from "./nativeClipboard";
 
 export function createNativeServices(): Services {
   const fileSystem = createNativeFileSystem();
@@ -25,6 +26,7 @@ export function createNativeServices(): Services {
   return {
     ...createServerServices(apiUrl, transport, createNativeNetworkMonitor()),
     archiver: createNativeArchiver(fileSystem),
+    clipboard: createNativeClipboard(),
     documentPicker: createNativeDocumentPicker(),
     fileSystem,
     haptics: createNativeHaptics(),
