@@ -6,6 +6,7 @@ import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
 import { BackupSection } from "../backup/BackupSection";
 import { AboutSection } from "./AboutSection";
+import { CatalogueSection } from "./CatalogueSection";
 import { DisclaimerSection } from "./DisclaimerSection";
 import { MeasurementSection } from "./MeasurementSection";
 import { SawSection } from "./SawSection";
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
         <BackupSection />
         <MeasurementSection />
         <SawSection />
+        <CatalogueSection />
         <DisclaimerSection />
         <AboutSection />
       </ScrollView>
