@@ -35,6 +35,7 @@ export function SwitchRow({
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
+        aria-disabled={isDisabled}
         hitSlop={12}
         style={isDisabled && { opacity: 0.4 }}
         color={palette.accent}

@@ -217,7 +217,7 @@ it("says that an unreadable image is left out of a report", async () => {
 it("cannot hide the patient's details in a bundle", async () => {
   await openFormat("Bundle");
 
-  expect(getAnonymitySwitch()).toHaveProp("disabled", true);
+  expect(getAnonymitySwitch()).toBeDisabled();
 });
 
 it("shows progress while a report is written", async () => {
