@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import type { Services } from "../../services/services";
 import { createRecordStore, parseJson } from "../../storage/recordStore";
+import { runWithTimeout } from "../../services/runWithTimeout";
 
 const TIMEOUT_MS = 10_000;
 const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -65,16 +66,8 @@ export function createCatalogueSource({
     return isNewer ? "updated" : "current";
   }
 
-  async function checkForUpdate(): Promise<UpdateResult> {
-    const controller = new AbortController();
-    const timeout = setTimeout(() => controller.abort(), TIMEOUT_MS);
-    try {
-      return await downloadCatalogue(controller.signal);
-    } catch {
-      return "unavailable";
-    } finally {
-      clearTimeout(timeout);
-    }
+  function checkForUpdate(): Promise<UpdateResult> {
+    return runWithTimeout(downloadCatalogue, TIMEOUT_MS).catch(() => "unavailable");
   }
 
   return {

@@ -20,7 +20,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
   useEffect(() => queue.start(), [queue]);
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") queue.processJobs();
+      queue.handleAppStateChange(appState === "active");
     });
     return () => subscription.remove();
   }, [queue]);

@@ -12,7 +12,7 @@ export const uploadJobSchema = z.object({
   subjectId: z.string(),
   /** The attempts that failed while the phone was online. */
   failedAttemptCount: z.int().min(0),
-  /** Milliseconds since the epoch. Null once the retries are used up: only `retry` sends it. */
+  /** Milliseconds since the epoch. Null once the retries are used up: only `enqueue` sends it. */
   nextAttemptAtMs: z.number().nullable(),
   lastFailure: uploadFailureSchema.nullable(),
 });

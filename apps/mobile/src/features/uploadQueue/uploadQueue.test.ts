@@ -150,3 +150,18 @@ it("sends a message before waiting backups", async () => {
   await setConnected(true);
   expect(handler.send.mock.calls.map(([subjectId]) => subjectId)).toEqual(["message", "project"]);
 });
+
+it("interrupts a backup to send a message", async () => {
+  const { queue, handler } = startQueue((subjectId, signal) =>
+    subjectId === "message" ? Promise.resolve(OK) : hangUntilAborted(subjectId, signal),
+  );
+  queue.enqueue("backup", "project");
+  await advanceTime(500);
+  queue.enqueue("support", "message");
+  await advanceTime(500);
+  expect(handler.send.mock.calls.map(([subjectId]) => subjectId)).toEqual([
+    "project",
+    "message",
+    "project",
+  ]);
+});

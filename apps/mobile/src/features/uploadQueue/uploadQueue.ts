@@ -11,6 +11,7 @@ import {
   type UploadJob,
   type UploadKind,
 } from "./uploadJob";
+import { runWithTimeout, TimeoutError } from "../../services/runWithTimeout";
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const OFFLINE_POLL_INTERVAL_MS = 30_000;
@@ -30,8 +31,8 @@ export interface UploadQueue {
   enqueue(kind: UploadKind, subjectId: string, delayMs?: number): void;
   /** Removes the job, and aborts it if it is being sent. */
   cancel(kind: UploadKind, subjectId: string): void;
-  /** Sends what is due. Call it when the app returns to the foreground, where timers resume. */
-  processJobs(): void;
+  /** The system suspends timers and requests in the background, which uses no retry. */
+  handleAppStateChange(isActive: boolean): void;
   /** Follows the network until the returned function is called. */
   start(): () => void;
 }
@@ -43,6 +44,26 @@ export function getJobKey(kind: UploadKind, subjectId: string): string {
 function readFailure({ status, body }: ServerResponse): UploadFailure {
   const fallback = status >= 400 && status < 500 ? "invalidRequest" : "unavailable";
   return errorResponseSchema.safeParse(parseJson(body)).data?.code ?? fallback;
+}
+
+/** Returns null if the job is finished, whether it succeeded or was refused. */
+async function sendJob(
+  { subjectId }: UploadJob,
+  handler: UploadHandler,
+  signal: AbortSignal,
+): Promise<UploadFailure | null> {
+  try {
+    const send = (requestSignal: AbortSignal) => handler.send(subjectId, requestSignal);
+    const response = await runWithTimeout(send, handler.timeoutMs, signal);
+    if (response === null) return null;
+    const statusClass = Math.floor(response.status / 100);
+    if (statusClass === 2) await handler.handleSuccess(subjectId, response);
+    else if (statusClass === 4) await handler.handleRefusal(subjectId, readFailure(response));
+    else return readFailure(response);
+    return null;
+  } catch (error) {
+    return error instanceof TimeoutError ? "timeout" : "noResponse";
+  }
 }
 
 /** Sends support requests and backups one at a time. Its jobs survive a restart. */
@@ -63,6 +84,7 @@ export function createUploadQueue({
   const handlers = new Map<UploadKind, UploadHandler>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let abortController: AbortController | null = null;
+  let wasInBackground = false;
   let isRunning = false;
   let isProcessing = false;
 
@@ -95,30 +117,21 @@ export function createUploadQueue({
     return isConnected;
   }
 
-  async function sendJob(job: UploadJob, handler: UploadHandler): Promise<UploadFailure | null> {
-    const controller = new AbortController();
-    abortController = controller;
-    const timeout = setTimeout(() => controller.abort(), handler.timeoutMs);
-    try {
-      const response = await handler.send(job.subjectId, controller.signal);
-      if (response === null) return null;
-      const statusClass = Math.floor(response.status / 100);
-      if (statusClass === 2) await handler.handleSuccess(job.subjectId, response);
-      else if (statusClass === 4) await handler.handleRefusal(job.subjectId, readFailure(response));
-      else return readFailure(response);
-      return null;
-    } catch {
-      return controller.signal.aborted ? "timeout" : "noResponse";
-    } finally {
-      clearTimeout(timeout);
-    }
+  /** Ends the current attempt without using one of its job's retries. */
+  function interruptAttempt(): void {
+    abortController?.abort();
   }
 
   async function attemptJob(job: UploadJob, handler: UploadHandler): Promise<void> {
     const key = getJobKey(job.kind, job.subjectId);
+    const controller = new AbortController();
+    abortController = controller;
+    wasInBackground = false;
     store.setState({ sendingKey: key });
-    const failure = await sendJob(job, handler);
-    const wasInterrupted = failure !== null && !(isRunning && (await checkConnection()));
+    const failure = await sendJob(job, handler, controller.signal);
+    const wasInterrupted =
+      failure !== null &&
+      (controller.signal.aborted || wasInBackground || !(await checkConnection()));
     store.setState({ sendingKey: null });
 
     // The job was cancelled or enqueued again meanwhile, or the connection was lost: no retry is used.
@@ -171,6 +184,7 @@ export function createUploadQueue({
   function handleConnectionChange(isConnected: boolean): void {
     const hasReconnected = isConnected && !store.getState().isConnected;
     store.setState({ isConnected });
+    if (!isConnected) interruptAttempt();
     if (!hasReconnected) return;
     // Only memory changes: after a restart the stored time applies again.
     const jobs = new Map(store.getState().jobs);
@@ -185,7 +199,10 @@ export function createUploadQueue({
 
   return {
     store,
-    processJobs,
+    handleAppStateChange(isActive) {
+      if (isActive) processJobs();
+      else wasInBackground = true;
+    },
     registerHandler(kind, handler) {
       handlers.set(kind, handler);
       processJobs();
@@ -200,11 +217,14 @@ export function createUploadQueue({
         nextAttemptAtMs,
         lastFailure: null,
       });
+      // A large backup must not delay a message.
+      const { jobs, sendingKey } = store.getState();
+      if (kind === "support" && jobs.get(sendingKey ?? "")?.kind === "backup") interruptAttempt();
       processJobs();
     },
     cancel(kind, subjectId) {
       const key = getJobKey(kind, subjectId);
-      if (store.getState().sendingKey === key) abortController?.abort();
+      if (store.getState().sendingKey === key) interruptAttempt();
       if (store.getState().jobs.has(key)) setJob(key, null);
     },
     start() {
@@ -214,7 +234,7 @@ export function createUploadQueue({
       return () => {
         isRunning = false;
         clearTimeout(timer);
-        abortController?.abort();
+        interruptAttempt();
         unsubscribe();
       };
     },
