@@ -36,6 +36,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={isDisabled}
         aria-disabled={isDisabled}
+        aria-checked={value}
         hitSlop={12}
         style={isDisabled && { opacity: 0.4 }}
         color={palette.accent}
