@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconComponent } from "../../components/icons/Icon";
 import { Card } from "../../components/ui/Card";
 import { Text } from "../../components/ui/Text";
 import { colors } from "../../theme";
+
+/** Above this font scale a label no longer fits a quarter of the row, so tiles wrap in pairs. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 interface ActionTileProps {
   icon: IconComponent;
@@ -22,6 +25,8 @@ export function ActionTile({
   disabledReason,
   onPress,
 }: ActionTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? "40%" : 0;
   const isDisabled = disabledReason !== undefined;
   const enabledIconColor = isPrimary ? colors.onPrimary : colors.accentText;
   const enabledTileColor = isPrimary ? colors.onPrimaryTint : colors.accentTint;
@@ -30,7 +35,11 @@ export function ActionTile({
   return (
     <Card
       className=""
-      style={{ flex: 1, backgroundColor: isPrimary ? colors.primary : colors.surface }}
+      style={{
+        flexGrow: 1,
+        flexBasis,
+        backgroundColor: isPrimary ? colors.primary : colors.surface,
+      }}
     >
       <Pressable
         role="button"

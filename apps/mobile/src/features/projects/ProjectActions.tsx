@@ -30,7 +30,7 @@ export function ProjectActions({
 
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <ActionTile
           icon={Plus}
           label={t("projects.detail.addImage")}

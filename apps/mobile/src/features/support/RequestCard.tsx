@@ -31,7 +31,7 @@ const STATUS_BADGES: Record<SupportRequest["status"], { tone: Tone; icon: IconCo
 
 interface RequestCardProps {
   request: SupportRequest;
-  /** Makes the card a list row, which shortens the message. */
+  /** Makes the card a list row. Without it, the whole message follows the status and its actions. */
   onPress?: () => void;
   onDeletePress: () => void;
   onDraftCreated: (draftId: string) => void;
@@ -54,9 +54,7 @@ export function RequestCard({
       <Text variant="title">
         {project.status === "ready" ? project.value.title : t("support.generalQuestion")}
       </Text>
-      <Text numberOfLines={onPress ? 2 : undefined} selectable={!onPress}>
-        {request.message}
-      </Text>
+      {onPress && <Text numberOfLines={2}>{request.message}</Text>}
       <Text
         aria-live="polite"
         variant="secondary"
@@ -94,6 +92,11 @@ export function RequestCard({
         content
       )}
       <RequestActions request={request} progress={progress} onDraftCreated={onDraftCreated} />
+      {!onPress && (
+        <View className="border-t border-border p-4">
+          <Text selectable>{request.message}</Text>
+        </View>
+      )}
     </Card>
   );
 }
