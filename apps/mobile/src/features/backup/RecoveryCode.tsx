@@ -26,7 +26,7 @@ export function RecoveryCode({ backupKey }: { backupKey: string }): ReactElement
           testID="recovery-code"
           selectable
           variant="header"
-          className="max-w-[260px] text-center tracking-wider"
+          className="max-w-[225px] text-center tracking-wider"
         >
           {recoveryCode}
         </Text>

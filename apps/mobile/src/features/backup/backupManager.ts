@@ -97,7 +97,7 @@ export function createBackupManager(
       if (storage.getProject(record.projectId).status === "missing") {
         records.remove(record.projectId);
       } else if (record.keyHash !== null && record.keyHash !== keyHash) {
-        const status = record.status === "queued" ? "queued" : "idle";
+        const status = ["ok", "failed"].includes(record.status) ? "idle" : record.status;
         records.update(record.projectId, { ...INITIAL_RECORD_FIELDS, status });
       }
     }

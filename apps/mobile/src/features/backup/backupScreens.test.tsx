@@ -1,0 +1,108 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { createBackupFixture } from "../../../../../dev/testing/backupFixture";
+import {
+  createFakeServices,
+  type FakeServices,
+} from "../../../../../dev/testing/createFakeServices";
+import { renderApp } from "../../../../../dev/testing/renderApp";
+import { advanceTime } from "../../../../../dev/testing/renderEditor";
+import { seedProject } from "../../../../../dev/testing/seedProject";
+import { openStorage } from "../../storage";
+
+beforeEach(() => jest.useFakeTimers());
+
+async function renderRoute(services: FakeServices, initialUrl: string) {
+  (await openStorage(services)).setPreference("isDisclaimerAccepted", true);
+  renderApp({ services, initialUrl });
+  await advanceTime(0);
+}
+
+async function renderBackedUpPhone(initialUrl: string) {
+  const fixture = await createBackupFixture();
+  fixture.stop();
+  await renderRoute(fixture.services, initialUrl);
+  return { ...fixture, remoteBackups: fixture.services.server.getBackups(fixture.backupKey) };
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(500);
+}
+
+async function turnOnSwitch(name: string) {
+  fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+}
+
+async function openProjectDeletion() {
+  await pressButton("Options for Left TPLO");
+  await pressButton("Delete project");
+}
+
+it("uploads only after the surgeon has agreed", async () => {
+  const services = createFakeServices();
+  await seedProject(services);
+  await renderRoute(services, "/settings");
+
+  await turnOnSwitch("Cloud backup");
+  await screen.findByText(/patient details, notes, radiographs and plans/);
+  expect(services.server.requestLog).not.toContain("uploadBackup");
+
+  await pressButton("Turn on");
+  expect(await screen.findByText("1 of 1 project")).toBeOnTheScreen();
+});
+
+it("copies the recovery code", async () => {
+  const { services, backupKey } = await renderBackedUpPhone("/settings");
+
+  await pressButton("Copy code");
+
+  expect(services.clipboard.copiedTexts[0]?.replace(/-/g, "")).toBe(backupKey);
+});
+
+it("restores by a code typed in lower case", async () => {
+  const oldPhone = await createBackupFixture();
+  oldPhone.stop();
+  await renderRoute(createFakeServices(oldPhone.services.server), "/backups/restore");
+
+  fireEvent.changeText(
+    await screen.findByLabelText("Recovery code"),
+    oldPhone.backupKey.toLowerCase(),
+  );
+  await pressButton("Find backups");
+  await pressButton("Restore all");
+
+  expect(await screen.findByText("Restored")).toBeOnTheScreen();
+  expect(screen.getByText(/backs up under its own recovery code/)).toBeOnTheScreen();
+});
+
+it("keeps the backup of a deleted project by default", async () => {
+  const { remoteBackups } = await renderBackedUpPhone("/");
+
+  await openProjectDeletion();
+  await pressButton("Delete");
+
+  await screen.findByText("No projects yet");
+  expect(remoteBackups.size).toBe(1);
+});
+
+it("deletes the backup with its project on request", async () => {
+  const { remoteBackups } = await renderBackedUpPhone("/");
+
+  await openProjectDeletion();
+  await turnOnSwitch("Delete its backup too");
+  await pressButton("Delete");
+
+  expect(remoteBackups.size).toBe(0);
+});
+
+it("reports a backup that was not deleted with its project", async () => {
+  const { services } = await renderBackedUpPhone("/");
+  services.server.fail(503);
+
+  await openProjectDeletion();
+  await turnOnSwitch("Delete its backup too");
+  await pressButton("Delete");
+
+  expect(await screen.findByText(/its backup is still on the server/)).toBeOnTheScreen();
+});
