@@ -13,6 +13,8 @@ export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 export interface Preferences {
   isDisclaimerAccepted: boolean;
   isBackupEnabled: boolean;
+  /** Whether backups continued under a new key, whose code the surgeon has not been shown. */
+  isRecoveryCodeUnseen: boolean;
   isSawSnappingEnabled: boolean;
   /** The radii that circular cuts snap to. Never empty. */
   bladeRadiiMm: readonly number[];
@@ -31,6 +33,7 @@ export type PreferenceName = keyof Preferences;
 const DEFAULT_PREFERENCES: Preferences = {
   isDisclaimerAccepted: false,
   isBackupEnabled: false,
+  isRecoveryCodeUnseen: false,
   isSawSnappingEnabled: false,
   bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
   defaultLineColor: colors.canvas.measurement,
@@ -49,6 +52,7 @@ export function createPreferenceAccessors(
   const stores: { [Name in PreferenceName]: RecordStore<Preferences[Name]> } = {
     isDisclaimerAccepted: createStore(z.boolean()),
     isBackupEnabled: createStore(z.boolean()),
+    isRecoveryCodeUnseen: createStore(z.boolean()),
     isSawSnappingEnabled: createStore(z.boolean()),
     bladeRadiiMm: createStore(z.array(z.number().positive()).min(1).readonly()),
     defaultLineColor: createStore(z.string().regex(/^#[0-9A-F]{6}$/i)),

@@ -112,6 +112,7 @@ export function createBackupManager(
       if (status === "uploading") records.update(projectId, { status: "queued" });
     }
     const hasKey = (await services.secureStore.getItem(SECURE_STORE_ITEM_NAME)) !== null;
+    if (!hasKey && isEnabled()) storage.setPreference("isRecoveryCodeUnseen", true);
     if (hasKey || isEnabled()) await reconcileRecords();
   }
 
@@ -135,9 +136,15 @@ export function createBackupManager(
       }
     },
     async deleteBackup(projectId, backupKey) {
+      // A waiting upload would bring the backup back.
+      const isDeviceKey = backupKey === keyStore.getState().deviceKey;
+      if (isDeviceKey && queue.store.getState().jobs.has(getJobKey("backup", projectId))) {
+        records.update(projectId, { status: "idle" });
+        cancelUpload(projectId);
+      }
       await deleteRemoteBackup(services, projectId, backupKey);
       const record = records.get(projectId);
-      if (record === undefined || backupKey !== keyStore.getState().deviceKey) return;
+      if (record === undefined || !isDeviceKey) return;
       const status = record.status === "ok" ? "idle" : record.status;
       records.update(projectId, { status, lastUploadedAt: null });
     },

@@ -2,6 +2,7 @@ import { backupListSchema, type BackupSummary } from "@kerf/shared";
 
 import type { Services } from "../../services/services";
 import { parseJson } from "../../storage";
+import { runWithTimeout, TimeoutError } from "../../services/runWithTimeout";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 /** A download times out if it is slower than this, about 0.4 Mbit/s. */
@@ -31,18 +32,13 @@ async function sendRequest<Result>(
   request: (signal: AbortSignal) => Promise<Result>,
   { timeoutMs = REQUEST_TIMEOUT_MS, signal }: { timeoutMs?: number; signal?: AbortSignal } = {},
 ): Promise<Result> {
-  const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  const timeout = setTimeout(abortRequest, timeoutMs);
-  signal?.addEventListener("abort", abortRequest);
   try {
-    return await request(controller.signal);
+    return await runWithTimeout(request, timeoutMs, signal);
   } catch (cause) {
     if (!(await networkMonitor.isConnected())) throw new BackupRequestError("offline", { cause });
-    throw new BackupRequestError(controller.signal.aborted ? "timeout" : "unavailable", { cause });
-  } finally {
-    clearTimeout(timeout);
-    signal?.removeEventListener("abort", abortRequest);
+    throw new BackupRequestError(cause instanceof TimeoutError ? "timeout" : "unavailable", {
+      cause,
+    });
   }
 }
 

@@ -7,7 +7,8 @@ import type { UploadHandler } from "../uploadQueue/uploadJob";
 import { hashBackupKey } from "./backupKey";
 import type { BackupFailure, BackupRecord, BackupRecords } from "./backupRecords";
 
-const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+/** Enough for 500 MB at about 1 Mbit/s. A message or a lost connection interrupts it sooner. */
+const UPLOAD_TIMEOUT_MS = 60 * 60_000;
 
 interface HandlerDependencies {
   services: Pick<Services, "archiver" | "fileSystem" | "uploader">;

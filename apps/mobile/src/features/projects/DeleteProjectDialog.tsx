@@ -23,7 +23,11 @@ export function DeleteProjectDialog({
   const { t } = useTranslation();
   const storage = useStorage();
   const deviceKey = useDeviceKey();
-  const hasUpload = useBackupRecords((records) => Boolean(records.get(project.id)?.lastUploadedAt));
+  // An upload whose response was lost is still queued, and may be on the server.
+  const hasUpload = useBackupRecords((records) => {
+    const record = records.get(project.id);
+    return record !== undefined && (record.lastUploadedAt !== null || record.status !== "idle");
+  });
   const [shouldDeleteBackup, setShouldDeleteBackup] = useState(false);
 
   async function deleteProject(): Promise<void> {

@@ -22,6 +22,7 @@ import { UnreadableNotice } from "./UnreadableNotice";
 import { BundleImportNotice } from "../bundle/BundleImportNotice";
 import { useBundleImport } from "../bundle/useBundleImport";
 import { IconButton } from "../../components/ui/IconButton";
+import { NewCodeNotice } from "../backup/NewCodeNotice";
 
 const EMPTY_FILTER: ProjectFilter = { query: "", procedure: null };
 const FLOATING_BUTTON_CLEARANCE_PT = 96;
@@ -98,6 +99,7 @@ export function ProjectListScreen(): ReactElement {
           </>
         }
       />
+      <NewCodeNotice />
       <BundleImportNotice bundleImport={bundleImport} />
       {unreadableProjectIds.length > 0 && (
         <View className="px-5 pt-4">

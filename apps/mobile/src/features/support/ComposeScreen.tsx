@@ -35,7 +35,8 @@ type Transport = SupportRequest["transport"];
 export function ComposeScreen(parameters: ComposeParameters): ReactElement {
   const { t } = useTranslation();
   const { viewCapture } = useServices();
-  const { supportChannel } = useCatalogue();
+  const catalogue = useCatalogue();
+  const supportChannel = useServices().supportChannel ?? catalogue.supportChannel;
   const storage = useStorage();
   const outbox = useSupportOutbox();
   const { requestId, form, hasDraftSaveFailed } = useSupportForm(parameters);
