@@ -51,3 +51,4 @@ export * from "./plan/reorientPlan";
 export * from "./plan/uncutPlan";
 export * from "./registration/landmarkEditor";
 export * from "./registration/registration";
+export * from "./guides";

@@ -73,7 +73,7 @@ export function resizeCircularCut(
   context: EditContext,
   shouldSnap = cut.bladeRadiusMm !== null,
 ): AnnotationEdit<CircularCut> {
-  return reshapeCut(cut, snapRadius(radiusPx, shouldSnap, context), context);
+  return reshapeCircularCut(cut, snapRadius(radiusPx, shouldSnap, context), context);
 }
 
 function snapRadius(
@@ -117,7 +117,7 @@ function computeClosingPoints(arc: Arc): Point[] {
 function fitFragment(
   cut: CircularCut,
   { id, parentId, rotDeg }: Pick<CutFragment, "id" | "parentId" | "rotDeg">,
-): AnnotationEdit<CircularCut> {
+): Required<AnnotationEdit<CircularCut>> {
   const arc = getUncutArc(cut);
   const polygon = [...sampleArc(arc), ...computeClosingPoints(arc)];
   return {
@@ -137,11 +137,11 @@ function fitFragment(
   };
 }
 
-function reshapeCut(
+export function reshapeCircularCut(
   cut: CircularCut,
   changes: Partial<CircularCut>,
   { tree }: PlanContext,
-): AnnotationEdit<CircularCut> {
+): Required<AnnotationEdit<CircularCut>> {
   return fitFragment({ ...cut, ...changes }, getFragmentOfCut(tree, cut.id));
 }
 
@@ -170,16 +170,20 @@ function moveHandle(
   const targetDeg = computeDirectionDeg(cut.points[0], uncutTarget);
   switch (handleId) {
     case "centre":
-      return reshapeCut(cut, { points: [uncutTarget] }, context);
+      return reshapeCircularCut(cut, { points: [uncutTarget] }, context);
     case "radius":
       return resizeCircularCut(cut, computeDistance(cut.points[0], uncutTarget), context);
     case "arcStart": {
       const endDeg = cut.arcStartDeg + cut.arcSweepDeg;
       const arcSweepDeg = clampSweepDeg(endDeg - targetDeg);
-      return reshapeCut(cut, { arcStartDeg: endDeg - arcSweepDeg, arcSweepDeg }, context);
+      return reshapeCircularCut(cut, { arcStartDeg: endDeg - arcSweepDeg, arcSweepDeg }, context);
     }
     case "arcEnd":
-      return reshapeCut(cut, { arcSweepDeg: clampSweepDeg(targetDeg - cut.arcStartDeg) }, context);
+      return reshapeCircularCut(
+        cut,
+        { arcSweepDeg: clampSweepDeg(targetDeg - cut.arcStartDeg) },
+        context,
+      );
     default: {
       const handlePoint = computeArcPoint(getPlannedArcs(cut, context).rotated, 0.5);
       return rotateSegment(cut, handlePoint, target, context);
@@ -292,6 +296,6 @@ export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
 
   applyScale(cut, context) {
     if (cut.bladeRadiusMm === null || context.mmPerPx === null) return { annotation: cut };
-    return reshapeCut(cut, { radiusPx: cut.bladeRadiusMm / context.mmPerPx }, context);
+    return reshapeCircularCut(cut, { radiusPx: cut.bladeRadiusMm / context.mmPerPx }, context);
   },
 };

@@ -9,6 +9,7 @@ import type { CutFragment } from "../plan/planSchema";
 import type { AnchoredPoint } from "../plan/pointSchema";
 
 export interface PlanContext {
+  annotations: readonly Annotation[];
   tree: FragmentTree;
   mmPerPx: number | null;
   imageSize: ImageSize;
@@ -51,7 +52,15 @@ export type MeasurementName =
   | "gap"
   | "rotation"
   | "displacement"
-  | "chord";
+  | "chord"
+  | "tpa"
+  | "plannedTpa"
+  | "d1"
+  | "d2"
+  | "d3"
+  | "insertionToCut"
+  | "proximalCut"
+  | "distalCut";
 
 export interface Measurement extends Quantity {
   name: MeasurementName;
@@ -68,6 +77,8 @@ export type FindOwner = (point: AnchoredPoint) => string | null;
 export interface AnnotationDefinition<Kind extends Annotation> {
   /** By default "shape". */
   initialHandleMode?: HandleMode;
+  /** The annotations that this one is derived from. Deleting one of them deletes it too. */
+  getReferencedIds?(annotation: Kind): string[];
   /** The fragments whose movement changes this annotation's graphics. */
   getFragmentIds(annotation: Kind, tree: FragmentTree): (string | null)[];
   getMeasurements(annotation: Kind, context: PlanContext): Measurement[];

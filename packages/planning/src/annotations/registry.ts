@@ -12,6 +12,9 @@ import { implantDefinition } from "./implant";
 import { lineDefinition } from "./line";
 import { lineAngleDefinition } from "./lineAngle";
 import { wedgeCutDefinition } from "./wedgeCut";
+import { ctwoGuideDefinition } from "./ctwoGuide";
+import { tpaDefinition } from "./tpa";
+import { tploGuideDefinition } from "./tploGuide";
 
 const DEFINITIONS: { [Kind in AnnotationKind]: AnnotationDefinition<AnnotationOfKind<Kind>> } = {
   line: lineDefinition,
@@ -23,6 +26,9 @@ const DEFINITIONS: { [Kind in AnnotationKind]: AnnotationDefinition<AnnotationOf
   wedgeCut: wedgeCutDefinition,
   circularCut: circularCutDefinition,
   implant: implantDefinition,
+  tpa: tpaDefinition,
+  tploGuide: tploGuideDefinition,
+  ctwoGuide: ctwoGuideDefinition,
 };
 
 export function getDefinition(annotation: Annotation): AnnotationDefinition<Annotation> {
@@ -31,6 +37,7 @@ export function getDefinition(annotation: Annotation): AnnotationDefinition<Anno
 
 export function createPlanContext(plan: Plan): PlanContext {
   return {
+    annotations: plan.annotations,
     tree: getFragmentTree(plan.fragments),
     mmPerPx: plan.image.mmPerPx,
     imageSize: plan.image,

@@ -46,7 +46,8 @@ export function createWedgeCut(
   );
 }
 
-function createOrientedWedgeCut(
+/** `points` are the apex, the proximal arm's end and the distal arm's end, in planned positions. */
+export function createOrientedWedgeCut(
   points: WedgeCut["points"],
   { base, tree, fragmentId }: CreationContext,
 ): AnnotationEdit<WedgeCut> | null {

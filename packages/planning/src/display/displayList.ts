@@ -18,7 +18,11 @@ export function buildDisplayList(plan: Plan): DisplayItem[] {
 function buildDisplayItem(annotation: Annotation, context: PlanContext): DisplayItem {
   const definition = getDefinition(annotation);
   const matrices = definition.getFragmentIds(annotation, context.tree).map(context.tree.getMatrix);
-  return cacheDisplayItem(annotation, [context.mmPerPx, ...matrices], () => {
+  const references =
+    definition
+      .getReferencedIds?.(annotation)
+      .map((id) => context.annotations.find((other) => other.id === id)) ?? [];
+  return cacheDisplayItem(annotation, [context.mmPerPx, ...matrices, ...references], () => {
     const graphics = definition.getGraphics(annotation, context);
     return {
       id: annotation.id,

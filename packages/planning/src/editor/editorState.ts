@@ -18,6 +18,9 @@ export interface EditorEnvironment {
   bladeRadiiMm: readonly number[];
   /** Whether a new circular cut snaps to `bladeRadiiMm`. */
   isSawSnappingEnabled: boolean;
+  defaultTargetTpaDeg: number;
+  /** For this patient; see `getMinTuberosityWidthMm`. */
+  minTuberosityWidthMm: number;
 }
 
 export interface Selection {
@@ -64,6 +67,8 @@ export interface EditorState {
   drawing: Drawing | null;
   gesture: Gesture | null;
   selection: Selection | null;
+  /** Set while `plan.guide` is on screen. `isRejected`: the last landmark made nothing. */
+  openGuide: { isRejected: boolean } | null;
 }
 
 export function createEditorState(plan: Plan): EditorState {
@@ -73,6 +78,7 @@ export function createEditorState(plan: Plan): EditorState {
     drawing: null,
     gesture: null,
     selection: null,
+    openGuide: null,
   };
 }
 

@@ -14,6 +14,7 @@ import {
   type EditorEnvironment,
   type EditorState,
 } from "./editorState";
+import { solveGuides } from "../guides/solveGuides";
 
 export type CreateEdit = (annotation: Annotation, context: EditContext) => AnnotationEdit;
 
@@ -35,7 +36,10 @@ export function computeEditedPlan(
   if (isUnchanged) return null;
 
   const updatedAt = environment.getTimestamp();
-  return applyAnnotationEdit(plan, { annotation: { ...annotation, updatedAt }, fragment });
+  return solveGuides(
+    plan,
+    applyAnnotationEdit(plan, { annotation: { ...annotation, updatedAt }, fragment }),
+  );
 }
 
 export function editSelection(

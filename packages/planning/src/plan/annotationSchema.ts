@@ -96,6 +96,36 @@ const implantAnnotationSchema = baseSchema.extend({
   ),
 });
 
+const tpaSchema = baseSchema.extend({
+  kind: z.literal("tpa"),
+  /** The cranial and caudal margins of the plateau, the eminence and the centre of the talus. */
+  points: z.tuple([
+    anchoredPointSchema,
+    anchoredPointSchema,
+    anchoredPointSchema,
+    anchoredPointSchema,
+  ]),
+});
+
+/** Ties a TPA to the cut that is solved to correct it. Its points are in uncut-image pixels. */
+const tibialGuideSchema = baseSchema.extend({
+  tpaId: z.uuid(),
+  cutId: z.uuid(),
+  /** May name a plate that has been deleted. */
+  plateId: z.uuid().nullable(),
+  targetTpaDeg: z.number(),
+  /** The patellar tendon insertion, then a point on the crest (TPLO) or the cranial cortex (CTWO). */
+  points: z.tuple([pointSchema, pointSchema]),
+});
+
+const tploGuideSchema = tibialGuideSchema.extend({
+  kind: z.literal("tploGuide"),
+  /** Where the cut leaves the bone: cranial, then caudal. */
+  exits: z.tuple([pointSchema, pointSchema]).nullable(),
+});
+
+const ctwoGuideSchema = tibialGuideSchema.extend({ kind: z.literal("ctwoGuide") });
+
 export const annotationSchema = z.discriminatedUnion("kind", [
   lineSchema,
   circleSchema,
@@ -106,6 +136,9 @@ export const annotationSchema = z.discriminatedUnion("kind", [
   wedgeCutSchema,
   circularCutSchema,
   implantAnnotationSchema,
+  tpaSchema,
+  tploGuideSchema,
+  ctwoGuideSchema,
 ]);
 
 export type AnnotationBase = z.infer<typeof baseSchema>;

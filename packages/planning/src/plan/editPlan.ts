@@ -40,7 +40,11 @@ export function applyAnnotationEdit(plan: Plan, { annotation, fragment }: Annota
 
 /** Deleting a cut restores its bone, and hands its child cuts and measurements to its parent. */
 export function deleteAnnotation(plan: Plan, annotationId: string): Plan {
-  const annotations = plan.annotations.filter((annotation) => annotation.id !== annotationId);
+  const annotations = plan.annotations.filter(
+    (annotation) =>
+      annotation.id !== annotationId &&
+      !getDefinition(annotation).getReferencedIds?.(annotation).includes(annotationId),
+  );
   const deletedFragment = getFragmentTree(plan.fragments).findFragmentOfCut(annotationId);
   if (deletedFragment === undefined) return { ...plan, annotations };
 

@@ -1,7 +1,8 @@
 import { getDefinition } from "../annotations/registry";
 import { getFragmentTree } from "../fragments/fragmentTree";
-import { isCut } from "./annotationSchema";
+import { isCut, type Annotation } from "./annotationSchema";
 import type { Plan } from "./planSchema";
+import { findAnnotationOfKind } from "../annotations/references";
 
 /** Checks what `planSchema` cannot: that the references in a plan from outside the app resolve. */
 export function isPlanConsistent(plan: Plan): boolean {
@@ -10,7 +11,11 @@ export function isPlanConsistent(plan: Plan): boolean {
   const tree = getFragmentTree(fragments);
   const hasFragmentForEachCut =
     cutIds.size === fragments.length && [...cutIds].every((id) => tree.findFragmentOfCut(id));
-  if (!hasFragmentForEachCut) return false;
+  if (
+    !hasFragmentForEachCut ||
+    !annotations.every((annotation) => hasGuideReferences(plan, annotation))
+  )
+    return false;
 
   const rootedIds = findRootedFragmentIds(plan);
   return (
@@ -22,6 +27,15 @@ export function isPlanConsistent(plan: Plan): boolean {
           .getFragmentIds(annotation, tree)
           .every((id) => rootedIds.has(id)),
     )
+  );
+}
+
+function hasGuideReferences(plan: Plan, annotation: Annotation): boolean {
+  if (annotation.kind !== "tploGuide" && annotation.kind !== "ctwoGuide") return true;
+  const cutKind = annotation.kind === "tploGuide" ? "circularCut" : "wedgeCut";
+  return Boolean(
+    findAnnotationOfKind(plan, annotation.tpaId, "tpa") &&
+    findAnnotationOfKind(plan, annotation.cutId, cutKind),
   );
 }
 

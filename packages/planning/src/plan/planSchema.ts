@@ -4,6 +4,7 @@ import { limbTemplateSchema } from "../limbTemplate/limbTemplateSchema";
 import { annotationSchema } from "./annotationSchema";
 import { planImageSchema, type PlanImage } from "./imageSchema";
 import { pointSchema } from "./pointSchema";
+import { guideProgressSchema } from "../guides/guideSchema";
 
 const cutFragmentSchema = z.object({
   id: z.uuid(),
@@ -31,6 +32,7 @@ export const planSchema = z.object({
   fragments: z.array(cutFragmentSchema),
   /** A planning aid that no export draws. */
   limbTemplate: limbTemplateSchema.optional(),
+  guide: guideProgressSchema.optional(),
 });
 
 export type CutFragment = z.infer<typeof cutFragmentSchema>;

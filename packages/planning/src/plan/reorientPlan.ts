@@ -32,6 +32,9 @@ export function reorientPlan(plan: Plan, reorientation: Reorientation): Plan {
   const matrix = computeReorientationMatrix(plan.image, image);
   return {
     ...plan,
+    ...(plan.guide && {
+      guide: { ...plan.guide, points: transformPoints(matrix, plan.guide.points) },
+    }),
     image: { ...image, ...transformCalibration(image, matrix) },
     annotations: plan.annotations.map((annotation) =>
       getDefinition(annotation).transform(annotation, matrix),

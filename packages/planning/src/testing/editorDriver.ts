@@ -6,7 +6,7 @@ import {
   type EditorEnvironment,
   type EditorState,
 } from "../editor/editorState";
-import { reduceEditor, type EditorAction } from "../editor/reduceEditor";
+import { reducePlanner, type PlannerAction } from "../guides/reducePlanner";
 import type { DrawingTool } from "../editor/tools";
 import { formatQuantity } from "../format/quantity";
 import type { Point } from "../geometry/point";
@@ -38,8 +38,8 @@ export class EditorDriver {
     return annotation;
   }
 
-  dispatch(action: EditorAction): this {
-    this.state = reduceEditor(this.state, action, this.environment);
+  dispatch(action: PlannerAction): this {
+    this.state = reducePlanner(this.state, action, this.environment);
     return this;
   }
 

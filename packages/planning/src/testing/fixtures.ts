@@ -50,6 +50,8 @@ export function createTestEnvironment(
     colors: { measurement: "#00FFFF", cut: "#FFCC00", implant: "#008080" },
     bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
     isSawSnappingEnabled: false,
+    defaultTargetTpaDeg: 5,
+    minTuberosityWidthMm: 10,
     ...overrides,
   };
 }

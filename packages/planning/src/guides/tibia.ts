@@ -1,0 +1,60 @@
+import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
+import type { CtwoGuide } from "../annotations/ctwoGuide";
+import { findAnnotationOfKind, getAnnotationOfKind } from "../annotations/references";
+import { anchorTpaPoints, convertToLandmarks, type Tpa } from "../annotations/tpa";
+import type { TploGuide } from "../annotations/tploGuide";
+import { resetFragmentMotion } from "../fragments/fragmentMotion";
+import { convertToUncutPoint, getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
+import type { Plan } from "../plan/planSchema";
+import { correctReversedLandmarks, type TibialLandmarks } from "../procedures/tibialPlateauAngle";
+
+export type TibialGuide = TploGuide | CtwoGuide;
+
+export const MIN_TARGET_TPA_DEG = 0;
+export const MAX_TARGET_TPA_DEG = 15;
+export const EXCESSIVE_TPA_DEG = 35;
+
+/** Returns the plan's latest TPA. */
+export function findTpa(plan: Plan): Tpa | undefined {
+  return plan.annotations.findLast((annotation) => annotation.kind === "tpa");
+}
+
+export function findTploGuide(plan: Plan): TploGuide | undefined {
+  return plan.annotations.findLast((annotation) => annotation.kind === "tploGuide");
+}
+
+export function findCtwoGuide(plan: Plan): CtwoGuide | undefined {
+  return plan.annotations.findLast((annotation) => annotation.kind === "ctwoGuide");
+}
+
+/** Returns the landmarks in the cut's own pixels, after every other cut but before this one moves. */
+export function getLandmarksBeforeCut(plan: Plan, { tpaId, cutId }: TibialGuide): TibialLandmarks {
+  const tree = getFragmentTree(
+    plan.fragments.map((fragment) =>
+      fragment.cutId === cutId ? resetFragmentMotion(fragment) : fragment,
+    ),
+  );
+  const { parentId } = getFragmentOfCut(tree, cutId);
+  const points = resolvePoints(tree, getAnnotationOfKind(plan, tpaId, "tpa").points);
+  return convertToLandmarks(
+    mapPoints(points, (point) => convertToUncutPoint(tree, parentId, point)),
+  );
+}
+
+/** Returns the TPA with its landmarks in the right order, or null unless they are reversed on a preop image. */
+export function swapReversedLandmarks(plan: Plan, tpaId: string): Tpa | null {
+  const tpa = findAnnotationOfKind(plan, tpaId, "tpa");
+  const landmarks =
+    tpa && plan.image.phase === "preop" && correctReversedLandmarks(convertToLandmarks(tpa.points));
+  if (!landmarks) return null;
+  const { cranialPlateau, caudalPlateau, intercondylarEminence, talusCentre } = landmarks;
+  // The corrected landmarks are the TPA's own point objects, so each keeps its bone.
+  const findPoint = (landmark: unknown) =>
+    tpa.points.find((point) => point === landmark) ?? tpa.points[0];
+  const points = mapPoints(
+    [cranialPlateau, caudalPlateau, intercondylarEminence, talusCentre] as const,
+    findPoint,
+  );
+  const tree = getFragmentTree(plan.fragments);
+  return { ...tpa, points: anchorTpaPoints(tree, resolvePoints(tree, points)) };
+}

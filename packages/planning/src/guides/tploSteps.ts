@@ -1,0 +1,138 @@
+import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
+import { createCircularCut } from "../annotations/circularCut";
+import { convertToCutPoint, getAnnotationOfKind } from "../annotations/references";
+import { createPlanContext } from "../annotations/registry";
+import { getSaw, projectOntoSaw, type TploGuide } from "../annotations/tploGuide";
+import type { EditorEnvironment } from "../editor/editorState";
+import {
+  computeDirectionDeg,
+  computeDistance,
+  computePolarPoint,
+  type Point,
+} from "../geometry/point";
+import { applyAnnotationEdit } from "../plan/editPlan";
+import type { Plan } from "../plan/planSchema";
+import { findSafePoint } from "../procedures/tplo";
+import type { GuideProgress } from "./guideSchema";
+import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
+import { solveTplo } from "./solveGuides";
+import { findTploGuide } from "./tibia";
+import { plateauStep } from "./tpaSteps";
+
+const TUBEROSITY_MARGIN_MM = 2;
+
+/** Returns the largest blade that leaves the margin, or else the one that leaves the most tuberosity. */
+function chooseBladeRadiusPx(
+  centre: Point,
+  [tendonInsertion, crestPoint]: TploGuide["points"],
+  mmPerPx: number,
+  environment: EditorEnvironment,
+): number {
+  const radiiPx = environment.bladeRadiiMm.map((radiusMm) => radiusMm / mmPerPx);
+  const fittingRadiiPx = radiiPx.filter((radiusPx) => {
+    const safePoint = findSafePoint({ centre, radiusPx }, tendonInsertion, crestPoint);
+    const widthMm = safePoint ? computeDistance(tendonInsertion, safePoint) * mmPerPx : 0;
+    return widthMm >= environment.minTuberosityWidthMm + TUBEROSITY_MARGIN_MM;
+  });
+  return fittingRadiiPx.length > 0 ? Math.max(...fittingRadiiPx) : Math.min(...radiiPx);
+}
+
+function createTplo(
+  plan: Plan,
+  progress: GuideProgress,
+  environment: EditorEnvironment,
+): Plan | null {
+  const { mmPerPx } = plan.image;
+  if (mmPerPx === null) return null;
+  const tpa = getAnnotationOfKind(plan, progress.annotationId, "tpa");
+  const cutContext = createGuideContext(plan, "cut", environment);
+  const [, , eminence, talus] = resolvePoints(cutContext.tree, tpa.points);
+  const crest: TploGuide["points"] = [getPoint(progress, 0), getPoint(progress, 1)];
+  const radiusPx = chooseBladeRadiusPx(eminence, crest, mmPerPx, environment);
+  const rimPoint = computePolarPoint(eminence, radiusPx, computeDirectionDeg(eminence, talus));
+  const cutPlan = applyAnnotationEdit(plan, createCircularCut(eminence, rimPoint, cutContext));
+
+  const context = createGuideContext(cutPlan, "measurement", environment);
+  const cutId = cutContext.base.id;
+  const guide: TploGuide = {
+    ...context.base,
+    kind: "tploGuide",
+    tpaId: tpa.id,
+    cutId,
+    plateId: null,
+    targetTpaDeg: environment.defaultTargetTpaDeg,
+    points: mapPoints(crest, (point) => convertToCutPoint(context, cutId, point)),
+    exits: null,
+  };
+  return solveTplo(applyAnnotationEdit(cutPlan, { annotation: guide }), guide);
+}
+
+/** Puts `exits`, in uncut-image pixels, on the cut, which confirms them. */
+function setExits(plan: Plan, guide: TploGuide, exits: TploGuide["exits"]): Plan {
+  const saw = getSaw(guide, createPlanContext(plan));
+  const annotation = {
+    ...guide,
+    exits: exits && mapPoints(exits, (exit) => projectOntoSaw(saw, exit)),
+  };
+  return applyAnnotationEdit(plan, { annotation });
+}
+
+/** Confirms the exits where their handles are now, after the cut has moved. */
+export function confirmTploExits(plan: Plan, guide: TploGuide): Plan {
+  return setExits(plan, guide, guide.exits);
+}
+
+function listEditables(
+  getEditable: (guide: TploGuide) => ReturnType<GuideStep["listEditables"]>,
+): GuideStep["listEditables"] {
+  return (plan) => {
+    const guide = findTploGuide(plan);
+    return guide ? getEditable(guide) : [];
+  };
+}
+
+export const TPLO_STEPS: readonly GuideStep[] = [
+  plateauStep,
+  {
+    name: "tuberosity",
+    request: {
+      listLandmarks: () => ["tendonInsertion", "crestPoint"],
+      isFulfilled: (plan) => findTploGuide(plan) !== undefined,
+      applyPoints: createTplo,
+      shouldAdvance: () => true,
+    },
+    listEditables: listEditables(({ id }) => [{ annotationId: id, handleIds: ["0", "1"] }]),
+  },
+  {
+    name: "blade",
+    listEditables: listEditables(({ cutId }) => [
+      { annotationId: cutId, handleIds: ["centre", "radius"] },
+    ]),
+  },
+  {
+    name: "exits",
+    request: {
+      listLandmarks: () => ["cranialExit", "caudalExit"],
+      isOptional: true,
+      isFulfilled: (plan) => Boolean(findTploGuide(plan)?.exits),
+      applyPoints(plan, progress) {
+        const guide = findTploGuide(plan);
+        if (guide === undefined) return null;
+        const convertPoint = (index: number) =>
+          convertToCutPoint(createPlanContext(plan), guide.cutId, getPoint(progress, index));
+        return setExits(plan, guide, [convertPoint(0), convertPoint(1)]);
+      },
+      shouldAdvance: () => true,
+    },
+    listEditables: listEditables(({ id }) => [{ annotationId: id, handleIds: ["2", "3"] }]),
+  },
+  {
+    name: "rotation",
+    listEditables: listEditables(({ cutId }) => [{ annotationId: cutId, handleIds: ["rotation"] }]),
+  },
+  {
+    name: "plate",
+    listEditables: listEditables(({ plateId }) => (plateId ? [{ annotationId: plateId }] : [])),
+  },
+  { name: "review", listEditables: () => [] },
+];
