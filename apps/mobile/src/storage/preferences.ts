@@ -1,4 +1,4 @@
-import { DEFAULT_BLADE_RADII_MM, phaseSchema } from "@kerf/planning";
+import { DEFAULT_BLADE_RADII_MM, MAX_TARGET_TPA_DEG, MIN_TARGET_TPA_DEG, phaseSchema } from "@kerf/planning";
 import { z } from "zod";
 
 import type { KeyValueStore } from "../services/keyValueStore";
@@ -18,6 +18,8 @@ export interface Preferences {
   isSawSnappingEnabled: boolean;
   /** The radii that circular cuts snap to. Never empty. */
   bladeRadiiMm: readonly number[];
+  /** The TPA that a new TPLO or CTWO plan is solved for. */
+  defaultTargetTpaDeg: number;
   /** The hex colour of new measurements. */
   defaultLineColor: string;
   /** The destination of a photo, kept because Android can destroy the activity during a capture. */
@@ -36,6 +38,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   isRecoveryCodeUnseen: false,
   isSawSnappingEnabled: false,
   bladeRadiiMm: DEFAULT_BLADE_RADII_MM,
+  defaultTargetTpaDeg: 5,
   defaultLineColor: colors.canvas.measurement,
   pendingCapture: null,
   recentImplantIds: [],
@@ -55,6 +58,7 @@ export function createPreferenceAccessors(
     isRecoveryCodeUnseen: createStore(z.boolean()),
     isSawSnappingEnabled: createStore(z.boolean()),
     bladeRadiiMm: createStore(z.array(z.number().positive()).min(1).readonly()),
+    defaultTargetTpaDeg: createStore(z.number().min(MIN_TARGET_TPA_DEG).max(MAX_TARGET_TPA_DEG)),
     defaultLineColor: createStore(z.string().regex(/^#[0-9A-F]{6}$/i)),
     pendingCapture: createStore(pendingCaptureSchema.nullable()),
     recentImplantIds: createStore(z.array(z.string()).readonly()),

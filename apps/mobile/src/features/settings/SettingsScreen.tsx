@@ -8,6 +8,7 @@ import { BackupSection } from "../backup/BackupSection";
 import { AboutSection } from "./AboutSection";
 import { CatalogueSection } from "./CatalogueSection";
 import { DisclaimerSection } from "./DisclaimerSection";
+import { GuideSection } from "./GuideSection";
 import { MeasurementSection } from "./MeasurementSection";
 import { SawSection } from "./SawSection";
 
@@ -19,7 +20,8 @@ export function SettingsScreen(): ReactElement {
       <ScrollView contentContainerClassName="gap-3 px-5 pb-6 pt-2">
         <BackupSection />
         <MeasurementSection />
-        <SawSection />
+        <GuideSection />
+<SawSection />
         <CatalogueSection />
         <DisclaimerSection />
         <AboutSection />
