@@ -11,6 +11,8 @@ import { DRAWING_TOOLS, type DrawingTool } from "../editor/tools";
 import type { Plan } from "../plan/planSchema";
 import { EditorDriver } from "./editorDriver";
 import { TEST_PLATE } from "./fixtures";
+import { getGuidePrompt } from "../guides/guideRegistry";
+import type { GuideName } from "../guides/guideSchema";
 
 /** One thing that a surgeon does in the planner. It makes at most one undo step. */
 export type EditorStep = (editor: EditorDriver) => unknown;
@@ -36,6 +38,22 @@ const drawStep = fc
     if (pointCount === Infinity) return editor.selectTool(tool).drag(start, ...path);
     return editor.draw(tool, start, ...path.slice(0, pointCount - 1));
   });
+
+/** Opens a guide and places its landmarks anywhere, so most of them are clinical nonsense. */
+const guideSteps = fc
+  .tuple(
+    fc.constantFrom<GuideName>("tplo", "ctwo"),
+    fc.array(position, { minLength: 8, maxLength: 8 }),
+  )
+  .map(([name, positions]): EditorStep[] => [
+    (editor) => editor.dispatch({ type: "openGuide", name }),
+    ...positions.flatMap((landmark): EditorStep[] => [
+      (editor) => editor.tap(landmark),
+      (editor) =>
+        getGuidePrompt(editor.plan) ?? editor.dispatch({ type: "stepGuide", direction: 1 }),
+    ]),
+    (editor) => editor.dispatch({ type: "leaveGuide" }),
+  ]);
 
 const placeImplantStep = position.map(
   ([x, y]): EditorStep =>
@@ -117,7 +135,12 @@ const editorStep: fc.Arbitrary<EditorStep> = fc.oneof(
   },
 );
 
-export const editorSteps = fc.array(editorStep, { minLength: 5, maxLength: 30, size: "max" });
+export const editorSteps = fc
+  .tuple(
+    fc.oneof(fc.constant([]), guideSteps),
+    fc.array(editorStep, { minLength: 5, maxLength: 30, size: "max" }),
+  )
+  .map((stepLists) => stepLists.flat());
 
 export function runEditorSteps(steps: readonly EditorStep[]): EditorDriver {
   const editor = new EditorDriver();
