@@ -1,4 +1,9 @@
-import { DEFAULT_BLADE_RADII_MM, MAX_TARGET_TPA_DEG, MIN_TARGET_TPA_DEG, phaseSchema } from "@kerf/planning";
+import {
+  DEFAULT_BLADE_RADII_MM,
+  MAX_TARGET_TPA_DEG,
+  MIN_TARGET_TPA_DEG,
+  phaseSchema,
+} from "@kerf/planning";
 import { z } from "zod";
 
 import type { KeyValueStore } from "../services/keyValueStore";

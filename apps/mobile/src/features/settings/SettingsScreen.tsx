@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
         <BackupSection />
         <MeasurementSection />
         <GuideSection />
-<SawSection />
+        <SawSection />
         <CatalogueSection />
         <DisclaimerSection />
         <AboutSection />
