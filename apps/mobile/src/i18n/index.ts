@@ -9,6 +9,7 @@ import canvas from "./en/canvas.json";
 import common from "./en/common.json";
 import compare from "./en/compare.json";
 import exportTranslations from "./en/export.json";
+import guides from "./en/guides.json";
 import image from "./en/image.json";
 import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
@@ -32,6 +33,7 @@ const translation = {
   common,
   compare,
   export: exportTranslations,
+  guides,
   image,
   imageImport,
   implants,

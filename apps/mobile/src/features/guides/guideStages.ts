@@ -1,0 +1,41 @@
+import type { GuideName, GuideProgress } from "@kerf/planning";
+
+import type guides from "../../i18n/en/guides.json";
+
+type StageName = keyof typeof guides.stage;
+
+/** A stage is what the surgeon counts as a step. The review follows the last one. */
+const GUIDE_STAGES: Record<GuideName, readonly { name: StageName; stepNames: string[] }[]> = {
+  tpa: [{ name: "landmarks", stepNames: ["plateau"] }],
+  tplo: [
+    { name: "landmarks", stepNames: ["plateau", "tuberosity"] },
+    { name: "blade", stepNames: ["blade", "exits"] },
+    { name: "rotation", stepNames: ["rotation"] },
+    { name: "plate", stepNames: ["plate"] },
+  ],
+  ctwo: [
+    { name: "landmarks", stepNames: ["plateau"] },
+    { name: "cut", stepNames: ["cut"] },
+    { name: "closure", stepNames: ["closure"] },
+    { name: "plate", stepNames: ["plate"] },
+  ],
+};
+
+export interface GuideStage {
+  name: StageName;
+  /** The review has the index of the last stage. */
+  index: number;
+  count: number;
+  isFirstStep: boolean;
+}
+
+export function getGuideStage({ name, stepName }: GuideProgress): GuideStage {
+  const stages = GUIDE_STAGES[name];
+  const stage = stages.find(({ stepNames }) => stepNames.includes(stepName));
+  return {
+    name: stage?.name ?? "review",
+    index: stage ? stages.indexOf(stage) : stages.length - 1,
+    count: stages.length,
+    isFirstStep: stages[0]?.stepNames[0] === stepName,
+  };
+}
