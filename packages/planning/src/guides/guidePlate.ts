@@ -39,6 +39,7 @@ export type PlateWarning = "holeOnCut" | "holeNearJoint" | "fewHolesInSegment";
 const CRANIAL_OFFSET_FRACTION = 0.25;
 /** The plate crosses a wedge this far from its apex towards the cranial cortex. */
 const WEDGE_CROSSING_FRACTION = 0.4;
+const HEAD_CLEARANCE_MM = 1.5;
 const MIN_CUT_CLEARANCE_MM = 0.5;
 const MIN_JOINT_CLEARANCE_MM = 2;
 const MIN_SEGMENT_HOLE_COUNT = 3;
@@ -49,18 +50,22 @@ function getPlannedLandmarks(plan: Plan, { tpaId }: TibialGuide): TibialLandmark
   );
 }
 
-/** Returns the middle of the longest gap between holes, on the shaft's line, in catalogue mm. */
-function findNeckPoint({ holeCentres }: Implant): Point {
+/** Returns the point of the shaft's line just distal to the head's holes, in catalogue mm. */
+function findNeckPoint({ holeCentres, holeDiametersMm }: Implant): Point {
   const holes = [...holeCentres].sort((first, second) => first.y - second.y);
-  const gaps = holes
-    .slice(1)
-    .map((hole, index) => ({
-      x: hole.x,
-      y: hole.y,
-      lengthMm: hole.y - (holes[index]?.y ?? hole.y),
-    }));
+  const gaps = holes.slice(1).map((hole, index) => ({
+    x: hole.x,
+    y: hole.y,
+    lengthMm: hole.y - (holes[index]?.y ?? hole.y),
+  }));
   const [longest] = gaps.sort((first, second) => second.lengthMm - first.lengthMm);
-  return longest ? { x: longest.x, y: longest.y - longest.lengthMm / 2 } : { x: 0, y: 0 };
+  if (longest === undefined) return { x: 0, y: 0 };
+  // The head sits low in the segment, which keeps its screws away from the joint.
+  const offsetMm = Math.min(
+    longest.lengthMm / 2,
+    Math.max(...holeDiametersMm) / 2 + HEAD_CLEARANCE_MM,
+  );
+  return { x: longest.x, y: longest.y - longest.lengthMm + offsetMm };
 }
 
 /** Returns the planned position at which the plate's neck should cross the cut. */
