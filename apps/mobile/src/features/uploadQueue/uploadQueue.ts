@@ -17,7 +17,7 @@ const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const OFFLINE_POLL_INTERVAL_MS = 30_000;
 
 export interface UploadQueueState {
-  /** By `getJobKey`. */
+  /** By `getJobKey`. It changes in place, so that queueing a job costs the same with any number waiting. */
   jobs: ReadonlyMap<string, UploadJob>;
   sendingKey: string | null;
   isConnected: boolean;
@@ -76,8 +76,9 @@ export function createUploadQueue({
     const record = records.read(key);
     return record.status === "ready" ? [[key, record.value] as const] : [];
   });
+  const jobs = new Map(storedJobs);
   const store = createStore<UploadQueueState>(() => ({
-    jobs: new Map(storedJobs),
+    jobs,
     sendingKey: null,
     isConnected: true,
   }));
@@ -90,7 +91,6 @@ export function createUploadQueue({
 
   /** Memory comes first, so that a full disk cannot make the queue repeat a finished attempt. */
   function setJob(key: string, job: UploadJob | null): void {
-    const jobs = new Map(store.getState().jobs);
     if (job === null) jobs.delete(key);
     else jobs.set(key, job);
     store.setState({ jobs });
@@ -99,7 +99,7 @@ export function createUploadQueue({
   }
 
   function listScheduledJobs(): (UploadJob & { nextAttemptAtMs: number })[] {
-    return [...store.getState().jobs.values()].filter(
+    return [...jobs.values()].filter(
       (job): job is UploadJob & { nextAttemptAtMs: number } =>
         job.nextAttemptAtMs !== null && handlers.has(job.kind),
     );
@@ -135,7 +135,7 @@ export function createUploadQueue({
     store.setState({ sendingKey: null });
 
     // The job was cancelled or enqueued again meanwhile, or the connection was lost: no retry is used.
-    if (store.getState().jobs.get(key) !== job || wasInterrupted) return;
+    if (jobs.get(key) !== job || wasInterrupted) return;
     if (failure === null) return setJob(key, null);
     const delayMs = RETRY_DELAYS_MS[job.failedAttemptCount];
     setJob(key, {
@@ -187,7 +187,6 @@ export function createUploadQueue({
     if (!isConnected) interruptAttempt();
     if (!hasReconnected) return;
     // Only memory changes: after a restart the stored time applies again.
-    const jobs = new Map(store.getState().jobs);
     for (const [key, job] of jobs) {
       const isBackingOff = job.failedAttemptCount > 0 && job.nextAttemptAtMs !== null;
       if (isBackingOff && key !== store.getState().sendingKey)
@@ -218,14 +217,14 @@ export function createUploadQueue({
         lastFailure: null,
       });
       // A large backup must not delay a message.
-      const { jobs, sendingKey } = store.getState();
+      const { sendingKey } = store.getState();
       if (kind === "support" && jobs.get(sendingKey ?? "")?.kind === "backup") interruptAttempt();
       processJobs();
     },
     cancel(kind, subjectId) {
       const key = getJobKey(kind, subjectId);
       if (store.getState().sendingKey === key) interruptAttempt();
-      if (store.getState().jobs.has(key)) setJob(key, null);
+      if (jobs.has(key)) setJob(key, null);
     },
     start() {
       isRunning = true;
