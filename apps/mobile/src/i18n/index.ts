@@ -13,6 +13,7 @@ import guides from "./en/guides.json";
 import image from "./en/image.json";
 import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
+import keyFigures from "./en/keyFigures.json";
 import limbTemplate from "./en/limbTemplate.json";
 import planner from "./en/planner.json";
 import projects from "./en/projects.json";
@@ -37,6 +38,7 @@ const translation = {
   image,
   imageImport,
   implants,
+  keyFigures,
   limbTemplate,
   planner,
   projects,
