@@ -34,6 +34,8 @@ export const indexEntrySchema = z.object({
   imageCount: z.int().min(0),
   hasPostopImage: z.boolean(),
   hasUncalibratedImage: z.boolean(),
+  /** The uncut TPA of each preop image that has one, in order of addition. */
+  preopTpas: z.array(z.object({ limbSide: limbSideSchema, tpaDeg: z.number() })),
 });
 
 export type Species = z.infer<typeof speciesSchema>;

@@ -1,4 +1,4 @@
-import type { Plan } from "@kerf/planning";
+import { findTpa, getFragmentTree, measureTpa, type Plan } from "@kerf/planning";
 
 import { isWritePending, type Database } from "./database";
 import type { IndexEntry, Project, ProjectSummary } from "./projectSchema";
@@ -35,6 +35,15 @@ export function readProjectPlans(database: Database, projectId: string): ReadRes
   return { status: "ready", value };
 }
 
+function listPreopTpas(plans: readonly Plan[]): IndexEntry["preopTpas"] {
+  return plans.flatMap((plan) => {
+    const tpa = findTpa(plan);
+    if (tpa === undefined || plan.image.phase !== "preop") return [];
+    const { tpaDeg } = measureTpa(tpa, getFragmentTree(plan.fragments));
+    return { limbSide: plan.image.limbSide, tpaDeg };
+  });
+}
+
 export function buildIndexEntry(database: Database, projectId: string): IndexEntry {
   const result = readProjectPlans(database, projectId);
   const { plans, unreadableImageIds } =
@@ -44,6 +53,7 @@ export function buildIndexEntry(database: Database, projectId: string): IndexEnt
     imageCount: plans.length + unreadableImageIds.length,
     hasPostopImage: plans.some(({ image }) => image.phase === "postop"),
     hasUncalibratedImage: plans.some(({ image }) => image.mmPerPx === null),
+    preopTpas: listPreopTpas(plans),
   };
 }
 

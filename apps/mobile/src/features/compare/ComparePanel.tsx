@@ -9,6 +9,8 @@ import { Notice } from "../../components/ui/Notice";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { Slider } from "../../components/ui/Slider";
 import { Text } from "../../components/ui/Text";
+import { FigureRow } from "../guides/shell/FigureRow";
+import { listTpaOutcomeFigures } from "../keyFigures/tpaOutcome";
 import type { ComparisonPair } from "./comparisonPair";
 import type { ComparisonOptions } from "./comparisonView";
 
@@ -62,9 +64,11 @@ export function ComparePanel({
   const { t } = useTranslation();
   const isAligned = findRegistration(preop.image, postop.image) !== null;
   const mismatchPercent = findScaleMismatchPercent(preop.image, postop.image);
+  const tpaFigures = listTpaOutcomeFigures(preop, postop);
 
   return (
     <>
+      {tpaFigures.length > 0 && <FigureRow figures={tpaFigures} />}
       {mismatchPercent !== null && (
         <Notice
           tone="warning"

@@ -19,6 +19,7 @@ import { AddImageSheet } from "../imageImport/AddImageSheet";
 import { ImageGrid } from "./ImageGrid";
 import { ImplantSection } from "./ImplantSection";
 import { PatientCard } from "./PatientCard";
+import { PlanSection } from "./PlanSection";
 import { ProjectActions } from "./ProjectActions";
 import { UnreadableNotice } from "./UnreadableNotice";
 
@@ -75,6 +76,7 @@ export function ProjectDetailScreen({ project }: { project: Project }): ReactEle
             </Card>
           )}
 
+          <PlanSection project={project} plans={projectPlans.value.plans} />
           <ImplantSection plans={projectPlans.value.plans} />
 
           {project.notes !== null && (

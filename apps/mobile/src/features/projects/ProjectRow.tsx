@@ -1,3 +1,4 @@
+import { formatAngle } from "@kerf/planning";
 import { router } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import type { ReactElement } from "react";
@@ -11,6 +12,7 @@ import { RowCard } from "../../components/ui/RowCard";
 import type { ProjectSummary } from "../../storage";
 import { colors } from "../../theme";
 import { ProjectBackupBadge } from "../backup/BackupBadges";
+import { areOppositeLimbs } from "../keyFigures/limbSides";
 import { formatRelativeDate } from "./formatRelativeDate";
 import { SPECIES_ICONS } from "./speciesIcons";
 import { Thumbnail } from "./Thumbnail";
@@ -29,6 +31,9 @@ export function ProjectRow({ project, onOptionsPress }: ProjectRowProps): ReactE
   ]
     .filter(Boolean)
     .join(" · ");
+  const tpa = project.preopTpas.find(
+    ({ limbSide }) => !areOppositeLimbs(limbSide, project.limbSide),
+  );
 
   return (
     <RowCard
@@ -54,6 +59,7 @@ export function ProjectRow({ project, onOptionsPress }: ProjectRowProps): ReactE
           {project.limbSide !== "none" && (
             <Badge label={t(`common.limbSide.${project.limbSide}`)} />
           )}
+          {tpa && <Badge label={t("keyFigures.tpaBadge", { angle: formatAngle(tpa.tpaDeg) })} />}
           {project.hasPostopImage && <Badge tone="success" label={t("common.phase.postop")} />}
           {project.hasUncalibratedImage && (
             <Badge tone="warning" label={t("projects.notCalibrated")} />

@@ -1,6 +1,7 @@
 import type { LimbSide } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
+import { areOppositeLimbs } from "../keyFigures/limbSides";
 import { createBlock, renderBox, renderText } from "./markup";
 import {
   BODY_TEXT,
@@ -67,8 +68,7 @@ export function createImageHeading(
   mirrored = plan.image.mirrored,
 ): Block {
   const { limbSide, phase, mmPerPx } = plan.image;
-  const isOppositeLimb =
-    limbSide !== projectLimbSide && limbSide !== "none" && projectLimbSide !== "none";
+  const isOppositeLimb = areOppositeLimbs(limbSide, projectLimbSide);
   const badges = [
     renderText("badge", i18n.t(`common.phase.${phase}`)),
     renderText("badge", i18n.t(`export.caption.limbSide.${limbSide}`)),

@@ -7,8 +7,10 @@ import {
 } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
+import { listTpaOutcomeFigures } from "../keyFigures/tpaOutcome";
 import { createImageHeading, createTextBlocks } from "./blocks";
 import { createFigureBlock } from "./figureBlock";
+import { createFigureTiles } from "./figureTiles";
 import { sumHeights } from "./markup";
 import type { ContentSize } from "./pageFrame";
 import type { Block, Page, Report, ReportComparison } from "./reportTypes";
@@ -40,11 +42,13 @@ export function buildComparisonPages(
         isShownMirrored(postop.plan.image, matrix),
       ),
     ];
+    const tpaFigures = listTpaOutcomeFigures(preop.plan, postop.plan);
+    const tiles = tpaFigures.length > 0 ? [createFigureTiles(tpaFigures)] : [];
     const notes = createAlignmentNotes(comparison, widthPt);
     const figureBlock = createFigureBlock(
       [{ caption: i18n.t(`report.comparison.${mode}`), figure }],
-      { widthPt, heightPt: heightPt - sumHeights([...headings, ...notes]) },
+      { widthPt, heightPt: heightPt - sumHeights([...tiles, ...headings, ...notes]) },
     );
-    return [...headings, figureBlock, ...notes];
+    return [...tiles, ...headings, figureBlock, ...notes];
   });
 }

@@ -6,9 +6,10 @@ import { buildImagePages } from "./imagePages";
 import { buildHeader, computeContentSize, renderPages } from "./pageFrame";
 import { buildStyleSheet } from "./reportStyles";
 import type { Report } from "./reportTypes";
+import { buildTheatrePages } from "./theatrePages";
 
 /** One function for each type of page, in the order of printing. */
-const PAGE_BUILDERS = [buildImagePages, buildComparisonPages, buildClosingPages];
+const PAGE_BUILDERS = [buildTheatrePages, buildImagePages, buildComparisonPages, buildClosingPages];
 
 export function buildReportHtml(report: Report): string {
   const header = buildHeader(report);

@@ -8,6 +8,7 @@ export const PAGE_TOLERANCE_PT = 4;
 
 export const BODY_TEXT = { fontSizePt: 10, lineHeightPt: 14 };
 export const TITLE_TEXT = { fontSizePt: 13, lineHeightPt: 17 };
+export const THEATRE_TEXT = { fontSizePt: 13, lineHeightPt: 16 };
 export const PATIENT_TEXT = { fontSizePt: 20, lineHeightPt: 24 };
 
 export const LIMB_SIDE_WIDTH_PT = 150;
@@ -82,5 +83,22 @@ svg text { font-weight: 700 }
   color: ${colors.heading} }
 .direction { margin-left: 3pt; font-size: 8pt }
 .count { width: 34pt; font-weight: 700; color: ${colors.heading} }
+
+.theatre-heading { display: flex; justify-content: space-between; align-items: baseline; padding-top: 10pt }
+.theatre-title { font-size: 22pt; line-height: 28pt; font-weight: 700; color: ${colors.heading} }
+.large { ${formatFont(THEATRE_TEXT)} }
+.tiles { display: flex; padding: 8pt 0 }
+.tile { flex: 1; padding: 7pt 0 0 10pt; border-radius: 8pt; background: ${colors.accentTint} }
+.tile + .tile { margin-left: 6pt }
+.tile-caption { font-size: 11pt; font-weight: 700; color: ${colors.accentText} }
+.tile-value { font-size: 26pt; line-height: 34pt; font-weight: 700; color: ${colors.heading} }
+.warnings { display: flex; flex-direction: column; justify-content: space-evenly; padding-left: 10pt;
+  border-radius: 8pt; background: ${colors.warningTint} }
+.columns { display: flex; justify-content: space-between }
+.detail { padding-top: 2pt; border-top: 0.5pt solid ${colors.borderStrong} }
+.detail-line { display: flex; justify-content: space-between; align-items: baseline; line-height: 22pt;
+  font-weight: 700; color: ${colors.heading} }
+.detail-caption { font-size: 14pt }
+.detail-value { font-size: 20pt }
 `;
 }

@@ -1,0 +1,113 @@
+import {
+  assessCtwo,
+  assessTplo,
+  EXCESSIVE_TPA_DEG,
+  formatAngle,
+  formatQuantity,
+  measureAngle,
+  type CtwoGuide,
+  type Plan,
+  type TploAssessment,
+  type TploGuide,
+} from "@kerf/planning";
+
+import { i18n } from "../../i18n";
+import type { PlanSummary } from "./keyFigureTypes";
+import { createFigure, listDetails } from "./namedFigures";
+import { measurePlanTpa } from "./tpaOutcome";
+
+function describeExcessiveTpa(): string {
+  return i18n.t("guides.excessiveTpa", { angle: `${EXCESSIVE_TPA_DEG}°` });
+}
+
+function listTargetWarnings(
+  { noSolutionReason, isOverridden }: { noSolutionReason: string | null; isOverridden: boolean },
+  targetTpaDeg: number,
+): string[] {
+  if (noSolutionReason === null && !isOverridden) return [];
+  return [i18n.t("keyFigures.warning.offTarget", { target: formatAngle(targetTpaDeg) })];
+}
+
+function listTploWarnings(assessment: TploAssessment, minTuberosityWidthMm: number): string[] {
+  const { warnings, plateWarnings, safePoint } = assessment;
+  const values = {
+    width: `${minTuberosityWidthMm} mm`,
+    safeChord: safePoint && formatQuantity(safePoint.chord),
+    tpa: safePoint && formatAngle(safePoint.tpaDeg),
+  };
+  return [
+    ...warnings.map((warning) =>
+      warning === "excessiveTpa"
+        ? describeExcessiveTpa()
+        : i18n.t(`guides.tplo.warning.${warning}`, values),
+    ),
+    ...plateWarnings.map((warning) => i18n.t(`guides.plate.warning.${warning}`)),
+  ];
+}
+
+export function summariseTplo(
+  plan: Plan,
+  guide: TploGuide,
+  minTuberosityWidthMm: number,
+): PlanSummary {
+  const assessment = assessTplo(plan, guide, minTuberosityWidthMm);
+  const { rotationDeg, d1, d2, d3, safePoint, exitStatus } = assessment;
+  return {
+    kind: "tplo",
+    description: exitStatus === "confirmed" ? null : i18n.t("keyFigures.exitsUnconfirmed"),
+    figures: [
+      createFigure("tpa", measureAngle(assessment.tpaDeg)),
+      createFigure("blade", assessment.radius),
+      createFigure("chord", assessment.chord),
+      createFigure("plannedTpa", measureAngle(assessment.plannedTpaDeg)),
+    ],
+    details: listDetails([
+      [rotationDeg < 0 ? "reverseRotation" : "rotation", measureAngle(Math.abs(rotationDeg))],
+      ["d1", d1],
+      ["d2", d2],
+      ["d3", d3],
+      ["safeChord", safePoint?.chord ?? null],
+    ]),
+    warnings: [
+      ...listTargetWarnings(assessment, guide.targetTpaDeg),
+      ...listTploWarnings(assessment, minTuberosityWidthMm),
+    ],
+  };
+}
+
+export function summariseCtwo(plan: Plan, guide: CtwoGuide): PlanSummary {
+  const assessment = assessCtwo(plan, guide);
+  return {
+    kind: "ctwo",
+    description: i18n.t(`keyFigures.alignment.${assessment.cortexAlignment}`),
+    figures: [
+      createFigure("tpa", measureAngle(assessment.tpaDeg)),
+      createFigure("wedge", measureAngle(assessment.wedgeAngleDeg)),
+      createFigure("base", assessment.base),
+      createFigure("plannedTpa", measureAngle(assessment.plannedTpaDeg)),
+    ],
+    details: listDetails([
+      ["insertionToCut", assessment.insertionToCut],
+      ["proximalCut", assessment.proximalCut],
+      ["distalCut", assessment.distalCut],
+      ["lengthChange", assessment.lengthChange],
+    ]),
+    warnings: [
+      ...listTargetWarnings(assessment, guide.targetTpaDeg),
+      ...assessment.warnings.map((warning) =>
+        warning === "excessiveTpa" ? describeExcessiveTpa() : i18n.t(`guides.ctwo.${warning}`),
+      ),
+    ],
+  };
+}
+
+/** Returns null if the plan has no TPA. */
+export function summariseTpa(plan: Plan): PlanSummary | null {
+  const planTpa = measurePlanTpa(plan);
+  if (planTpa === null) return null;
+  const { tpaDeg, plannedTpaDeg } = planTpa;
+  const figures = [createFigure("tpa", measureAngle(tpaDeg))];
+  if (plannedTpaDeg !== null) figures.push(createFigure("plannedTpa", measureAngle(plannedTpaDeg)));
+  const warnings = tpaDeg >= EXCESSIVE_TPA_DEG ? [describeExcessiveTpa()] : [];
+  return { kind: "tpa", description: null, figures, details: [], warnings };
+}
