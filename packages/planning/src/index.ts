@@ -16,6 +16,7 @@ export {
   MAX_WEDGE_ANGLE_DEG,
   MIN_WEDGE_ANGLE_DEG,
 } from "./annotations/wedgeGeometry";
+export * from "./deformity";
 export { buildDisplayList } from "./display/displayList";
 export * from "./display/displayTypes";
 export { findAnnotationIdsAtPoint, findCutIdAtPoint } from "./display/hitTest";

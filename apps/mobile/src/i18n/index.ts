@@ -8,6 +8,7 @@ import calibration from "./en/calibration.json";
 import canvas from "./en/canvas.json";
 import common from "./en/common.json";
 import compare from "./en/compare.json";
+import deformity from "./en/deformity.json";
 import exportTranslations from "./en/export.json";
 import guides from "./en/guides.json";
 import image from "./en/image.json";
@@ -33,6 +34,7 @@ const translation = {
   canvas,
   common,
   compare,
+  deformity,
   export: exportTranslations,
   guides,
   image,

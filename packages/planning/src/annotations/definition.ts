@@ -60,6 +60,7 @@ export type MeasurementName =
   | "d3"
   | "insertionToCut"
   | "proximalCut"
+  | "deformity"
   | "distalCut";
 
 export interface Measurement extends Quantity {

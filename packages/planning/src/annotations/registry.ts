@@ -1,3 +1,4 @@
+import { deformityDefinition } from "../deformity/deformityDefinition";
 import { haveSamePosition, resetFragmentMotion } from "../fragments/fragmentMotion";
 import { getFragmentTree } from "../fragments/fragmentTree";
 import type { Annotation, AnnotationKind, AnnotationOfKind } from "../plan/annotationSchema";
@@ -29,6 +30,7 @@ const DEFINITIONS: { [Kind in AnnotationKind]: AnnotationDefinition<AnnotationOf
   tpa: tpaDefinition,
   tploGuide: tploGuideDefinition,
   ctwoGuide: ctwoGuideDefinition,
+  deformity: deformityDefinition,
 };
 
 export function getDefinition(annotation: Annotation): AnnotationDefinition<Annotation> {

@@ -1,3 +1,4 @@
+import { findDeformity } from "../deformity/solveDeformity";
 import type { EditorEnvironment } from "../editor/editorState";
 import type { Point } from "../geometry/point";
 import type { Plan } from "../plan/planSchema";
@@ -33,7 +34,8 @@ function getStepIndex({ name, stepName }: GuideProgress): number {
 /** Resumes the unfinished guide of that name, or starts one from what the plan already holds. */
 export function startGuide(plan: Plan, name: GuideName, environment: EditorEnvironment): Plan {
   if (plan.guide?.name === name) return enterStep(plan, plan.guide, getStepIndex(plan.guide));
-  const annotationId = findTpa(plan)?.id ?? environment.createId();
+  const firstAnnotation = name === "deformity" ? findDeformity(plan) : findTpa(plan);
+  const annotationId = firstAnnotation?.id ?? environment.createId();
   const progress = { name, stepName: "", points: [], annotationId };
   const steps = GUIDE_STEPS[name];
   return enterStep(

@@ -1,3 +1,4 @@
+import { DEFORMITY_STEPS } from "../deformity/deformitySteps";
 import { buildHandles } from "../display/displayList";
 import type { Handle } from "../display/displayTypes";
 import { findAnnotation } from "../plan/editPlan";
@@ -12,6 +13,7 @@ export const GUIDE_STEPS: Record<GuideName, readonly GuideStep[]> = {
   tpa: TPA_STEPS,
   tplo: TPLO_STEPS,
   ctwo: CTWO_STEPS,
+  deformity: DEFORMITY_STEPS,
 };
 
 /** The point that the guide is waiting for. `index` counts from 0 within the step. */

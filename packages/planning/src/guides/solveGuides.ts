@@ -8,6 +8,7 @@ import { convertToLandmarks } from "../annotations/tpa";
 import type { TploGuide } from "../annotations/tploGuide";
 import { updateWedge } from "../annotations/wedgeEdits";
 import { applyWedgeCorrection } from "../annotations/wedgeGeometry";
+import { solveEditedDeformities } from "../deformity/solveDeformity";
 import { getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
 import { convertRadiansToDegrees } from "../geometry/angle";
 import { computeSignedDistanceToLine } from "../geometry/line";
@@ -112,7 +113,7 @@ function listSolverInputs(plan: Plan, guide: TibialGuide): unknown[] {
 
 /** Solves again each guided cut whose inputs an edit has changed. Any other edit is an override. */
 export function solveGuides(previousPlan: Plan, editedPlan: Plan): Plan {
-  let plan = editedPlan;
+  let plan = solveEditedDeformities(previousPlan, editedPlan);
   for (const guide of editedPlan.annotations) {
     if (guide.kind !== "tploGuide" && guide.kind !== "ctwoGuide") continue;
     const previousGuide = findAnnotationOfKind(previousPlan, guide.id, guide.kind);

@@ -1,6 +1,7 @@
 import { IMPLANT_SIZES, implantSchema } from "@kerf/shared";
 import { z } from "zod";
 
+import { deformityFields } from "../deformity/deformitySchema";
 import { anchoredPointSchema, pointSchema } from "./pointSchema";
 
 export const MAX_LABEL_LENGTH = 40;
@@ -126,6 +127,8 @@ const tploGuideSchema = tibialGuideSchema.extend({
 
 const ctwoGuideSchema = tibialGuideSchema.extend({ kind: z.literal("ctwoGuide") });
 
+const deformitySchema = baseSchema.extend({ kind: z.literal("deformity"), ...deformityFields });
+
 export const annotationSchema = z.discriminatedUnion("kind", [
   lineSchema,
   circleSchema,
@@ -139,6 +142,7 @@ export const annotationSchema = z.discriminatedUnion("kind", [
   tpaSchema,
   tploGuideSchema,
   ctwoGuideSchema,
+  deformitySchema,
 ]);
 
 export type AnnotationBase = z.infer<typeof baseSchema>;
