@@ -31,6 +31,7 @@ export function SwitchRow({
         {description !== undefined && <Text variant="secondary">{description}</Text>}
       </View>
       <Switch
+        accessible
         aria-label={label}
         value={value}
         onValueChange={onChange}
