@@ -2,11 +2,13 @@ import {
   buildDisplayList,
   buildDrawingPreview,
   buildEditorHandles,
+  buildGuideHandles,
   buildOutlinePreview,
   buildPixelLayers,
   createUncutPlan,
   findAnnotationIdsAtPoint,
   getDisplayedPlan,
+  getGuidePrompt,
   getMagnifierPoint,
   type DisplayItem,
   type Handle,
@@ -78,6 +80,7 @@ export function EditorCanvas({
       plan: getDisplayedPlan(state),
       drawing: isReadOnly ? null : state.drawing,
       selection: isReadOnly ? null : state.selection,
+      isGuideOpen: !isReadOnly && state.openGuide !== null,
       gesture: state.gesture?.kind === "pan" ? null : state.gesture,
     })),
   );
@@ -87,7 +90,7 @@ export function EditorCanvas({
   );
   // The zoom of the current edit. A render must not read the shared viewport.
   const [editScale, setEditScale] = useState(1);
-  const { drawing, selection, gesture } = view;
+  const { drawing, selection, gesture, isGuideOpen } = view;
   const plan = useMemo(
     () => (isUncut ? createUncutPlan(view.plan) : view.plan),
     [isUncut, view.plan],
@@ -106,8 +109,11 @@ export function EditorCanvas({
     [plan, preview],
   );
   const handles = useMemo(
-    () => buildEditorHandles(plan, { drawing, selection }, drawingColors),
-    [plan, drawing, selection, drawingColors],
+    () =>
+      isGuideOpen
+        ? buildGuideHandles(plan, selection?.annotationId, drawingColors.measurement)
+        : buildEditorHandles(plan, { drawing, selection }, drawingColors),
+    [plan, isGuideOpen, drawing, selection, drawingColors],
   );
 
   const handlePointerEvent = useCallback(
@@ -121,6 +127,7 @@ export function EditorCanvas({
   );
 
   const { image } = plan;
+  const isPlacingPoints = drawing !== null || (isGuideOpen && getGuidePrompt(plan) !== null);
   const magnifierPoint = getMagnifierPoint(gesture);
   return (
     <RadiographCanvas
@@ -135,7 +142,7 @@ export function EditorCanvas({
       magnifierPoint={magnifierPoint}
       magnifierItems={selectMagnifierItems(items, preview, plan, magnifierPoint, editScale)}
       mmPerPx={image.mmPerPx}
-      canDoubleTapFit={drawing === null}
+      canDoubleTapFit={!isPlacingPoints}
       onPointerEvent={isReadOnly ? tool?.onPointerEvent : handlePointerEvent}
     />
   );

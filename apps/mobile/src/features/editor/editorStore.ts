@@ -1,24 +1,33 @@
-import type { EditorAction, EditorEnvironment, EditorState, Plan } from "@kerf/planning";
+import type {
+  EditorAction,
+  EditorEnvironment,
+  EditorState,
+  Plan,
+  PlannerAction,
+} from "@kerf/planning";
 import { createStore, type StoreApi } from "zustand";
 
-export interface EditorStore extends StoreApi<EditorState> {
-  dispatch: (action: EditorAction) => void;
+export interface EditorStore<Action = EditorAction> extends StoreApi<EditorState> {
+  dispatch: (action: Action) => void;
   /** Displays `plan` without an undo step, until the next commit or cancelled gesture. */
   setDraft: (plan: Plan | null) => void;
   getEnvironment: () => EditorEnvironment;
 }
 
-type EditorReducer = (
+/** The planner's store, which also takes the actions of the guides. */
+export type PlannerStore = EditorStore<PlannerAction>;
+
+type EditorReducer<Action> = (
   state: EditorState,
-  action: EditorAction,
+  action: Action,
   environment: EditorEnvironment,
 ) => EditorState;
 
-export function createEditorStore(
+export function createEditorStore<Action>(
   initialState: EditorState,
-  reduce: EditorReducer,
+  reduce: EditorReducer<Action>,
   getEnvironment: () => EditorEnvironment,
-): EditorStore {
+): EditorStore<Action> {
   const store = createStore<EditorState>(() => initialState);
   return {
     ...store,

@@ -1,4 +1,5 @@
 import type { GuideName, GuideProgress } from "@kerf/planning";
+import type { TFunction } from "i18next";
 
 import type guides from "../../i18n/en/guides.json";
 
@@ -19,9 +20,14 @@ const GUIDE_STAGES: Record<GuideName, readonly { name: StageName; stepNames: str
     { name: "closure", stepNames: ["closure"] },
     { name: "plate", stepNames: ["plate"] },
   ],
+  deformity: [
+    { name: "setup", stepNames: ["view", "proximal", "distal"] },
+    { name: "axes", stepNames: ["axes"] },
+    { name: "cut", stepNames: ["cut"] },
+  ],
 };
 
-export interface GuideStage {
+interface GuideStage {
   name: StageName;
   /** The review has the index of the last stage. */
   index: number;
@@ -38,4 +44,11 @@ export function getGuideStage({ name, stepName }: GuideProgress): GuideStage {
     count: stages.length,
     isFirstStep: stages[0]?.stepNames[0] === stepName,
   };
+}
+
+export function formatGuideStage(progress: GuideProgress, t: TFunction): string {
+  const { name, index, count } = getGuideStage(progress);
+  const stage = t(`guides.stage.${name}`);
+  if (name === "review" || count === 1) return stage;
+  return t("guides.stepCount", { number: index + 1, total: count, stage });
 }

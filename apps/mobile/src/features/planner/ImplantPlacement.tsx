@@ -1,28 +1,27 @@
+import { placeGuidePlate } from "@kerf/planning";
 import type { Implant } from "@kerf/shared";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
-import { useProject, useStorage } from "../../storage";
+import { useProject } from "../../storage";
 import type { ViewportController } from "../canvas/useViewport";
-import type { EditorStore } from "../editor/editorStore";
+import type { PlannerStore } from "../editor/editorStore";
+import { findTibialGuide } from "../guides/guideNames";
 import { ImplantPicker } from "../implants/ImplantPicker";
 import { useRecentImplants } from "../implants/useRecentImplants";
+import { CalibrationPrompt } from "./CalibrationPrompt";
+import { useCalibratedAction } from "./useCalibratedAction";
 
 interface ImplantPlacementProps {
-  store: EditorStore;
+  store: PlannerStore;
   viewport: ViewportController;
   isPickerOpen: boolean;
   onPickerClose: () => void;
   onCalibratePress: () => void;
 }
 
-/**
- * Places the chosen implant at the centre of the view. On an uncalibrated image it asks for a
- * calibration, and places the implant when the planner regains focus with one.
- */
+/** Places the chosen implant at the centre of the view, or a plate across an open guide's cut. */
 export function ImplantPlacement({
   store,
   viewport,
@@ -31,45 +30,25 @@ export function ImplantPlacement({
   onCalibratePress,
 }: ImplantPlacementProps): ReactElement {
   const { t } = useTranslation();
-  const storage = useStorage();
-  const { id: imageId, projectId } = store.getState().history.present.image;
-  const project = useProject(projectId);
+  const project = useProject(store.getState().history.present.image.projectId);
   const isCalibrated = useStore(store, ({ history }) => history.present.image.mmPerPx !== null);
   const { addRecentImplant } = useRecentImplants();
-  const [promptedImplant, setPromptedImplant] = useState<Implant | null>(null);
-  const pendingImplantRef = useRef<Implant | null>(null);
 
   function placeImplant(implant: Implant): void {
-    store.dispatch({ type: "placeImplant", implant, centre: viewport.getVisibleCentre() });
+    const { history, openGuide } = store.getState();
+    const guide = openGuide && findTibialGuide(history.present, history.present.guide?.name);
+    if (guide && !implant.isScrew) {
+      store.dispatch({
+        type: "editPlan",
+        editPlan: (plan, environment) => placeGuidePlate(plan, guide, implant, environment),
+      });
+    } else {
+      store.dispatch({ type: "leaveGuide" });
+      store.dispatch({ type: "placeImplant", implant, centre: viewport.getVisibleCentre() });
+    }
     addRecentImplant(implant.id);
   }
-
-  const placePendingImplant = useEffectEvent(() => {
-    if (pendingImplantRef.current !== null) placeImplant(pendingImplantRef.current);
-    pendingImplantRef.current = null;
-  });
-
-  useEffect(() => {
-    if (isCalibrated) placePendingImplant();
-  }, [isCalibrated]);
-
-  // Detects a cancelled calibration. Reads storage, because `store` may not have adopted it yet.
-  useFocusEffect(
-    useCallback(() => {
-      const plan = storage.getPlan(imageId);
-      if (plan.status !== "ready" || plan.value.image.mmPerPx === null) {
-        pendingImplantRef.current = null;
-      }
-    }, [storage, imageId]),
-  );
-
-  function handleConfirm(): void {
-    // The button stays mounted during the dialog's closing animation.
-    if (promptedImplant === null) return;
-    pendingImplantRef.current = promptedImplant;
-    setPromptedImplant(null);
-    onCalibratePress();
-  }
+  const placeAction = useCalibratedAction(store, placeImplant, onCalibratePress);
 
   return (
     <>
@@ -78,16 +57,9 @@ export function ImplantPlacement({
         project={project.status === "ready" ? project.value : undefined}
         isCalibrated={isCalibrated}
         onClose={onPickerClose}
-        onSelect={isCalibrated ? placeImplant : setPromptedImplant}
+        onSelect={placeAction.run}
       />
-      <ConfirmDialog
-        isOpen={promptedImplant !== null}
-        title={t("planner.calibrationPrompt.title")}
-        message={t("planner.calibrationPrompt.message")}
-        confirmLabel={t("planner.calibrationPrompt.confirm")}
-        onConfirm={handleConfirm}
-        onCancel={() => setPromptedImplant(null)}
-      />
+      <CalibrationPrompt {...placeAction.prompt} message={t("planner.calibrationPrompt.message")} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { IconButton } from "../../components/ui/IconButton";
 import { useProject } from "../../storage";
+import { formatGuideStage } from "../guides/guideStages";
 import type { PlannerSession } from "./usePlannerSession";
 
 interface PlannerHeaderProps {
@@ -24,17 +25,27 @@ export function PlannerHeader({ session, onSharePress }: PlannerHeaderProps): Re
     ({ history, drawing }) => history.past.length > 0 || Boolean(drawing?.placedPoints.length),
   );
   const canRedo = useStore(store, (state) => state.history.future.length > 0);
+  const guide = useStore(store, ({ history, openGuide }) => openGuide && history.present.guide);
   const saveStatus = useStore(autosaver.statusStore);
   const project = useProject(image.projectId);
 
   const name =
     project.status === "ready" ? (project.value.patientName ?? project.value.title) : image.name;
   const scaleStatus = t(image.mmPerPx === null ? "planner.notCalibrated" : "planner.calibrated");
+  const headerProps = guide
+    ? {
+        title: t(`guides.name.${guide.name}`),
+        subtitle: formatGuideStage(guide, t),
+        onBack: () => store.dispatch({ type: "leaveGuide" }),
+      }
+    : {
+        title: `${t(`common.phase.${image.phase}`)} · ${name}`,
+        subtitle: `${scaleStatus} · ${t(`planner.saveStatus.${saveStatus}`)}`,
+      };
 
   return (
     <ScreenHeader
-      title={`${t(`common.phase.${image.phase}`)} · ${name}`}
-      subtitle={`${scaleStatus} · ${t(`planner.saveStatus.${saveStatus}`)}`}
+      {...headerProps}
       actions={
         <>
           <IconButton

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { Notice } from "../../components/ui/Notice";
 import { AdjustmentsPanel } from "../adjustments/AdjustmentsPanel";
 import type { ViewportController } from "../canvas/useViewport";
+import { GuidePanel } from "../guides/GuidePanel";
 import { TemplatePanel } from "../limbTemplate/TemplatePanel";
 import { DrawingPanel } from "./DrawingPanel";
 import type { PlannerMode } from "./plannerMode";
@@ -21,9 +22,12 @@ interface PlannerPanelProps {
   onCropPress: () => void;
   onCalibratePress: () => void;
   onImplantPress: () => void;
+  onGuidesPress: () => void;
+  /** Shown above the toolbar. */
+  guideOffer: ReactNode;
 }
 
-/** Shows one thing: the mode's controls, the next instruction, the selection, or all tools. */
+/** Shows one thing: the mode's controls, a guide, the next instruction, the selection, or all tools. */
 export function PlannerPanel({
   session,
   viewport,
@@ -32,10 +36,13 @@ export function PlannerPanel({
   onCropPress,
   onCalibratePress,
   onImplantPress,
+  onGuidesPress,
+  guideOffer,
 }: PlannerPanelProps): ReactElement {
   const { t } = useTranslation();
   const { store, autosaver } = session;
   const drawing = useStore(store, (state) => state.drawing);
+  const isGuideOpen = useStore(store, (state) => state.openGuide !== null);
   const selectedId = useStore(store, (state) => state.selection?.annotationId);
   const hasSaveFailed = useStore(autosaver.statusStore, (status) => status === "failed");
 
@@ -56,15 +63,20 @@ export function PlannerPanel({
         <TemplatePanel store={store} onCalibratePress={onCalibratePress} onClose={onModeClose} />
       );
     }
+    if (isGuideOpen) return <GuidePanel store={store} onImplantPress={onImplantPress} />;
     if (drawing !== null) {
       return <DrawingPanel store={store} viewport={viewport} drawing={drawing} />;
     }
     if (selectedId !== undefined) return <SelectionPanel key={selectedId} store={store} />;
     return (
-      <Toolbar
-        onToolPress={(tool) => store.dispatch({ type: "selectTool", tool })}
-        onImplantPress={onImplantPress}
-      />
+      <>
+        {guideOffer}
+        <Toolbar
+          onToolPress={(tool) => store.dispatch({ type: "selectTool", tool })}
+          onImplantPress={onImplantPress}
+          onGuidesPress={onGuidesPress}
+        />
+      </>
     );
   }
 

@@ -1,6 +1,7 @@
-import type { Plan } from "@kerf/planning";
+import type { GuideName, Plan } from "@kerf/planning";
 import { router, Stack } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Screen } from "../../components/layout/Screen";
@@ -8,6 +9,10 @@ import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { useStorage } from "../../storage";
 import { useViewport } from "../canvas/useViewport";
 import { BottomPanel } from "../editor/BottomPanel";
+import { GuideOffer } from "../guides/GuideOffer";
+import { isScaleRequired } from "../guides/guideNames";
+import { GuideSheet } from "../guides/GuideSheet";
+import { CalibrationPrompt } from "./CalibrationPrompt";
 import { CanvasButtons } from "./CanvasButtons";
 import { CanvasBadges } from "./CanvasBadges";
 import { ImplantPlacement } from "./ImplantPlacement";
@@ -18,6 +23,7 @@ import { PlannerHeader } from "./PlannerHeader";
 import type { PlannerMode } from "./plannerMode";
 import { PlannerPanel } from "./PlannerPanel";
 import { UnsavedPlanGuard } from "./UnsavedPlanGuard";
+import { useCalibratedAction } from "./useCalibratedAction";
 import { useHardwareBack } from "./useHardwareBack";
 import { useMirrorAction } from "./useMirrorAction";
 import { usePlannerSession } from "./usePlannerSession";
@@ -32,12 +38,15 @@ export function PlannerScreen({ imageId }: { imageId: string }): ReactElement {
 }
 
 function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
+  const { t } = useTranslation();
   const session = usePlannerSession(initialPlan);
   const { store, autosaver } = session;
   const viewport = useViewport();
   const [panelHeight, setPanelHeight] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isItemListOpen, setIsItemListOpen] = useState(false);
+  const [isGuideSheetOpen, setIsGuideSheetOpen] = useState(false);
+  const [isOfferDismissed, setIsOfferDismissed] = useState(false);
   const [mode, setMode] = useState<PlannerMode>("edit");
   const mirrorAction = useMirrorAction(store);
   useSnapFeedback(store);
@@ -68,6 +77,11 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
   });
   const openCalibration = () => openScreen.run("calibrate");
 
+  const openGuide = (name: GuideName) => store.dispatch({ type: "openGuide", name });
+  const scaledGuideAction = useCalibratedAction(store, openGuide, openCalibration);
+  const requestGuide = (name: GuideName) =>
+    isScaleRequired(name) ? scaledGuideAction.run(name) : openGuide(name);
+
   return (
     <Screen appearance="dark">
       <Stack.Screen options={{ gestureEnabled: false }} />
@@ -92,6 +106,16 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
           onCropPress={() => openScreen.run("crop")}
           onCalibratePress={openCalibration}
           onImplantPress={() => setIsPickerOpen(true)}
+          onGuidesPress={() => setIsGuideSheetOpen(true)}
+          guideOffer={
+            !isOfferDismissed && (
+              <GuideOffer
+                store={store}
+                onAccept={requestGuide}
+                onDismiss={() => setIsOfferDismissed(true)}
+              />
+            )
+          }
         />
       </BottomPanel>
       <ImplantPlacement
@@ -101,6 +125,13 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
         onPickerClose={() => setIsPickerOpen(false)}
         onCalibratePress={openCalibration}
       />
+      <GuideSheet
+        store={store}
+        isOpen={isGuideSheetOpen}
+        onClose={() => setIsGuideSheetOpen(false)}
+        onSelect={requestGuide}
+      />
+      <CalibrationPrompt {...scaledGuideAction.prompt} message={t("guides.calibrationMessage")} />
       <ItemListSheet
         store={store}
         isOpen={isItemListOpen}

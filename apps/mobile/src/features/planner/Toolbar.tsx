@@ -17,16 +17,29 @@ const TOOLBAR_ENTRIES = [
   "wedgeCut",
   "circularCut",
   "implant",
+  "guides",
 ] as const;
 
 interface ToolbarProps {
   onToolPress: (tool: Tool) => void;
   onImplantPress: () => void;
+  onGuidesPress: () => void;
 }
 
 /** Shown while the select tool is active and nothing is selected. */
-export function Toolbar({ onToolPress, onImplantPress }: ToolbarProps): ReactElement {
+export function Toolbar({
+  onToolPress,
+  onImplantPress,
+  onGuidesPress,
+}: ToolbarProps): ReactElement {
   const { t } = useTranslation();
+
+  function handlePress(entry: (typeof TOOLBAR_ENTRIES)[number]): void {
+    if (entry === "implant") onImplantPress();
+    else if (entry === "guides") onGuidesPress();
+    else onToolPress(entry);
+  }
+
   return (
     <View role="toolbar" className="-mx-2.5 flex-row flex-wrap gap-y-1">
       {TOOLBAR_ENTRIES.map((entry) => (
@@ -35,7 +48,7 @@ export function Toolbar({ onToolPress, onImplantPress }: ToolbarProps): ReactEle
             icon={TOOL_ICONS[entry]}
             label={t(`planner.tool.${entry}`)}
             isSelected={entry === "select"}
-            onPress={() => (entry === "implant" ? onImplantPress() : onToolPress(entry))}
+            onPress={() => handlePress(entry)}
           />
         </View>
       ))}

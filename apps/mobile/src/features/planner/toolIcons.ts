@@ -1,8 +1,10 @@
-import type { Tool } from "@kerf/planning";
+import type { Annotation, Tool } from "@kerf/planning";
+import Bone from "lucide-react-native/icons/bone";
 import Circle from "lucide-react-native/icons/circle";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import MousePointer2 from "lucide-react-native/icons/mouse-pointer-2";
 import Pencil from "lucide-react-native/icons/pencil";
+import Route from "lucide-react-native/icons/route";
 import Ruler from "lucide-react-native/icons/ruler";
 import Triangle from "lucide-react-native/icons/triangle";
 
@@ -14,8 +16,7 @@ import { LineAngleIcon } from "../../components/icons/LineAngleIcon";
 import { PlateIcon } from "../../components/icons/PlateIcon";
 import { WedgeCutIcon } from "../../components/icons/WedgeCutIcon";
 
-/** Every annotation kind is also a key. */
-export const TOOL_ICONS: Record<Tool | "implant", IconComponent> = {
+export const TOOL_ICONS: Record<Tool | Annotation["kind"] | "guides", IconComponent> = {
   select: MousePointer2,
   line: Ruler,
   circle: CircleDot,
@@ -28,4 +29,9 @@ export const TOOL_ICONS: Record<Tool | "implant", IconComponent> = {
   wedgeCut: WedgeCutIcon,
   circularCut: CircularCutIcon,
   implant: PlateIcon,
+  guides: Route,
+  tpa: LineAngleIcon,
+  tploGuide: CircularCutIcon,
+  ctwoGuide: WedgeCutIcon,
+  deformity: Bone,
 };

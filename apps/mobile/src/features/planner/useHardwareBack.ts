@@ -2,12 +2,12 @@ import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { BackHandler } from "react-native";
 
-import type { EditorStore } from "../editor/editorStore";
+import type { PlannerStore } from "../editor/editorStore";
 import type { PlannerMode } from "./plannerMode";
 
-/** Android's back button leaves the mode, then the tool or the selection, then the screen. */
+/** Android's back button leaves the mode, then the guide, the tool or the selection, then the screen. */
 export function useHardwareBack(
-  store: EditorStore,
+  store: PlannerStore,
   mode: PlannerMode,
   setMode: (mode: PlannerMode) => void,
 ): void {
@@ -19,8 +19,8 @@ export function useHardwareBack(
           setMode("edit");
           return true;
         }
-        const { drawing, selection } = store.getState();
-        if (drawing === null && selection === null) return false;
+        const { drawing, selection, openGuide } = store.getState();
+        if (drawing === null && selection === null && openGuide === null) return false;
         store.dispatch({ type: "selectTool", tool: "select" });
         return true;
       });

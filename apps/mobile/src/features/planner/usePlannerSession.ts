@@ -1,4 +1,4 @@
-import { createEditorState, reduceEditor, type Plan } from "@kerf/planning";
+import { createEditorState, reducePlanner, type Plan } from "@kerf/planning";
 import { dequal } from "dequal/lite";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
@@ -6,17 +6,17 @@ import { AppState } from "react-native";
 
 import { useStorage, type Storage } from "../../storage";
 import { createEditorEnvironment } from "../editor/editorEnvironment";
-import { createEditorStore, type EditorStore } from "../editor/editorStore";
+import { createEditorStore, type PlannerStore } from "../editor/editorStore";
 import { createAutosaver, type Autosaver } from "./autosaver";
 
 export interface PlannerSession {
-  store: EditorStore;
+  store: PlannerStore;
   autosaver: Autosaver;
 }
 
 function createPlannerSession(storage: Storage, plan: Plan): PlannerSession {
-  const getEnvironment = () => createEditorEnvironment(storage);
-  const store = createEditorStore(createEditorState(plan), reduceEditor, getEnvironment);
+  const getEnvironment = () => createEditorEnvironment(storage, plan.image.projectId);
+  const store = createEditorStore(createEditorState(plan), reducePlanner, getEnvironment);
   const autosaver = createAutosaver((changedPlan) => storage.savePlan(changedPlan));
   store.subscribe(({ history }, previous) => {
     if (history.present !== previous.history.present) autosaver.scheduleSave(history.present);

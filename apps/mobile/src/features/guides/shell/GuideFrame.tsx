@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "../../../components/ui/Button";
-import type { EditorStore } from "../../editor/editorStore";
+import type { PlannerStore } from "../../editor/editorStore";
 import { getGuideStage } from "../guideStages";
 import { StepBars } from "./StepBars";
 
@@ -19,7 +19,7 @@ export interface GuideAction {
 }
 
 interface GuideFrameProps {
-  store: EditorStore;
+  store: PlannerStore;
   /**
    * The pinned action, which goes to the next step unless it has `onPress`. By default it counts
    * the points while one is asked for, finishes the review, and otherwise reads "Next".

@@ -18,27 +18,30 @@ const RADIUS_RANGES = {
   px: { min: 5, max: 2000, step: 1 },
 };
 
-export function BladeControls({
-  store,
-  plan,
-  annotation: cut,
-}: SelectionProps<AnnotationOfKind<"circularCut">>): ReactElement {
+type BladeProps = SelectionProps<AnnotationOfKind<"circularCut">>;
+
+function setRadiusPx(
+  { store, annotation: cut }: BladeProps,
+  radiusPx: number,
+  shouldSnap?: boolean,
+): void {
+  store.dispatch({
+    type: "editSelection",
+    createEdit: (_annotation, context) => resizeCircularCut(cut, radiusPx, context, shouldSnap),
+  });
+}
+
+export function BladeStepper(props: BladeProps): ReactElement {
+  const { plan, annotation: cut } = props;
   const { t } = useTranslation();
   const bladeRadiiMm = usePreference("bladeRadiiMm");
   const { mmPerPx } = plan.image;
   const isSnapping = cut.bladeRadiusMm !== null;
   const radius = measureLength(cut.radiusPx, mmPerPx);
 
-  function setRadiusPx(radiusPx: number, shouldSnap?: boolean): void {
-    store.dispatch({
-      type: "editSelection",
-      createEdit: (_annotation, context) => resizeCircularCut(cut, radiusPx, context, shouldSnap),
-    });
-  }
-
   /** `value` is in the unit of `radius`. */
   function setRadius(value: number): void {
-    setRadiusPx(value / (mmPerPx ?? 1));
+    setRadiusPx(props, value / (mmPerPx ?? 1));
   }
 
   function stepBlade(direction: -1 | 1): void {
@@ -47,19 +50,26 @@ export function BladeControls({
   }
 
   return (
+    <Stepper
+      label={t("planner.measurement.radius")}
+      value={radius.value}
+      formatValue={(value) => formatQuantity({ ...radius, value })}
+      {...RADIUS_RANGES[mmPerPx === null ? "px" : "mm"]}
+      onChange={setRadius}
+      onStep={isSnapping ? stepBlade : undefined}
+    />
+  );
+}
+
+export function BladeControls(props: BladeProps): ReactElement {
+  const { plan, annotation: cut } = props;
+  return (
     <>
-      <Stepper
-        label={t("planner.measurement.radius")}
-        value={radius.value}
-        formatValue={(value) => formatQuantity({ ...radius, value })}
-        {...RADIUS_RANGES[mmPerPx === null ? "px" : "mm"]}
-        onChange={setRadius}
-        onStep={isSnapping ? stepBlade : undefined}
-      />
+      <BladeStepper {...props} />
       <SawSnappingSwitch
-        isCalibrated={mmPerPx !== null}
-        isSnapped={isSnapping}
-        onChange={(shouldSnap) => setRadiusPx(cut.radiusPx, shouldSnap)}
+        isCalibrated={plan.image.mmPerPx !== null}
+        isSnapped={cut.bladeRadiusMm !== null}
+        onChange={(shouldSnap) => setRadiusPx(props, cut.radiusPx, shouldSnap)}
       />
     </>
   );

@@ -14,20 +14,24 @@ import { Text } from "../../../components/ui/Text";
 import { RotationControl } from "../../editor/RotationControl";
 import type { SelectionProps } from "./selectionTypes";
 
-/** Rotates and resets the fragment of the selected cut. */
-export function FragmentControls({ store, plan, annotation }: SelectionProps): ReactElement {
-  const { t } = useTranslation();
+export function FragmentRotationControl({ store, plan, annotation }: SelectionProps): ReactElement {
   const fragment = getFragmentOfCut(getFragmentTree(plan.fragments), annotation.id);
-  const hintName = annotation.kind === "circularCut" ? "arcHint" : "moveHint";
 
   function handleRotationChange(rotationDeg: number): void {
     const edit = { annotation, fragment: setFragmentRotation(fragment, rotationDeg) };
     store.dispatch({ type: "editSelection", createEdit: () => edit });
   }
 
+  return <RotationControl rotationDeg={fragment.rotDeg} onChange={handleRotationChange} />;
+}
+
+/** Rotates and resets the fragment of the selected cut. */
+export function FragmentControls({ store, plan, annotation }: SelectionProps): ReactElement {
+  const { t } = useTranslation();
+  const hintName = annotation.kind === "circularCut" ? "arcHint" : "moveHint";
   return (
     <>
-      <RotationControl rotationDeg={fragment.rotDeg} onChange={handleRotationChange} />
+      <FragmentRotationControl store={store} plan={plan} annotation={annotation} />
       <View className="flex-row items-center gap-3">
         <Text variant="secondary" className="flex-1">
           {t(`planner.fragment.${hintName}`)}

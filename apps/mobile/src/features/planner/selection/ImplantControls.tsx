@@ -1,4 +1,4 @@
-import { flipImplant, rotateImplant, type LimbSide, type PlacedImplant } from "@kerf/planning";
+import { flipImplant, rotateImplant, type PlacedImplant } from "@kerf/planning";
 import Copy from "lucide-react-native/icons/copy";
 import FlipHorizontal from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
 import type { ReactElement } from "react";
@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../../../components/ui/Button";
-import { Text } from "../../../components/ui/Text";
 import { RotationControl } from "../../editor/RotationControl";
+import { LimbSideQuestion } from "./LimbSideQuestion";
 import type { SelectionProps } from "./selectionTypes";
 
 export function ImplantControls({
@@ -17,31 +17,9 @@ export function ImplantControls({
 }: SelectionProps<PlacedImplant>): ReactElement {
   const { t } = useTranslation();
 
-  function setLimbSide(limbSide: LimbSide): void {
-    const { present } = store.getState().history;
-    store.dispatch({
-      type: "replacePlan",
-      plan: { ...present, image: { ...present.image, limbSide } },
-    });
-  }
-
   return (
     <>
-      {annotation.implant.isHanded && plan.image.limbSide === "none" && (
-        <View className="flex-row items-center gap-2">
-          <Text role="alert" variant="secondary" color="warning" className="flex-1">
-            {t("planner.implant.askSide")}
-          </Text>
-          {(["left", "right"] as const).map((side) => (
-            <Button
-              key={side}
-              label={t(`common.limbSide.${side}`)}
-              isCompact
-              onPress={() => setLimbSide(side)}
-            />
-          ))}
-        </View>
-      )}
+      <LimbSideQuestion store={store} plan={plan} annotation={annotation} />
       <RotationControl
         rotationDeg={annotation.transform.rotDeg}
         onChange={(rotationDeg) =>

@@ -9,13 +9,13 @@ import { Button } from "../../../components/ui/Button";
 import { IconButton } from "../../../components/ui/IconButton";
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { Text } from "../../../components/ui/Text";
-import type { EditorStore } from "../../editor/editorStore";
+import type { PlannerStore } from "../../editor/editorStore";
 import { getAnnotationTitle } from "../annotationTitle";
 import { SelectionFigures } from "./SelectionFigures";
 import { getSelectionTabs } from "./selectionTabs";
 
 /** The selected annotation's live values, and its controls one tab at a time. */
-export function SelectionPanel({ store }: { store: EditorStore }): ReactElement | null {
+export function SelectionPanel({ store }: { store: PlannerStore }): ReactElement | null {
   const { t } = useTranslation();
   const plan = useStore(store, getDisplayedPlan);
   const annotation = useStore(store, getSelectedAnnotation);

@@ -1,6 +1,8 @@
 import type { PlacedImplant } from "@kerf/planning";
 
 import { NudgeControls } from "../../editor/NudgeControls";
+import { GuideControls } from "../../guides/GuideControls";
+import { findGuideName } from "../../guides/guideNames";
 import { BladeControls } from "./BladeControls";
 import { FragmentControls } from "./FragmentControls";
 import { ImplantControls } from "./ImplantControls";
@@ -14,6 +16,7 @@ import { WedgeControls } from "./WedgeControls";
 export function getSelectionTabs(props: SelectionProps): SelectionTab[] {
   return [
     ...getKindTabs(props),
+    ...getGuideTabs(props),
     {
       name: "nudge",
       areFiguresHidden: props.annotation.kind === "implant",
@@ -31,6 +34,10 @@ function getKindTabs(props: SelectionProps): SelectionTab[] {
     case "angle":
     case "lineAngle":
     case "freeDraw":
+    case "tpa":
+    case "tploGuide":
+    case "ctwoGuide":
+    case "deformity":
       return [];
     case "freeCut":
       return getFragmentTabs(props);
@@ -51,6 +58,13 @@ function getKindTabs(props: SelectionProps): SelectionTab[] {
     case "implant":
       return getImplantTabs({ ...props, annotation });
   }
+}
+
+function getGuideTabs({ store, plan, annotation }: SelectionProps): SelectionTab[] {
+  const name = findGuideName(plan, annotation);
+  return name
+    ? [{ name: "guide", content: <GuideControls store={store} plan={plan} name={name} /> }]
+    : [];
 }
 
 function getFragmentTabs(props: SelectionProps): SelectionTab[] {
