@@ -9,7 +9,7 @@ import { getSelectedAnnotation } from "../editor/editorState";
 import type { CreateEdit } from "../editor/selectionEdits";
 import { DRAWING_TOOLS, type DrawingTool } from "../editor/tools";
 import type { Plan } from "../plan/planSchema";
-import { EditorDriver } from "./editorDriver";
+import { EditorDriver, type Coordinates } from "./editorDriver";
 import { TEST_PLATE } from "./fixtures";
 import { getGuidePrompt } from "../guides/guideRegistry";
 import type { GuideName } from "../guides/guideSchema";
@@ -54,6 +54,31 @@ const guideSteps = fc
     ]),
     (editor) => editor.dispatch({ type: "leaveGuide" }),
   ]);
+
+/** Bends a vertical bone at its middle and cuts it near there, since random points seldom make a cut. */
+const deformitySteps = fc
+  .tuple(fc.integer({ min: 300, max: 700 }), fc.integer({ min: 400, max: 600 }), position)
+  .map(([distalX, cutY, sidePoint]): EditorStep[] => {
+    const stepForward: EditorStep = (editor) =>
+      editor.dispatch({ type: "stepGuide", direction: 1 });
+    const createTapSteps = (...positions: Coordinates[]) =>
+      positions.map(
+        (landmark): EditorStep =>
+          (editor) =>
+            editor.tap(landmark),
+      );
+    return [
+      (editor) => editor.dispatch({ type: "openGuide", name: "deformity" }),
+      stepForward,
+      stepForward,
+      stepForward,
+      ...createTapSteps([500, 100], [500, 300], [500, 500], [distalX, 900], sidePoint),
+      stepForward,
+      ...createTapSteps([450, cutY], [550, cutY]),
+      stepForward,
+      (editor) => editor.dispatch({ type: "leaveGuide" }),
+    ];
+  });
 
 const placeImplantStep = position.map(
   ([x, y]): EditorStep =>
@@ -137,7 +162,7 @@ const editorStep: fc.Arbitrary<EditorStep> = fc.oneof(
 
 export const editorSteps = fc
   .tuple(
-    fc.oneof(fc.constant([]), guideSteps),
+    fc.oneof(fc.constant([]), guideSteps, deformitySteps),
     fc.array(editorStep, { minLength: 5, maxLength: 30, size: "max" }),
   )
   .map((stepLists) => stepLists.flat());
