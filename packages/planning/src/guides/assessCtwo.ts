@@ -18,7 +18,7 @@ import type { Plan } from "../plan/planSchema";
 import { solveCtwoWedge } from "../procedures/ctwo";
 import { measureTibialPlateauAngle } from "../procedures/tibialPlateauAngle";
 import { getCtwoInput } from "./solveGuides";
-import { EXCESSIVE_TPA_DEG } from "./tibia";
+import { EXCESSIVE_TPA_DEG, OVERRIDE_TOLERANCE_DEG } from "./tibia";
 
 export type CtwoWarning =
   | "excessiveTpa"
@@ -48,7 +48,6 @@ export interface CtwoAssessment {
 }
 
 const SUBTRACTION_RULE_DEG = 5;
-const OVERRIDE_TOLERANCE_DEG = 0.05;
 /** The cortex point counts as at the distal exit within this fraction of the base. */
 const CORTEX_POINT_TOLERANCE_FRACTION = 0.15;
 
@@ -108,8 +107,7 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
           ),
     noSolutionReason: solution ? null : isBelowTarget ? "tpaBelowTarget" : "targetUnreachable",
     isOverridden:
-      solution !== null &&
-      Math.abs(solution.wedgeAngleDeg - wedgeAngleDeg) > OVERRIDE_TOLERANCE_DEG,
+      solution !== null && Math.abs(plannedTpaDeg - guide.targetTpaDeg) > OVERRIDE_TOLERANCE_DEG,
     warnings,
   };
 }

@@ -16,7 +16,7 @@ import {
 } from "../procedures/tplo";
 import { listTploPlateWarnings, type PlateWarning } from "./guidePlate";
 import { doesSegmentHoldPlateau } from "./solveGuides";
-import { EXCESSIVE_TPA_DEG, getLandmarksBeforeCut } from "./tibia";
+import { EXCESSIVE_TPA_DEG, getLandmarksBeforeCut, OVERRIDE_TOLERANCE_DEG } from "./tibia";
 
 export type TploWarning =
   | "excessiveTpa"
@@ -50,7 +50,6 @@ export interface TploAssessment {
   plateWarnings: PlateWarning[];
 }
 
-const OVERRIDE_TOLERANCE_DEG = 0.05;
 const SMALL_PATIENT_WEIGHT_KG = 15;
 
 /** Returns the D1 below which the tuberosity is flagged as narrow. */
@@ -78,7 +77,7 @@ export function assessTplo(
   const saw = getSaw(guide, context);
   const landmarks = getLandmarksBeforeCut(plan, guide);
   const cranialSign = getCranialSign(landmarks);
-  const rotationDeg = getFragmentOfCut(tree, guide.cutId).rotDeg * cranialSign + 0;
+  const rotationDeg = getFragmentOfCut(tree, guide.cutId).rotDeg * cranialSign;
   const solvedDeg = solveTploRotation({
     landmarks,
     sawCentre: saw.centre,

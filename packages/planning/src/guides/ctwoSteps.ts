@@ -11,11 +11,12 @@ import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import type { GuideProgress } from "./guideSchema";
 import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
-import { solveCtwo } from "./solveGuides";
+import { getCtwoInput, solveCtwo } from "./solveGuides";
 import { findCtwoGuide } from "./tibia";
 import { plateauStep } from "./tpaSteps";
+import { solveCtwoWedge } from "../procedures/ctwo";
 
-/** Returns null unless the cortex point and the talus are both distal to the proximal cut. */
+/** Returns null unless the cortex point and the talus are both distal to the proximal cut, and a wedge reaches the target. */
 function createCtwo(
   plan: Plan,
   progress: GuideProgress,
@@ -55,7 +56,8 @@ function createCtwo(
       convertToCutPoint(context, cutId, point),
     ),
   };
-  return solveCtwo(applyAnnotationEdit(cutPlan, { annotation: guide }), guide);
+  const guidedPlan = applyAnnotationEdit(cutPlan, { annotation: guide });
+  return solveCtwoWedge(getCtwoInput(guidedPlan, guide)) && solveCtwo(guidedPlan, guide);
 }
 
 /** Moves the cortex point to the distal exit: the surgeon has seen that the exit is on the cortex. */
@@ -66,7 +68,7 @@ export function confirmCtwoCortexPoint(plan: Plan, guide: CtwoGuide): Plan {
   });
 }
 
-function setCorrection(correction: WedgeCut["correction"]): (plan: Plan) => Plan {
+function createCorrectionSetter(correction: WedgeCut["correction"]): (plan: Plan) => Plan {
   return (plan) => {
     const guide = findCtwoGuide(plan);
     const wedge = guide && getAnnotationOfKind(plan, guide.cutId, "wedgeCut");
@@ -85,7 +87,7 @@ export const CTWO_STEPS: readonly GuideStep[] = [
       applyPoints: createCtwo,
       shouldAdvance: () => false,
     },
-    enter: setCorrection("none"),
+    enter: createCorrectionSetter("none"),
     listEditables(plan) {
       const guide = findCtwoGuide(plan);
       return guide
@@ -96,7 +98,7 @@ export const CTWO_STEPS: readonly GuideStep[] = [
         : [];
     },
   },
-  { name: "closure", enter: setCorrection("closing"), listEditables: () => [] },
+  { name: "closure", enter: createCorrectionSetter("closing"), listEditables: () => [] },
   {
     name: "plate",
     listEditables(plan) {

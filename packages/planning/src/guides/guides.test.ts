@@ -129,6 +129,22 @@ describe("TPLO", () => {
     expect(getTplo(planTplo())).toMatchObject({ d2: null, d3: null, safePoint: null });
   });
 
+  it("rejects exits that are far from the cut", () => {
+    expect(planTplo().dispatch(NEXT).tap([200, 300], EXITS[1]).state.openGuide.isRejected).toBe(
+      true,
+    );
+  });
+
+  it("takes the exits in either order", () => {
+    const measureD2 = (exits) =>
+      getTplo(
+        planTplo()
+          .dispatch(NEXT)
+          .tap(...exits),
+      ).d2;
+    expect(measureD2([EXITS[1], EXITS[0]])).toEqual(measureD2(EXITS));
+  });
+
   it("withdraws the exits when the cut moves", () => {
     const editor = planTplo()
       .dispatch(NEXT)
@@ -235,6 +251,11 @@ describe("CTWO", () => {
     const warningsBefore = getCtwo(editor).warnings;
     editPlan(editor, (plan) => confirmCtwoCortexPoint(plan, findCtwoGuide(plan)));
     expect([warningsBefore, getCtwo(editor).warnings]).toEqual([["cortexPointUnconfirmed"], []]);
+  });
+
+  it("makes no wedge when the TPA is already below the target", () => {
+    const editor = runGuide("ctwo", [[450, 630], [580, 640], ...PLATEAU.slice(2), ...WEDGE]);
+    expect(editor.plan.fragments).toEqual([]);
   });
 
   it("rejects a cortex point that is proximal to the cut", () => {

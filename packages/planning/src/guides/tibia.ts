@@ -12,6 +12,8 @@ export type TibialGuide = TploGuide | CtwoGuide;
 
 export const MIN_TARGET_TPA_DEG = 0;
 export const MAX_TARGET_TPA_DEG = 15;
+/** Half of the last displayed digit. */
+export const OVERRIDE_TOLERANCE_DEG = 0.05;
 export const EXCESSIVE_TPA_DEG = 35;
 
 /** Returns the plan's latest TPA. */

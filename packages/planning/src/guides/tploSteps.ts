@@ -20,6 +20,8 @@ import { findTploGuide } from "./tibia";
 import { plateauStep } from "./tpaSteps";
 
 const TUBEROSITY_MARGIN_MM = 2;
+/** An exit may be touched this far from the cut, as a fraction of its radius. */
+const MAX_EXIT_OFFSET_FRACTION = 0.3;
 
 /** Returns the largest blade that leaves the margin, or else the one that leaves the most tuberosity. */
 function chooseBladeRadiusPx(
@@ -77,12 +79,31 @@ function setExits(plan: Plan, guide: TploGuide, exits: TploGuide["exits"]): Plan
   return applyAnnotationEdit(plan, { annotation });
 }
 
+/** Returns null if a point is far from the cut. The cranial one may come first or second. */
+function placeExits(plan: Plan, progress: GuideProgress): Plan | null {
+  const guide = findTploGuide(plan);
+  if (guide === undefined) return null;
+  const context = createPlanContext(plan);
+  const { centre, radiusPx } = getSaw(guide, context);
+  const [first, second] = mapPoints(
+    [getPoint(progress, 0), getPoint(progress, 1)] as const,
+    (point) => convertToCutPoint(context, guide.cutId, point),
+  );
+  const isNearCut = (exit: Point) =>
+    Math.abs(computeDistance(centre, exit) / radiusPx - 1) <= MAX_EXIT_OFFSET_FRACTION;
+  if (!isNearCut(first) || !isNearCut(second)) return null;
+  const [tendonInsertion] = guide.points;
+  const isFirstCranial =
+    computeDistance(tendonInsertion, first) <= computeDistance(tendonInsertion, second);
+  return setExits(plan, guide, isFirstCranial ? [first, second] : [second, first]);
+}
+
 /** Confirms the exits where their handles are now, after the cut has moved. */
 export function confirmTploExits(plan: Plan, guide: TploGuide): Plan {
   return setExits(plan, guide, guide.exits);
 }
 
-function listEditables(
+function createEditableLister(
   getEditable: (guide: TploGuide) => ReturnType<GuideStep["listEditables"]>,
 ): GuideStep["listEditables"] {
   return (plan) => {
@@ -101,11 +122,11 @@ export const TPLO_STEPS: readonly GuideStep[] = [
       applyPoints: createTplo,
       shouldAdvance: () => true,
     },
-    listEditables: listEditables(({ id }) => [{ annotationId: id, handleIds: ["0", "1"] }]),
+    listEditables: createEditableLister(({ id }) => [{ annotationId: id, handleIds: ["0", "1"] }]),
   },
   {
     name: "blade",
-    listEditables: listEditables(({ cutId }) => [
+    listEditables: createEditableLister(({ cutId }) => [
       { annotationId: cutId, handleIds: ["centre", "radius"] },
     ]),
   },
@@ -115,24 +136,22 @@ export const TPLO_STEPS: readonly GuideStep[] = [
       listLandmarks: () => ["cranialExit", "caudalExit"],
       isOptional: true,
       isFulfilled: (plan) => Boolean(findTploGuide(plan)?.exits),
-      applyPoints(plan, progress) {
-        const guide = findTploGuide(plan);
-        if (guide === undefined) return null;
-        const convertPoint = (index: number) =>
-          convertToCutPoint(createPlanContext(plan), guide.cutId, getPoint(progress, index));
-        return setExits(plan, guide, [convertPoint(0), convertPoint(1)]);
-      },
+      applyPoints: placeExits,
       shouldAdvance: () => true,
     },
-    listEditables: listEditables(({ id }) => [{ annotationId: id, handleIds: ["2", "3"] }]),
+    listEditables: createEditableLister(({ id }) => [{ annotationId: id, handleIds: ["2", "3"] }]),
   },
   {
     name: "rotation",
-    listEditables: listEditables(({ cutId }) => [{ annotationId: cutId, handleIds: ["rotation"] }]),
+    listEditables: createEditableLister(({ cutId }) => [
+      { annotationId: cutId, handleIds: ["rotation"] },
+    ]),
   },
   {
     name: "plate",
-    listEditables: listEditables(({ plateId }) => (plateId ? [{ annotationId: plateId }] : [])),
+    listEditables: createEditableLister(({ plateId }) =>
+      plateId ? [{ annotationId: plateId }] : [],
+    ),
   },
   { name: "review", listEditables: () => [] },
 ];

@@ -9,6 +9,11 @@ import { GuideNote } from "../shell/GuideNote";
 import { LandmarkPrompt } from "../shell/LandmarkPrompt";
 import { isTibialLandmark, LANDMARK_DRAWINGS } from "./landmarkDrawings";
 
+const REJECTION_CAUSES: Partial<Record<string, "wedge" | "exits">> = {
+  cut: "wedge",
+  exits: "exits",
+};
+
 interface LandmarkStepProps {
   store: PlannerStore;
   plan: Plan;
@@ -35,7 +40,7 @@ export function LandmarkStep({
       {isRejected && (
         <GuideNote
           tone="warning"
-          message={t(stepName === "cut" ? "guides.rejection.wedge" : "guides.rejection.scale")}
+          message={t(`guides.rejection.${REJECTION_CAUSES[stepName] ?? "scale"}`)}
         />
       )}
       <LandmarkPrompt
