@@ -1,9 +1,13 @@
 import type { GuideName, Plan } from "@kerf/planning";
 
+import type { StorageServices } from "../../apps/mobile/src/storage/database";
+import { openStorage } from "../../apps/mobile/src/storage/openStorage";
+import type { NewImage } from "../../apps/mobile/src/storage/storageTypes";
 import { EditorDriver, type Coordinates } from "../../packages/planning/src/testing/editorDriver";
 import { createTestPlan } from "../../packages/planning/src/testing/fixtures";
+import { seedImage } from "./seedProject";
 
-export const TIBIA_MM_PER_PX = 0.139;
+const TIBIA_MM_PER_PX = 0.139;
 
 /** A TPA of 24.9°. */
 const PLATEAU: Coordinates[] = [
@@ -32,6 +36,18 @@ const WEDGE: Coordinates[] = [
   [505, 900],
   [325, 900],
   [345, 1000],
+];
+/** Two shaft axes that cross at 14.0°, then a point on the convex side. */
+const DEFORMITY_AXES: Coordinates[] = [
+  [450, 800],
+  [450, 1000],
+  [475, 1400],
+  [550, 1700],
+  [200, 1300],
+];
+const DEFORMITY_CORTICES: Coordinates[] = [
+  [400, 1306],
+  [500, 1294],
 ];
 
 const NEXT_STEP = { type: "stepGuide", direction: 1 } as const;
@@ -71,4 +87,30 @@ export function addCtwo(plan = EMPTY_PLAN): Plan {
     .tap(...PLATEAU, ...WEDGE)
     .dispatch(NEXT_STEP)
     .dispatch(FINISH).plan;
+}
+
+export function addDeformity(plan = EMPTY_PLAN): Plan {
+  const driver = openGuide(plan, "deformity");
+  // The first three steps choose the view and the axes' methods, and keep their defaults.
+  driver
+    .dispatch(NEXT_STEP)
+    .dispatch(NEXT_STEP)
+    .dispatch(NEXT_STEP)
+    .tap(...DEFORMITY_AXES);
+  return driver
+    .dispatch(NEXT_STEP)
+    .tap(...DEFORMITY_CORTICES)
+    .dispatch(NEXT_STEP)
+    .dispatch(FINISH).plan;
+}
+
+/** Adds an image to the project, then stores what `addGuide` draws on it. */
+export async function seedGuidedImage(
+  services: StorageServices,
+  projectId: string,
+  addGuide: (plan: Plan) => Plan,
+  overrides: Partial<NewImage> = {},
+): Promise<void> {
+  const plan = await seedImage(services, projectId, { mmPerPx: TIBIA_MM_PER_PX, ...overrides });
+  await (await openStorage(services)).savePlan(addGuide(plan));
 }

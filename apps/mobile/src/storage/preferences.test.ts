@@ -29,3 +29,12 @@ it("reads an empty blade list as the default", async () => {
     12, 15, 18, 21, 24, 27, 30,
   ]);
 });
+
+it("reads a target TPA outside 0 to 15° as the default", async () => {
+  const services = createFakeStorageServices();
+  services.keyValueStore.setString(
+    "preference:defaultTargetTpaDeg",
+    '{"schemaVersion":1,"data":16}',
+  );
+  expect((await openStorage(services)).getPreference("defaultTargetTpaDeg")).toBe(5);
+});

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
 import { flushCanvasFrames, layoutCanvas } from "../../../../../dev/testing/canvasTouch";
+import { addPostopTpa, addTplo, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import {
   CALIBRATED_IMAGE,
@@ -124,4 +125,15 @@ it("removes a registration after confirmation", async () => {
   await pressButton("Remove");
 
   expect((await readPostop()).registrations).toEqual([]);
+});
+
+it("shows the achieved TPA", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  await seedGuidedImage(services, project.id, addTplo);
+  await seedGuidedImage(services, project.id, addPostopTpa, { phase: "postop" });
+
+  renderApp({ services, initialUrl: `/projects/${project.id}/compare` });
+
+  expect(await screen.findByLabelText("Achieved TPA: 5.7°")).toBeOnTheScreen();
 });

@@ -12,6 +12,8 @@ export interface ExplainedFigure extends KeyFigure {
 /** One guided procedure or measurement, as text for the surgeon. */
 export interface PlanSummary {
   kind: "tpa" | "tplo" | "ctwo" | "deformity";
+  /** False for a measurement alone, which needs no theatre sheet. */
+  hasGuidedCut: boolean;
   description: string | null;
   /** At most four, so that they fit in one row. */
   figures: KeyFigure[];

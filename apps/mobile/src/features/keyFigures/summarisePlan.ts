@@ -1,9 +1,16 @@
-import { findCtwoGuide, findTploGuide, getMinTuberosityWidthMm, type Plan } from "@kerf/planning";
+import {
+  findCtwoGuide,
+  findDeformity,
+  findTploGuide,
+  getMinTuberosityWidthMm,
+  type Plan,
+} from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import type { Project } from "../../storage";
 import type { PlanSummary } from "./keyFigureTypes";
 import { areOppositeLimbs } from "./limbSides";
+import { summariseDeformity } from "./summariseDeformity";
 import { summariseCtwo, summariseTpa, summariseTplo } from "./summariseTibia";
 
 type Patient = Pick<Project, "species" | "bodyWeightKg" | "limbSide">;
@@ -11,10 +18,12 @@ type Patient = Pick<Project, "species" | "bodyWeightKg" | "limbSide">;
 function listSummaries(plan: Plan, patient: Patient): PlanSummary[] {
   const tploGuide = findTploGuide(plan);
   const ctwoGuide = findCtwoGuide(plan);
+  const deformity = findDeformity(plan);
   return [
     tploGuide ? summariseTplo(plan, tploGuide, getMinTuberosityWidthMm(patient)) : null,
     ctwoGuide ? summariseCtwo(plan, ctwoGuide) : null,
     tploGuide || ctwoGuide ? null : summariseTpa(plan),
+    deformity ? summariseDeformity(plan, deformity) : null,
   ].filter((summary) => summary !== null);
 }
 

@@ -54,6 +54,7 @@ export function summariseTplo(
   const { rotationDeg, d1, d2, d3, safePoint, exitStatus } = assessment;
   return {
     kind: "tplo",
+    hasGuidedCut: true,
     description: exitStatus === "confirmed" ? null : i18n.t("keyFigures.exitsUnconfirmed"),
     figures: [
       createFigure("tpa", measureAngle(assessment.tpaDeg)),
@@ -79,6 +80,7 @@ export function summariseCtwo(plan: Plan, guide: CtwoGuide): PlanSummary {
   const assessment = assessCtwo(plan, guide);
   return {
     kind: "ctwo",
+    hasGuidedCut: true,
     description: i18n.t(`keyFigures.alignment.${assessment.cortexAlignment}`),
     figures: [
       createFigure("tpa", measureAngle(assessment.tpaDeg)),
@@ -109,5 +111,5 @@ export function summariseTpa(plan: Plan): PlanSummary | null {
   const figures = [createFigure("tpa", measureAngle(tpaDeg))];
   if (plannedTpaDeg !== null) figures.push(createFigure("plannedTpa", measureAngle(plannedTpaDeg)));
   const warnings = tpaDeg >= EXCESSIVE_TPA_DEG ? [describeExcessiveTpa()] : [];
-  return { kind: "tpa", description: null, figures, details: [], warnings };
+  return { kind: "tpa", hasGuidedCut: false, description: null, figures, details: [], warnings };
 }

@@ -7,8 +7,8 @@ import { Notice } from "../../components/ui/Notice";
 import { SectionHeading } from "../../components/ui/SectionHeading";
 import { Text } from "../../components/ui/Text";
 import type { Project } from "../../storage";
-import { FigureRow } from "../guides/shell/FigureRow";
 import { summarisePlan } from "../keyFigures/summarisePlan";
+import { PlanFigures } from "./PlanFigures";
 
 interface PlanSectionProps {
   project: Project;
@@ -29,7 +29,7 @@ export function PlanSection({ project, plans }: PlanSectionProps): ReactElement 
       {cards.map(({ image, kind, description, figures, warnings }) => (
         <Card key={`${image.id}:${kind}`} className="gap-2.5 p-4">
           <Text variant="title">{`${t(`keyFigures.title.${kind}`)} · ${image.name}`}</Text>
-          <FigureRow figures={figures} />
+          {figures.length > 0 && <PlanFigures figures={figures} />}
           {description !== null && <Text variant="secondary">{description}</Text>}
           {warnings.length > 0 && <Notice tone="warning" message={warnings.join("\n")} />}
         </Card>

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
+import { addTplo, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
 
@@ -116,4 +117,14 @@ it("reports a project that does not exist", async () => {
   renderApp({ services, initialUrl: "/projects/unknown" });
 
   expect(await screen.findByText("Project not found")).toBeVisible();
+});
+
+it("shows the figures of a guided plan", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  await seedGuidedImage(services, project.id, addTplo);
+
+  renderApp({ services, initialUrl: `/projects/${project.id}` });
+
+  expect(await screen.findByLabelText("Chord: 6.2 mm")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
+import { addPreopTpa, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
 
@@ -137,4 +138,19 @@ it("returns to the list from an unknown link", async () => {
   await pressButton("Back to projects");
 
   expect(await screen.findByText("No projects yet")).toBeVisible();
+});
+
+it.each([
+  ["the project's limb", { limbSide: "left" }, 1],
+  ["the opposite limb", { limbSide: "right" }, 0],
+  ["a postop image", { phase: "postop" }, 0],
+] as const)("for a TPA on %s (%j), shows %d badges", async (_, image, expectedCount) => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  await seedGuidedImage(services, project.id, addPreopTpa, image);
+
+  renderApp({ services });
+
+  await screen.findByText("Left TPLO");
+  expect(screen.queryAllByText("TPA 24.9°")).toHaveLength(expectedCount);
 });

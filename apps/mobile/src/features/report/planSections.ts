@@ -60,7 +60,11 @@ function buildMeasurementRows(plan: Plan): Block[] {
       const values = listValues(plan, annotation);
       if (values.length === 0) return [];
       const uncutValues = listValues(uncutPlan, annotation);
-      if (values.every(({ text }, index) => text === uncutValues[index]?.text)) {
+      // A TPA already has a value for each stage.
+      if (
+        annotation.kind === "tpa" ||
+        values.every(({ text }, index) => text === uncutValues[index]?.text)
+      ) {
         return [createAnnotationRow(plan, annotation)];
       }
       return [

@@ -1,5 +1,14 @@
+import { randomUUID } from "node:crypto";
+
 import type { Plan } from "@kerf/planning";
 
+import {
+  addCtwo,
+  addPostopTpa,
+  addPreopTpa,
+  addTplo,
+  startTplo,
+} from "../../../../../dev/testing/guidedPlans";
 import { EditorDriver } from "../../../../../packages/planning/src/testing/editorDriver";
 import { createTestPlan, TEST_PLATE } from "../../../../../packages/planning/src/testing/fixtures";
 import { buildReportHtml } from "./reportHtml";
@@ -138,5 +147,66 @@ it.each([
 it.each(["patientName", "title", "notes"])("escapes %s", (field) => {
   expect(buildHtml(createTestPlan(), { [field]: '<b>Röntgen</b> "左"' })).toContain(
     "&lt;b&gt;Röntgen&lt;/b&gt; &quot;左&quot;",
+  );
+});
+
+describe("theatre sheet", () => {
+  it("opens the report with the side and the TPLO's figures", () => {
+    expect(getPageTexts(addTplo())[0]).toContain(
+      "TPLO · Left limb Theatre sheet TPA 24.9° Blade 18.0 mm Chord 6.2 mm Planned TPA 5.0°",
+    );
+  });
+
+  it("explains a distance", () => {
+    expect(getPageTexts(addTplo())[0]).toContain(
+      "D2 15.0 mm Tendon insertion to the cut’s cranial exit",
+    );
+  });
+
+  it("gives the distances of a wedge", () => {
+    expect(getPageTexts(addCtwo())[0]).toContain("Insertion to cut 26.7 mm");
+  });
+
+  it("prints the warnings", () => {
+    expect(getPageTexts(startTplo())[0]).toContain("This guide has not been finished.");
+  });
+
+  it("fits seven implants on one Letter page", () => {
+    const driver = new EditorDriver(addTplo(), { createId: randomUUID });
+    for (const name of "ABCDEFG") {
+      const implant = { ...TEST_PLATE, id: name, name };
+      driver.dispatch({ type: "placeImplant", implant, centre: { x: 500, y: 500 } });
+    }
+
+    const [sheet] = getPageTexts(driver.plan, { paperSize: { widthPt: 612, heightPt: 792 } });
+
+    expect(sheet.match(/1 ×/g)).toHaveLength(7);
+  });
+
+  it("prints no mm for an uncalibrated image", () => {
+    const plan = addTplo();
+
+    const [sheet] = getPageTexts({ ...plan, image: { ...plan.image, mmPerPx: null } });
+
+    expect(sheet).not.toContain(" mm");
+  });
+
+  it("is left out for a TPA alone", () => {
+    expect(buildHtml(addPreopTpa())).not.toContain("Theatre sheet");
+  });
+});
+
+it("prints the TPA before, planned and achieved with a comparison", () => {
+  const [preop, postop] = [addTplo(), addPostopTpa()].map((plan) => ({
+    plan,
+    title: "Image",
+    uncutFigure: null,
+    plannedFigure: FIGURE,
+    closeUpFigure: null,
+  }));
+  const comparisons = [{ preop, postop, mode: "sideBySide", figure: FIGURE } as const];
+
+  expect(getPageTexts(preop.plan, { comparisons }).join("")).toContain(
+    "TPA before 24.9° Planned TPA 5.0° Achieved TPA 5.7°",
   );
 });

@@ -65,9 +65,10 @@ function createDetailColumns(
 ): Block {
   const rows = details.map(createDetailRow);
   const rowsHtml = rows.map(({ html }) => html);
-  const detailColumn = renderBox("column", rowsHtml, `width:${DETAILS_WIDTH_PT}pt`);
+  const detailColumn =
+    rows.length === 0 ? "" : renderBox("column", rowsHtml, `width:${DETAILS_WIDTH_PT}pt`);
   const maxSize = {
-    widthPt: widthPt - DETAILS_WIDTH_PT - COLUMN_GAP_PT,
+    widthPt: rows.length === 0 ? widthPt : widthPt - DETAILS_WIDTH_PT - COLUMN_GAP_PT,
     heightPt: Math.max(freeHeightPt, sumHeights(rows)),
   };
   if (maxSize.heightPt < MIN_FIGURE_HEIGHT_PT) {
@@ -129,11 +130,11 @@ function buildTheatreSheet(
   });
 }
 
-/** A sheet for each guided procedure on a preop image. A TPA alone is no procedure. */
+/** A sheet for each guided cut on a preop image. */
 export function buildTheatrePages(report: Report, content: ContentSize): Page[] {
   return report.images.flatMap((image) =>
     summarisePlan(image.plan, report.project)
-      .filter(({ kind }) => kind !== "tpa")
+      .filter(({ hasGuidedCut }) => hasGuidedCut)
       .flatMap((summary) => buildTheatreSheet(image, summary, report, content)),
   );
 }

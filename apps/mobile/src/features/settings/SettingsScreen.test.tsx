@@ -110,3 +110,13 @@ it("restores the default saw sizes", async () => {
 
   expect((await readEnvironment()).bladeRadiiMm).toEqual([12, 15, 18, 21, 24, 27, 30]);
 });
+
+it("stores a changed target TPA", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  renderApp({ services, initialUrl: "/settings" });
+  await screen.findByText("Target TPA");
+
+  await pressButton("Increase Target TPA");
+
+  expect((await openStorage(services)).getPreference("defaultTargetTpaDeg")).toBe(5.5);
+});
