@@ -27,6 +27,7 @@ import { getAdjustments } from "../canvas/imageAdjustments";
 import { RadiographCanvas } from "../canvas/RadiographCanvas";
 import type { ViewportController } from "../canvas/useViewport";
 import type { EditorStore } from "./editorStore";
+import { removeCoveringLabels } from "./guideLabels";
 
 /** Edits something that is not an annotation. */
 export interface CanvasTool {
@@ -104,10 +105,11 @@ export function EditorCanvas({
       buildOutlinePreview(plan, selection),
     [plan, drawing, gesture, selection, drawingColors],
   );
-  const items = useMemo(
-    () => (preview ? [...buildDisplayList(plan), preview] : buildDisplayList(plan)),
-    [plan, preview],
-  );
+  const items = useMemo(() => {
+    const planItems = buildDisplayList(plan);
+    if (isGuideOpen) return removeCoveringLabels(planItems, plan);
+    return preview ? [...planItems, preview] : planItems;
+  }, [plan, preview, isGuideOpen]);
   const handles = useMemo(
     () =>
       isGuideOpen

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import type { PlannerStore } from "../editor/editorStore";
+import { DeformityPanel } from "./deformity/DeformityPanel";
 import { CtwoStep } from "./tibia/CtwoStep";
 import { LandmarkStep } from "./tibia/LandmarkStep";
 import { TpaStep } from "./tibia/TpaStep";
@@ -18,6 +19,7 @@ export function GuidePanel({ store, onImplantPress }: GuidePanelProps): ReactEle
   const plan = useStore(store, getDisplayedPlan);
   const progress = plan.guide;
   if (progress === undefined) return null;
+  if (progress.name === "deformity") return <DeformityPanel store={store} />;
 
   const prompt = getGuidePrompt(plan);
   if (prompt !== null) return <LandmarkStep store={store} plan={plan} prompt={prompt} />;

@@ -5,6 +5,10 @@ import { View } from "react-native";
 import { Figure } from "../../../components/ui/Figure";
 import { colors } from "../../../theme";
 
+const MAX_EQUAL_COLUMN_COUNT = 3;
+/** In a longer row, an angle gives some of its width to the lengths. */
+const ANGLE_WIDTH_FRACTION = 0.8;
+
 export interface GuideFigure {
   caption: string;
   /** Null shows a dash. */
@@ -13,11 +17,15 @@ export interface GuideFigure {
 }
 
 export function FigureRow({ figures }: { figures: readonly GuideFigure[] }): ReactElement {
+  const isCrowded = figures.length > MAX_EQUAL_COLUMN_COUNT;
   return (
     <View className="flex-row gap-1.5">
       {figures.map(({ caption, quantity, color }) => (
-        // A length has more characters than an angle.
-        <View key={caption} className="flex-row" style={{ flex: quantity?.unit === "deg" ? 3 : 4 }}>
+        <View
+          key={caption}
+          className="flex-row"
+          style={{ flex: isCrowded && quantity?.unit === "deg" ? ANGLE_WIDTH_FRACTION : 1 }}
+        >
           <Figure
             caption={caption}
             value={quantity ? formatQuantity(quantity) : "–"}
