@@ -3,46 +3,26 @@ import {
   assessTplo,
   EXCESSIVE_TPA_DEG,
   formatAngle,
-  formatQuantity,
   measureAngle,
   type CtwoGuide,
   type Plan,
-  type TploAssessment,
+  type TibialGuide,
   type TploGuide,
 } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
+import {
+  formatExcessiveTpaWarning,
+  listCtwoWarnings,
+  listPlateWarnings,
+  listTploWarnings,
+} from "../guides/tibia/warningMessages";
 import type { PlanSummary } from "./keyFigureTypes";
 import { createFigure, listDetails } from "./namedFigures";
 import { measurePlanTpa } from "./tpaOutcome";
 
-function describeExcessiveTpa(): string {
-  return i18n.t("guides.excessiveTpa", { angle: `${EXCESSIVE_TPA_DEG}°` });
-}
-
-function listTargetWarnings(
-  { noSolutionReason, isOverridden }: { noSolutionReason: string | null; isOverridden: boolean },
-  targetTpaDeg: number,
-): string[] {
-  if (noSolutionReason === null && !isOverridden) return [];
-  return [i18n.t("keyFigures.warning.offTarget", { target: formatAngle(targetTpaDeg) })];
-}
-
-function listTploWarnings(assessment: TploAssessment, minTuberosityWidthMm: number): string[] {
-  const { warnings, plateWarnings, safePoint } = assessment;
-  const values = {
-    width: `${minTuberosityWidthMm} mm`,
-    safeChord: safePoint && formatQuantity(safePoint.chord),
-    tpa: safePoint && formatAngle(safePoint.tpaDeg),
-  };
-  return [
-    ...warnings.map((warning) =>
-      warning === "excessiveTpa"
-        ? describeExcessiveTpa()
-        : i18n.t(`guides.tplo.warning.${warning}`, values),
-    ),
-    ...plateWarnings.map((warning) => i18n.t(`guides.plate.warning.${warning}`)),
-  ];
+function describeMissedTarget({ targetTpaDeg }: TibialGuide): string {
+  return i18n.t("keyFigures.warning.offTarget", { target: formatAngle(targetTpaDeg) });
 }
 
 export function summariseTplo(
@@ -70,8 +50,9 @@ export function summariseTplo(
       ["safeChord", safePoint?.chord ?? null],
     ]),
     warnings: [
-      ...listTargetWarnings(assessment, guide.targetTpaDeg),
-      ...listTploWarnings(assessment, minTuberosityWidthMm),
+      ...(assessment.isOverridden ? [describeMissedTarget(guide)] : []),
+      ...listTploWarnings(assessment, minTuberosityWidthMm, i18n.t),
+      ...listPlateWarnings(assessment, i18n.t),
     ],
   };
 }
@@ -95,10 +76,11 @@ export function summariseCtwo(plan: Plan, guide: CtwoGuide): PlanSummary {
       ["lengthChange", assessment.lengthChange],
     ]),
     warnings: [
-      ...listTargetWarnings(assessment, guide.targetTpaDeg),
-      ...assessment.warnings.map((warning) =>
-        warning === "excessiveTpa" ? describeExcessiveTpa() : i18n.t(`guides.ctwo.${warning}`),
-      ),
+      ...(assessment.isOverridden ? [describeMissedTarget(guide)] : []),
+      ...listCtwoWarnings(assessment, i18n.t),
+      ...(assessment.warnings.includes("cortexPointUnconfirmed")
+        ? [i18n.t("guides.ctwo.cortexPointUnconfirmed")]
+        : []),
     ],
   };
 }
@@ -110,6 +92,6 @@ export function summariseTpa(plan: Plan): PlanSummary | null {
   const { tpaDeg, plannedTpaDeg } = planTpa;
   const figures = [createFigure("tpa", measureAngle(tpaDeg))];
   if (plannedTpaDeg !== null) figures.push(createFigure("plannedTpa", measureAngle(plannedTpaDeg)));
-  const warnings = tpaDeg >= EXCESSIVE_TPA_DEG ? [describeExcessiveTpa()] : [];
+  const warnings = tpaDeg >= EXCESSIVE_TPA_DEG ? [formatExcessiveTpaWarning(i18n.t)] : [];
   return { kind: "tpa", hasGuidedCut: false, description: null, figures, details: [], warnings };
 }
