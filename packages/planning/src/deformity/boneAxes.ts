@@ -9,7 +9,7 @@ import {
 } from "../geometry/point";
 import type { BoneEnd, BoneSide, DeformitySetup } from "./deformitySchema";
 
-/** Two mid-shaft points, or two points on the joint line and the joint's centre, in any order of the two. */
+/** Two mid-shaft points, or two points on the joint line and the joint's centre. */
 export type AxisPoints = readonly [Point, Point] | readonly [Point, Point, Point];
 
 export interface AxesInput {

@@ -152,7 +152,7 @@ export const DEFORMITY_STEPS: readonly GuideStep[] = [
     name: "cut",
     request: {
       listLandmarks: () => CORTEX_LANDMARKS,
-      isFulfilled(plan) {
+      isFulfilled(plan: Plan): boolean {
         const deformity = findDeformity(plan);
         return deformity !== undefined && findDeformityWedge(plan, deformity) !== undefined;
       },

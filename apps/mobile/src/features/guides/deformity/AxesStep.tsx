@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "../../../components/ui/Notice";
 import { Text } from "../../../components/ui/Text";
+import { AdjustHint } from "../shell/AdjustHint";
 import { FigureRow } from "../shell/FigureRow";
 import { GuideFrame } from "../shell/GuideFrame";
 import { DeformityProblem } from "./DeformityProblem";
@@ -46,6 +47,7 @@ export function AxesStep({ store, assessment, onEdit }: DeformityStepProps): Rea
         message={t(`deformity.axes.sideCheck.${plane}`)}
         action={{ label: t("deformity.axes.swapSides"), onPress: () => onEdit(swapDeformitySides) }}
       />
+      <AdjustHint store={store} message={t("deformity.axes.hint")} />
     </GuideFrame>
   );
 }

@@ -11,7 +11,7 @@ import { useStore } from "zustand";
 
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { Text } from "../../../components/ui/Text";
-import type { EditorStore } from "../../editor/editorStore";
+import type { PlannerStore } from "../../editor/editorStore";
 import { GuideFrame } from "../shell/GuideFrame";
 import { LandmarkPrompt } from "../shell/LandmarkPrompt";
 import { AXIS_DRAWINGS } from "./deformityDrawings";
@@ -21,7 +21,7 @@ const SOURCES = ["shaft", "joint"] as const;
 const INITIAL_REFERENCE: JointReference = { angleDeg: 90, side: "lateral" };
 
 interface AxisSourceStepProps {
-  store: EditorStore;
+  store: PlannerStore;
   end: BoneEnd;
 }
 

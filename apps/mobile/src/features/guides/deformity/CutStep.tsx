@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
-import { Text } from "../../../components/ui/Text";
+import { AdjustHint } from "../shell/AdjustHint";
 import { GuideFrame } from "../shell/GuideFrame";
 import type { DeformityStepProps } from "./deformityStepTypes";
 import { WedgeSummary } from "./WedgeSummary";
@@ -35,7 +35,7 @@ export function CutStep({
         value={wedgeType}
         onChange={(value) => onEdit((plan) => setDeformityWedgeType(plan, deformity, value))}
       />
-      <Text variant="caption">{t(`deformity.wedge.hint.${wedgeType}`)}</Text>
+      <AdjustHint store={store} message={t(`deformity.wedge.hint.${wedgeType}`)} />
     </GuideFrame>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { Notice } from "../../../components/ui/Notice";
-import type { EditorStore } from "../../editor/editorStore";
+import type { PlannerStore } from "../../editor/editorStore";
 import { GuideFrame } from "../shell/GuideFrame";
 import { LandmarkPrompt } from "../shell/LandmarkPrompt";
 import { AxesStep } from "./AxesStep";
@@ -15,7 +15,7 @@ import type { DeformityStepProps } from "./deformityStepTypes";
 import { ReviewStep } from "./ReviewStep";
 import { ViewStep } from "./ViewStep";
 
-export function DeformityPanel({ store }: { store: EditorStore }): ReactElement | null {
+export function DeformityPanel({ store }: { store: PlannerStore }): ReactElement | null {
   const { t } = useTranslation();
   const plan = useStore(store, getDisplayedPlan);
   const isRejected = useStore(store, (state) => state.openGuide?.isRejected === true);

@@ -37,17 +37,15 @@ export function JointReferenceControls({
       <Stepper
         label={t("deformity.reference.angle")}
         leading={
-          <View className="flex-1">
-            <SegmentedControl
-              label={t("deformity.reference.side")}
-              options={SIDES.map((value) => ({
-                value,
-                label: t(`deformity.reference.sideOption.${plane}.${value}`),
-              }))}
-              value={reference.side}
-              onChange={(side) => onChange({ ...reference, side })}
-            />
-          </View>
+          <SegmentedControl
+            label={t("deformity.reference.side")}
+            options={SIDES.map((value) => ({
+              value,
+              label: t(`deformity.reference.sideOption.${plane}.${value}`),
+            }))}
+            value={reference.side}
+            onChange={(side) => onChange({ ...reference, side })}
+          />
         }
         value={reference.angleDeg}
         formatValue={formatAngle}

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { SegmentedControl } from "../../../components/ui/SegmentedControl";
-import type { EditorStore } from "../../editor/editorStore";
+import type { PlannerStore } from "../../editor/editorStore";
 import { GuideFrame } from "../shell/GuideFrame";
 import { LandmarkPrompt } from "../shell/LandmarkPrompt";
 
 const PLANES = ["frontal", "sagittal"] as const;
 
-export function ViewStep({ store }: { store: EditorStore }): ReactElement {
+export function ViewStep({ store }: { store: PlannerStore }): ReactElement {
   const { t } = useTranslation();
   const setup = useStore(store, (state) => getDeformitySetup(state.history.present));
   return (
