@@ -8,6 +8,7 @@ import { createFakeFileSystem, type FakeFileSystem } from "./fakeFileSystem";
 import { createFakeKeyValueStore, type FakeKeyValueStore } from "./fakeKeyValueStore";
 import { buildNewImage, buildProjectFields, writeImageFiles } from "./seedProject";
 import { createWriteFaults, type WriteFaults } from "./writeFaults";
+import type { StorageServices } from "../../apps/mobile/src/storage/database";
 
 export interface FakeStorageServices {
   faults: WriteFaults;
@@ -32,7 +33,7 @@ export function createFakeStorageServices(): FakeStorageServices {
 }
 
 export async function addTestImage(
-  { services, storage }: Pick<StorageFixture, "services" | "storage">,
+  { services, storage }: { services: StorageServices; storage: Storage },
   projectId: string,
   overrides: Partial<NewImage> = {},
 ): Promise<Plan> {

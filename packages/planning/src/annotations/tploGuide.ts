@@ -95,7 +95,7 @@ export const tploGuideDefinition: AnnotationDefinition<TploGuide> = {
       ],
       labels: distances.map(({ name, line }) => {
         const anchor = name === "d1" ? line[0] : line[1];
-        const text = `${name.toUpperCase()} ${formatLength(computeDistance(...line), context.mmPerPx)}`;
+        const text = `${name.toUpperCase()} · ${formatLength(computeDistance(...line), context.mmPerPx)}`;
         return createLabel(guide, text, anchor, computeDirectionDeg(centre, anchor));
       }),
     };
