@@ -37,7 +37,7 @@ async function openBladeStep() {
 async function openRotationStep() {
   await openBladeStep();
   await pressButton("Mark exits");
-  await tapPoints({ x: 164, y: 76 }, { x: 220, y: 110 });
+  await tapPoints({ x: 158, y: 76 }, { x: 222, y: 116 });
 }
 
 async function openCtwoCutStep(cortexPoint) {

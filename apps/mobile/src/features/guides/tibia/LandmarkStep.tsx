@@ -30,7 +30,7 @@ export function LandmarkStep({
   if (!isTibialLandmark(landmark)) {
     throw new RangeError(`landmark must be a key of LANDMARK_DRAWINGS, received ${landmark}`);
   }
-  const stepName = plan.guide?.stepName;
+  const stepName = plan.guide?.stepName ?? "";
 
   return (
     <GuideFrame
