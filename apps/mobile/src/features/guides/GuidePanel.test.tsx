@@ -118,7 +118,7 @@ describe("TPLO", () => {
 describe("CTWO", () => {
   it("explains a cortex point that is proximal to the cut", async () => {
     await openCtwoCutStep({ x: 160, y: 120 });
-    expect(screen.getByText(/That makes no wedge/)).toBeOnTheScreen();
+    expect(screen.getByText(/cortex distal to the proximal cut/)).toBeOnTheScreen();
   });
 
   it("keeps the target with caudal alignment", async () => {
