@@ -53,3 +53,6 @@ export * from "./plan/uncutPlan";
 export * from "./registration/landmarkEditor";
 export * from "./registration/registration";
 export * from "./guides";
+export * from "./scale/ballMarker";
+export type { LuminanceImage } from "./scale/luminanceImage";
+export * from "./scale/perspective";

@@ -34,6 +34,9 @@ export const planImageSchema = z.object({
   phase: phaseSchema,
   limbSide: limbSideSchema,
 
+  /** A photo of a screen or film whose perspective was not corrected, so its geometry may be out. */
+  isUncorrectedPhoto: z.boolean().optional(),
+
   // Paths are relative to the project's directory.
   sourceUri: z.string(),
   processedUri: z.string(),

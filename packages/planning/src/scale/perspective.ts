@@ -1,0 +1,125 @@
+import { listEdges } from "../geometry/outline";
+import {
+  computeCrossProduct,
+  computeDistance,
+  computeSignedAngleDeg,
+  subtractPoints,
+  type Point,
+} from "../geometry/point";
+import { MAX_IMAGE_SIDE_PX } from "../plan/imageSchema";
+
+/** Row-major. */
+type Matrix3 = [number, number, number, number, number, number, number, number, number];
+
+interface PerspectiveInput {
+  /** Clockwise from the top left. */
+  corners: readonly Point[];
+  /** The size of the uncropped photo, whose centre is on the optical axis. */
+  widthPx: number;
+  heightPx: number;
+  focalLength35mm?: number | null;
+}
+
+export interface PerspectiveCorrection {
+  /** Row-major 3 × 3, from photo pixels to corrected pixels. */
+  homographyMatrix: number[];
+  widthPx: number;
+  heightPx: number;
+}
+
+/** A phone's main camera. */
+const DEFAULT_FOCAL_LENGTH_35MM = 26;
+const FULL_FRAME_DIAGONAL_MM = 43.27;
+const MIN_CORNER_ANGLE_DEG = 10;
+const MIN_EDGE_LENGTH_PX = 20;
+
+function isConvexAndClockwise(corners: readonly Point[]): boolean {
+  return listEdges(corners).every(([previous, corner], index) => {
+    const angleDeg = computeSignedAngleDeg(
+      corners[(index + 2) % corners.length] ?? corner,
+      corner,
+      previous,
+    );
+    return (
+      computeDistance(previous, corner) >= MIN_EDGE_LENGTH_PX &&
+      angleDeg >= MIN_CORNER_ANGLE_DEG &&
+      angleDeg <= 180 - MIN_CORNER_ANGLE_DEG
+    );
+  });
+}
+
+/** Returns the homography that maps the unit square's corners to these. */
+function mapUnitSquare(
+  topLeft: Point,
+  topRight: Point,
+  bottomRight: Point,
+  bottomLeft: Point,
+): Matrix3 {
+  const rightEdge = subtractPoints(topRight, bottomRight);
+  const bottomEdge = subtractPoints(bottomLeft, bottomRight);
+  const skew = subtractPoints(subtractPoints(topLeft, topRight), bottomEdge);
+  const determinant = computeCrossProduct(rightEdge, bottomEdge);
+  const g = computeCrossProduct(skew, bottomEdge) / determinant;
+  const h = computeCrossProduct(rightEdge, skew) / determinant;
+  // prettier-ignore
+  return [
+    topRight.x * (1 + g) - topLeft.x, bottomLeft.x * (1 + h) - topLeft.x, topLeft.x,
+    topRight.y * (1 + g) - topLeft.y, bottomLeft.y * (1 + h) - topLeft.y, topLeft.y,
+    g, h, 1,
+  ];
+}
+
+function invertMatrix3([a, b, c, d, e, f, g, h, i]: Matrix3): number[] {
+  // prettier-ignore
+  const adjugate = [
+    e * i - f * h, c * h - b * i, b * f - c * e,
+    f * g - d * i, a * i - c * g, c * d - a * f,
+    d * h - e * g, b * g - a * h, a * e - b * d,
+  ];
+  const determinant = a * (e * i - f * h) + b * (f * g - d * i) + c * (d * h - e * g);
+  return adjugate.map((value) => value / determinant);
+}
+
+/** Returns the rectangle's true width over its height: the ratio of its edges in the camera's frame. */
+function computeAspectRatio(
+  [a, b, , d, e, , g, h]: Matrix3,
+  { widthPx, heightPx, focalLength35mm }: PerspectiveInput,
+): number {
+  const focalLengthPx =
+    ((focalLength35mm || DEFAULT_FOCAL_LENGTH_35MM) / FULL_FRAME_DIAGONAL_MM) *
+    Math.hypot(widthPx, heightPx);
+  const measureColumn = (x: number, y: number, w: number) =>
+    Math.hypot(x - (w * widthPx) / 2, y - (w * heightPx) / 2, w * focalLengthPx);
+  return measureColumn(a, d, g) / measureColumn(b, e, h);
+}
+
+/** Maps a photographed rectangle to its true shape. Returns null unless `corners` are convex and clockwise. */
+export function computePerspectiveCorrection(
+  input: PerspectiveInput,
+): PerspectiveCorrection | null {
+  const [topLeft, topRight, bottomRight, bottomLeft] = input.corners;
+  if (!topLeft || !topRight || !bottomRight || !bottomLeft) return null;
+  if (input.corners.length !== 4 || !isConvexAndClockwise(input.corners)) return null;
+
+  const squareMatrix = mapUnitSquare(topLeft, topRight, bottomRight, bottomLeft);
+  const aspectRatio = computeAspectRatio(squareMatrix, input);
+  // The nearest edge keeps its resolution, up to the limit.
+  const detailedHeightPx = Math.max(
+    computeDistance(topLeft, bottomLeft),
+    computeDistance(topRight, bottomRight),
+    computeDistance(topLeft, topRight) / aspectRatio,
+    computeDistance(bottomLeft, bottomRight) / aspectRatio,
+  );
+  const exactHeightPx = Math.min(detailedHeightPx, MAX_IMAGE_SIDE_PX / Math.max(1, aspectRatio));
+  const exactWidthPx = exactHeightPx * aspectRatio;
+
+  // The matrix uses the exact sizes, since rounding them would change the aspect ratio.
+  const rowScales = [exactWidthPx, exactHeightPx, 1];
+  return {
+    homographyMatrix: invertMatrix3(squareMatrix).map(
+      (value, index) => value * (rowScales[Math.floor(index / 3)] ?? 1),
+    ),
+    widthPx: Math.max(1, Math.round(exactWidthPx)),
+    heightPx: Math.max(1, Math.round(exactHeightPx)),
+  };
+}
