@@ -8,7 +8,7 @@ import {
   Skia,
   type SkImage,
 } from "@shopify/react-native-skia";
-import { type ReactElement, useEffect, useMemo } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { createRadiographPaint } from "./radiographPaint";
 
@@ -30,6 +30,7 @@ function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactEl
   const { includePolygons, excludePolygons } = layer;
   const { a, b, c, d, e, f } = layer.matrix;
   // Recorded without the matrix, because Skia may cull a picture's content at negative coordinates.
+  // It is left to the garbage collector: a frame that is already queued may still draw it.
   const picture = useMemo(
     () =>
       createPicture((canvas) => {
@@ -41,8 +42,6 @@ function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactEl
       }),
     [image, adjustments, includePolygons, excludePolygons],
   );
-  // A picture holds its image, which is too large to leave to the garbage collector.
-  useEffect(() => () => picture.dispose(), [picture]);
   return (
     <Group matrix={[a, c, e, b, d, f, 0, 0, 1]}>
       <Picture picture={picture} />
