@@ -10,7 +10,7 @@ export interface FakeImagePicker extends ImagePicker {
   /** The origin of each picker that was opened. */
   openedOrigins: ImageOrigin[];
   /** Sets the file that the next pick, or the pending result, returns. Without one, it cancels. */
-  setNextFile(bytes: Uint8Array, mimeType?: string): PickedImage;
+  setNextFile(bytes: Uint8Array, mimeType?: string, camera?: PickedImage["camera"]): PickedImage;
 }
 
 export function createFakeImagePicker(fileSystem: FakeFileSystem): FakeImagePicker {
@@ -25,8 +25,8 @@ export function createFakeImagePicker(fileSystem: FakeFileSystem): FakeImagePick
   const imagePicker: FakeImagePicker = {
     deniedOrigins: new Set(),
     openedOrigins: [],
-    setNextFile(bytes, mimeType = "image/jpeg") {
-      nextImage = { uri: fileSystem.createCacheFile(bytes, "jpeg"), mimeType };
+    setNextFile(bytes, mimeType = "image/jpeg", camera = null) {
+      nextImage = { uri: fileSystem.createCacheFile(bytes, "jpeg"), mimeType, camera };
       return nextImage;
     },
     requestPermission: async (origin) => !imagePicker.deniedOrigins.has(origin),

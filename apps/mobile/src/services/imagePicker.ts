@@ -1,9 +1,13 @@
+import type { CameraMetadata } from "./cameraMetadata";
+
 export type ImageOrigin = "camera" | "library";
 
 /** A temporary copy of the chosen image. The caller deletes it: it may hold a GPS position. */
 export interface PickedImage {
   uri: string;
   mimeType: string | null;
+  /** Null unless the file's EXIF shows that a camera took it. */
+  camera: CameraMetadata | null;
 }
 
 export interface ImagePicker {

@@ -12,9 +12,21 @@ const library = jest.requireMock("expo-image-picker");
 const picker = createNativeImagePicker();
 const PICKER_RESULT = {
   canceled: false,
-  assets: [{ uri: "file:///cache/a.heic", mimeType: "image/heic", width: 30, height: 40 }],
+  assets: [
+    {
+      uri: "file:///cache/a.heic",
+      mimeType: "image/heic",
+      width: 30,
+      height: 40,
+      exif: { FocalLenIn35mmFilm: 26, GPSLatitude: 51.5 },
+    },
+  ],
 };
-const EXPECTED_IMAGE = { uri: "file:///cache/a.heic", mimeType: "image/heic" };
+const EXPECTED_IMAGE = {
+  uri: "file:///cache/a.heic",
+  mimeType: "image/heic",
+  camera: { focalLength35mm: 26 },
+};
 
 it("requests the camera permission for the camera", async () => {
   library.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
@@ -35,7 +47,11 @@ it.each([
   library[functionName].mockResolvedValue(PICKER_RESULT);
 
   expect(await picker.pickImage(origin)).toEqual(EXPECTED_IMAGE);
-  expect(library[functionName]).toHaveBeenCalledWith({ mediaTypes: ["images"], quality: 1 });
+  expect(library[functionName]).toHaveBeenCalledWith({
+    mediaTypes: ["images"],
+    quality: 1,
+    exif: true,
+  });
 });
 
 it("returns null when the user cancels", async () => {

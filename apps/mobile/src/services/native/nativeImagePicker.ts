@@ -8,14 +8,20 @@ import {
   type ImagePickerResult,
 } from "expo-image-picker";
 
+import { parseCameraMetadata } from "../cameraMetadata";
 import type { ImagePicker, PickedImage } from "../imagePicker";
 
 // Quality 1 returns the original file where the platform can, with no second compression.
-const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ["images"], quality: 1 };
+const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ["images"], quality: 1, exif: true };
 
 function convertPickerResult(result: ImagePickerResult): PickedImage | null {
   const asset = result.assets?.[0];
-  return asset ? { uri: asset.uri, mimeType: asset.mimeType ?? null } : null;
+  if (asset === undefined) return null;
+  return {
+    uri: asset.uri,
+    mimeType: asset.mimeType ?? null,
+    camera: parseCameraMetadata(asset.exif),
+  };
 }
 
 export function createNativeImagePicker(): ImagePicker {
