@@ -34,6 +34,7 @@ export * from "./fragments/pixelLayers";
 export * from "./geometry/angle";
 export * from "./geometry/arc";
 export * from "./geometry/matrix";
+export { computeSignedArea } from "./geometry/outline";
 export * from "./geometry/point";
 export * from "./geometry/polygon";
 export type { LimbTemplate } from "./limbTemplate/limbTemplateSchema";

@@ -16,6 +16,7 @@ import imageImport from "./en/imageImport.json";
 import implants from "./en/implants.json";
 import keyFigures from "./en/keyFigures.json";
 import limbTemplate from "./en/limbTemplate.json";
+import perspective from "./en/perspective.json";
 import planner from "./en/planner.json";
 import projects from "./en/projects.json";
 import report from "./en/report.json";
@@ -42,6 +43,7 @@ const translation = {
   implants,
   keyFigures,
   limbTemplate,
+  perspective,
   planner,
   projects,
   report,

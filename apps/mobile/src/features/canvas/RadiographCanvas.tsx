@@ -7,14 +7,13 @@ import { CanvasScene, type SceneContent } from "./CanvasScene";
 import { CanvasFailure, CanvasLoading, OverlayStatus } from "./CanvasStatus";
 import type { PointerEventHandler } from "./pointerDispatcher";
 import { useCanvasGesture } from "./useCanvasGesture";
-import { useRadiograph } from "./useRadiograph";
+import { type Radiograph, useRadiograph } from "./useRadiograph";
 import type { ViewportController } from "./useViewport";
 import type { Size } from "./viewport";
 
-interface RadiographCanvasProps extends SceneContent {
+interface DecodedRadiographCanvasProps extends SceneContent {
   viewport: ViewportController;
-  /** A `FileSystem` path. */
-  imagePath: string;
+  radiograph: Radiograph;
   /** The extent to fit, in image pixels. The image is fitted again when it changes. */
   imageSize: Size;
   /**
@@ -29,13 +28,18 @@ interface RadiographCanvasProps extends SceneContent {
   children?: ReactNode;
 }
 
-interface CanvasBodyProps extends Omit<RadiographCanvasProps, "children"> {
+interface RadiographCanvasProps extends Omit<DecodedRadiographCanvasProps, "radiograph"> {
+  /** A `FileSystem` path. */
+  imagePath: string;
+}
+
+interface CanvasBodyProps extends Omit<DecodedRadiographCanvasProps, "children"> {
   canvasSize: Size | null;
 }
 
 function CanvasBody({
   viewport,
-  imagePath,
+  radiograph,
   imageSize: { width: imageWidth, height: imageHeight },
   canvasSize,
   bottomInset = 0,
@@ -44,7 +48,6 @@ function CanvasBody({
   overlay = null,
   ...content
 }: CanvasBodyProps): ReactElement {
-  const radiograph = useRadiograph(imagePath);
   const overlayRadiograph = useRadiograph(overlay?.imagePath ?? null);
   const decodedOverlay = useMemo(
     () =>
@@ -94,8 +97,11 @@ function CanvasBody({
   );
 }
 
-/** The pannable, zoomable view of a radiograph and its overlay. It belongs on a dark screen. */
-export function RadiographCanvas({ children, ...props }: RadiographCanvasProps): ReactElement {
+/** A `RadiographCanvas` for a screen that also uses the decoded image itself. */
+export function DecodedRadiographCanvas({
+  children,
+  ...props
+}: DecodedRadiographCanvasProps): ReactElement {
   const [canvasSize, setCanvasSize] = useState<Size | null>(null);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -110,6 +116,12 @@ export function RadiographCanvas({ children, ...props }: RadiographCanvasProps):
       {children}
     </View>
   );
+}
+
+/** The pannable, zoomable view of a radiograph and its overlay. It belongs on a dark screen. */
+export function RadiographCanvas({ imagePath, ...props }: RadiographCanvasProps): ReactElement {
+  const radiograph = useRadiograph(imagePath);
+  return <DecodedRadiographCanvas {...props} radiograph={radiograph} />;
 }
 
 const styles = StyleSheet.create({

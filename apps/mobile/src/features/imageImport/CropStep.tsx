@@ -1,11 +1,10 @@
 import type { ImageOrientation } from "@kerf/planning";
-import { Redirect } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
-import { useUnsavedChangesGuard } from "../../components/hooks/useUnsavedChangesGuard";
-import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { Button } from "../../components/ui/Button";
 import { useServices } from "../../services/ServicesContext";
 import { useProjectPlans, useStorage, type Project } from "../../storage";
 import { addProjectImage, createDefaultImageName } from "./addProjectImage";
@@ -19,17 +18,24 @@ interface CropStepProps {
   project: Project;
   request: ImportRequest;
   source: SourceImage;
+  isUncorrectedPhoto: boolean;
+  onOpenCornerStep: () => void;
+  onImageAdded: (imageId: string) => void;
 }
 
-/** Crops a new image, adds it to the project and continues to its calibration. */
-export function CropStep({ project, request, source }: CropStepProps): ReactElement {
+/** Crops a new image and adds it to the project. */
+export function CropStep({
+  project,
+  request,
+  source,
+  isUncorrectedPhoto,
+  onOpenCornerStep,
+  onImageAdded,
+}: CropStepProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const storage = useStorage();
   const projectPlans = useProjectPlans(project.id);
-  const [addedImageId, setAddedImageId] = useState<string | null>(null);
-  // A photo from the camera has no other copy.
-  const guard = useUnsavedChangesGuard(request.origin === "camera" && addedImageId === null);
 
   const saveAction = useAsyncAction(async (orientation: ImageOrientation) => {
     const plans = projectPlans.status === "ready" ? projectPlans.value.plans : [];
@@ -41,16 +47,26 @@ export function CropStep({ project, request, source }: CropStepProps): ReactElem
       phase: request.phase,
       source,
       orientation,
+      isUncorrectedPhoto,
     });
-    setAddedImageId(plan.image.id);
+    onImageAdded(plan.image.id);
   });
 
-  // Rendered, not called, so that it does not navigate after the user has left the screen.
-  if (addedImageId !== null) {
-    return <Redirect href={`/images/${addedImageId}/calibrate?next=planner`} />;
-  }
   return (
     <>
+      <ScreenHeader
+        title={t("imageImport.crop.title")}
+        subtitle={t("imageImport.crop.hint")}
+        actions={
+          <Button
+            label={t("perspective.open")}
+            variant="text"
+            isCompact
+            isDisabled={saveAction.isPending}
+            onPress={onOpenCornerStep}
+          />
+        }
+      />
       <CropEditor
         source={source}
         initialOrientation={createDefaultOrientation(source.size)}
@@ -63,15 +79,6 @@ export function CropStep({ project, request, source }: CropStepProps): ReactElem
             : undefined
         }
         onConfirm={saveAction.run}
-      />
-      <ConfirmDialog
-        isOpen={guard.isConfirmationOpen}
-        title={t("imageImport.discard.title")}
-        message={t("imageImport.discard.message")}
-        confirmLabel={t("imageImport.discard.confirm")}
-        isDestructive
-        onConfirm={guard.confirmNavigation}
-        onCancel={guard.cancelNavigation}
       />
     </>
   );

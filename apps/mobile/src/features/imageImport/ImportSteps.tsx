@@ -8,12 +8,12 @@ import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { Text } from "../../components/ui/Text";
 import { useProject } from "../../storage";
 import { colors } from "../../theme";
-import { CropStep } from "./CropStep";
+import { ImportEditor } from "./ImportEditor";
 import { ImportFailure } from "./ImportFailure";
 import type { ImportRequest } from "./importRequest";
 import { useSourceImage } from "./useSourceImage";
 
-/** Opens one picked image, then shows the crop editor or the reason that it failed. */
+/** Opens one picked image, then shows its editor or the reason that it failed. */
 export function ImportSteps({ request }: { request: ImportRequest }): ReactElement {
   const { t } = useTranslation();
   const project = useProject(request.projectId);
@@ -27,14 +27,16 @@ export function ImportSteps({ request }: { request: ImportRequest }): ReactEleme
   }
   return (
     <Screen appearance="dark">
-      <ScreenHeader title={t("imageImport.crop.title")} subtitle={t("imageImport.crop.hint")} />
       {sourceState.status === "ready" ? (
-        <CropStep project={project.value} request={request} source={sourceState.source} />
+        <ImportEditor project={project.value} request={request} original={sourceState.source} />
       ) : (
-        <View className="flex-1 items-center justify-center gap-3">
-          <ActivityIndicator size="large" color={colors.dark.accentText} />
-          <Text color="textSecondary">{t("imageImport.opening")}</Text>
-        </View>
+        <>
+          <ScreenHeader title={t("imageImport.sheet.title")} />
+          <View className="flex-1 items-center justify-center gap-3">
+            <ActivityIndicator size="large" color={colors.dark.accentText} />
+            <Text color="textSecondary">{t("imageImport.opening")}</Text>
+          </View>
+        </>
       )}
     </Screen>
   );

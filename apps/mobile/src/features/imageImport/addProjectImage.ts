@@ -18,6 +18,7 @@ interface ImportedImage {
   phase: Phase;
   source: SourceImage;
   orientation: ImageOrientation;
+  isUncorrectedPhoto: boolean;
 }
 
 /** Numbers the image after the project's others. The name omits the phase, which can change. */
@@ -33,7 +34,7 @@ export function createDefaultImageName(t: TFunction, existingNames: string[]): s
 export async function addProjectImage(
   services: ImageServices,
   storage: Storage,
-  { project, name, phase, source, orientation }: ImportedImage,
+  { project, name, phase, source, orientation, isUncorrectedPhoto }: ImportedImage,
 ): Promise<Plan> {
   const { processedPath, thumbnailPath, size, cropRect } = await writeOrientedImage(
     services,
@@ -62,6 +63,7 @@ export async function addProjectImage(
         ...DEFAULT_IMAGE_ADJUSTMENTS,
         mmPerPx: null,
         calibrationLine: null,
+        isUncorrectedPhoto,
       },
       { sourcePath: source.path, processedPath, thumbnailPath },
     );
