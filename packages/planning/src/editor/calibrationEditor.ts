@@ -13,34 +13,34 @@ import {
 } from "./editorState";
 import { reduceEditor, type EditorAction } from "./reduceEditor";
 
+export type CalibrationLine = Pick<Calibration, "start" | "end">;
+export type CalibrationAction = EditorAction | { type: "setLine"; line: CalibrationLine };
+
 /** The calibration line is edited as the only annotation of a scratch plan that has no scale. */
 export function createCalibrationEditorState(
   image: PlanImage,
   environment: EditorEnvironment,
 ): EditorState {
-  let plan = createEmptyPlan({ ...image, mmPerPx: null, calibrationLine: null });
+  const state = createEditorState(
+    createEmptyPlan({ ...image, mmPerPx: null, calibrationLine: null }),
+  );
   const calibration = getCalibration(image);
-  if (calibration !== null) {
-    const line = createLine(calibration.start, calibration.end, {
-      ...createEditContext(createEditorState(plan), environment),
-      base: createAnnotationBase(plan, environment.createId(), "measurement", environment),
-      fragmentId: environment.createId(),
-      isSawSnappingEnabled: environment.isSawSnappingEnabled,
-    });
-    plan = applyAnnotationEdit(plan, line);
-  }
-  return activateLine(createEditorState(plan), environment);
+  return activateLine(calibration ? setLine(state, calibration, environment) : state, environment);
 }
 
 export function reduceCalibrationEditor(
   state: EditorState,
-  action: EditorAction,
+  action: CalibrationAction,
   environment: EditorEnvironment,
 ): EditorState {
-  return activateLine(reduceEditor(state, action, environment), environment);
+  const nextState =
+    action.type === "setLine"
+      ? setLine(state, action.line, environment)
+      : reduceEditor(state, action, environment);
+  return activateLine(nextState, environment);
 }
 
-export function getCalibrationLine(state: EditorState): Pick<Calibration, "start" | "end"> | null {
+export function getCalibrationLine(state: EditorState): CalibrationLine | null {
   const [line] = getDisplayedPlan(state).annotations;
   return line?.kind === "line" ? { start: line.points[0], end: line.points[1] } : null;
 }
@@ -53,4 +53,19 @@ function activateLine(state: EditorState, environment: EditorEnvironment): Edito
     ? { type: "selectAnnotation", annotationId: line.id }
     : { type: "selectTool", tool: "line" };
   return reduceEditor(state, action, environment);
+}
+
+function setLine(
+  state: EditorState,
+  { start, end }: CalibrationLine,
+  environment: EditorEnvironment,
+): EditorState {
+  const plan = createEmptyPlan(state.history.present.image);
+  const line = createLine(start, end, {
+    ...createEditContext(state, environment),
+    base: createAnnotationBase(plan, environment.createId(), "measurement", environment),
+    fragmentId: environment.createId(),
+    isSawSnappingEnabled: environment.isSawSnappingEnabled,
+  });
+  return createEditorState(applyAnnotationEdit(plan, line));
 }

@@ -4,6 +4,7 @@ import {
   MIN_CALIBRATION_LENGTH_MM,
   MIN_CALIBRATION_LINE_PX,
   type Calibration,
+  type CalibrationLine,
   type Plan,
   parseDecimal,
 } from "@kerf/planning";
@@ -18,17 +19,24 @@ import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { TextField } from "../../components/ui/TextField";
 import { parseCalibrationInput } from "./calibrationInput";
 import { CalibrationSummary } from "./CalibrationSummary";
+import type { CalibrationMethod } from "./markerSelection";
 
 const LIMITS = {
   minLinePx: MIN_CALIBRATION_LINE_PX,
   minLengthMm: MIN_CALIBRATION_LENGTH_MM,
   maxLengthMm: MAX_CALIBRATION_LENGTH_MM,
 };
-const PRESET_LENGTHS_MM = [25, 25.4, 30, 100];
+const PRESET_LENGTHS_MM: Record<CalibrationMethod, number[]> = {
+  ball: [25, 25.4, 30],
+  twoBalls: [100],
+  line: [25, 25.4, 30, 100],
+};
 
 interface CalibrationFormProps {
   plan: Plan;
-  line: Pick<Calibration, "start" | "end">;
+  line: CalibrationLine;
+  /** How `line` was made. */
+  method: CalibrationMethod;
   lengthText: string;
   onLengthTextChange: (text: string) => void;
   onRedraw: () => void;
@@ -38,6 +46,7 @@ interface CalibrationFormProps {
 export function CalibrationForm({
   plan,
   line,
+  method,
   lengthText,
   onLengthTextChange,
   onRedraw,
@@ -60,7 +69,7 @@ export function CalibrationForm({
   return (
     <>
       <TextField
-        label={t("calibration.length")}
+        label={t(`calibration.length.${method}`)}
         unit="mm"
         value={lengthText}
         onChangeText={onLengthTextChange}
@@ -75,7 +84,7 @@ export function CalibrationForm({
       />
       <SegmentedControl
         label={t("calibration.presets")}
-        options={PRESET_LENGTHS_MM.map((value) => ({ value, label: `${value} mm` }))}
+        options={PRESET_LENGTHS_MM[method].map((value) => ({ value, label: `${value} mm` }))}
         value={parseDecimal(lengthText, /mm/)}
         onChange={(lengthMm) => onLengthTextChange(String(lengthMm))}
       />
@@ -87,7 +96,11 @@ export function CalibrationForm({
       {plan.annotations.length > 0 && <Notice message={t("calibration.rescales")} />}
       {saveAction.hasFailed && <Notice tone="danger" message={t("calibration.saveFailed")} />}
       <View className="flex-row gap-2.5">
-        <Button label={t("calibration.redraw")} variant="secondary" onPress={onRedraw} />
+        <Button
+          label={t(method === "line" ? "calibration.redraw" : "calibration.restart")}
+          variant="secondary"
+          onPress={onRedraw}
+        />
         <Button
           label={t("calibration.save")}
           isLoading={saveAction.isPending || saveAction.hasSucceeded}

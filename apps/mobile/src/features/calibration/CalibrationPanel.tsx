@@ -1,57 +1,67 @@
-import { getCalibration, getCalibrationLine, type Calibration, type Plan } from "@kerf/planning";
-import RulerDimensionLine from "lucide-react-native/icons/ruler-dimension-line";
-import { useState, type ReactElement } from "react";
+import { getCalibrationLine, type Calibration, type Plan } from "@kerf/planning";
+import type { SkImage } from "@shopify/react-native-skia";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { Notice } from "../../components/ui/Notice";
+import { Text } from "../../components/ui/Text";
 import type { EditorStore } from "../editor/editorStore";
-import { Instruction } from "../editor/Instruction";
 import { NudgeControls } from "../editor/NudgeControls";
+import { BallPreview } from "./BallPreview";
 import { CalibrationForm } from "./CalibrationForm";
+import { MarkerPrompt } from "./MarkerPrompt";
+import type { MarkerDetection } from "./useMarkerDetection";
 
 interface CalibrationPanelProps {
   store: EditorStore;
   plan: Plan;
+  image: SkImage | null;
+  marker: MarkerDetection;
+  lengthText: string;
+  onLengthTextChange: (text: string) => void;
   onSave: (calibration: Calibration) => Promise<void>;
 }
 
-/** Asks for the line, then for its real length. */
-export function CalibrationPanel({ store, plan, onSave }: CalibrationPanelProps): ReactElement {
+/** Asks for the marker, then for its real size. */
+export function CalibrationPanel({
+  store,
+  plan,
+  image,
+  marker,
+  ...formProps
+}: CalibrationPanelProps): ReactElement {
   const { t } = useTranslation();
   const line = useStore(store, useShallow(getCalibrationLine));
   const drawing = useStore(store, (state) => state.drawing);
   const hasHandle = useStore(store, (state) => typeof state.selection?.handleId === "string");
-  // No preset is chosen at first: one accepted without thought can triple every length.
-  const [lengthText, setLengthText] = useState(() =>
-    String(getCalibration(plan.image)?.lengthMm ?? ""),
-  );
 
   if (drawing !== null || line === null) {
-    const hasStart = Boolean(drawing?.placedPoints.length);
-    return (
-      <>
-        <Instruction
-          icon={RulerDimensionLine}
-          title={t("calibration.instruction.title")}
-          message={t(hasStart ? "calibration.instruction.end" : "calibration.instruction.start")}
-        />
-        <Notice message={t("calibration.markerLevel")} />
-      </>
-    );
+    return <MarkerPrompt marker={marker} hasLineStart={Boolean(drawing?.placedPoints.length)} />;
   }
 
+  const method = marker.balls.length > 0 ? marker.method : "line";
   return (
     <>
       {hasHandle && <NudgeControls store={store} />}
+      {method !== "line" && image !== null && (
+        <View aria-live="polite" className="flex-row flex-wrap items-center gap-2.5">
+          {marker.balls.map((ball, index) => (
+            <BallPreview key={index} ball={ball} image={image} planImage={plan.image} />
+          ))}
+          <View className="min-w-[120px] flex-1">
+            <Text variant="title">{t(`calibration.fit.${method}.title`)}</Text>
+            <Text variant="secondary">{t(`calibration.fit.${method}.message`)}</Text>
+          </View>
+        </View>
+      )}
       <CalibrationForm
+        {...formProps}
         plan={plan}
         line={line}
-        lengthText={lengthText}
-        onLengthTextChange={setLengthText}
-        onRedraw={() => store.dispatch({ type: "deleteSelection" })}
-        onSave={onSave}
+        method={method}
+        onRedraw={() => marker.restart(marker.method)}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {
   calibratePlan,
   createCalibrationEditorState,
+  getCalibration,
   reduceCalibrationEditor,
   type Calibration,
   type Plan,
@@ -14,13 +15,14 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { Button } from "../../components/ui/Button";
-import { usePlan, useStorage } from "../../storage";
-import { useViewport } from "../canvas/useViewport";
+import { getProjectFilePath, usePlan, useStorage } from "../../storage";
+import { useRadiograph } from "../canvas/useRadiograph";
 import { BottomPanel } from "../editor/BottomPanel";
-import { EditorCanvas } from "../editor/EditorCanvas";
 import { createEditorEnvironment } from "../editor/editorEnvironment";
 import { createEditorStore } from "../editor/editorStore";
+import { CalibrationCanvas } from "./CalibrationCanvas";
 import { CalibrationPanel } from "./CalibrationPanel";
+import { useMarkerDetection } from "./useMarkerDetection";
 
 interface CalibrationScreenProps {
   imageId: string;
@@ -46,13 +48,21 @@ function CalibrationEditor({
 }): ReactElement {
   const { t } = useTranslation();
   const storage = useStorage();
-  const viewport = useViewport();
+  const radiograph = useRadiograph(
+    getProjectFilePath(plan.image.projectId, plan.image.processedUri),
+  );
   const [panelHeight, setPanelHeight] = useState<number | null>(null);
   const [store] = useState(() => {
     const environment = createEditorEnvironment(storage);
     const initialState = createCalibrationEditorState(plan.image, environment);
     return createEditorStore(initialState, reduceCalibrationEditor, () => environment);
   });
+  // No size is chosen for the surgeon: one accepted without thought can triple every length.
+  const [lengthText, setLengthText] = useState(() =>
+    String(getCalibration(plan.image)?.lengthMm ?? ""),
+  );
+  const image = radiograph.status === "ready" ? radiograph.image : null;
+  const marker = useMarkerDetection(store, image, () => setLengthText(""));
 
   function leaveScreen(): void {
     if (isAfterImport) router.replace(`/images/${plan.image.id}`);
@@ -76,9 +86,22 @@ function CalibrationEditor({
           )
         }
       />
-      <EditorCanvas store={store} viewport={viewport} bottomInset={panelHeight} />
+      <CalibrationCanvas
+        store={store}
+        radiograph={radiograph}
+        marker={marker}
+        bottomInset={panelHeight}
+      />
       <BottomPanel onHeightChange={setPanelHeight}>
-        <CalibrationPanel store={store} plan={plan} onSave={saveCalibration} />
+        <CalibrationPanel
+          store={store}
+          plan={plan}
+          image={image}
+          marker={marker}
+          lengthText={lengthText}
+          onLengthTextChange={setLengthText}
+          onSave={saveCalibration}
+        />
       </BottomPanel>
     </Screen>
   );

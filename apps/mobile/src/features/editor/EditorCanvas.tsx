@@ -1,151 +1,40 @@
-import {
-  buildDisplayList,
-  buildDrawingPreview,
-  buildEditorHandles,
-  buildGuideHandles,
-  buildOutlinePreview,
-  buildPixelLayers,
-  createUncutPlan,
-  findAnnotationIdsAtPoint,
-  getDisplayedPlan,
-  getGuidePrompt,
-  getMagnifierPoint,
-  type DisplayItem,
-  type Handle,
-  type Plan,
-  type Point,
-  type PointerEvent,
-} from "@kerf/planning";
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { getDisplayedPlan } from "@kerf/planning";
+import type { ReactElement, ReactNode } from "react";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { getProjectFilePath } from "../../storage";
-import { colors } from "../../theme";
 import type { SceneContent } from "../canvas/CanvasScene";
-import { getAdjustments } from "../canvas/imageAdjustments";
 import { RadiographCanvas } from "../canvas/RadiographCanvas";
 import type { ViewportController } from "../canvas/useViewport";
 import type { EditorStore } from "./editorStore";
-import { removeCoveringLabels } from "./guideLabels";
+import { useEditorScene, type EditorSceneOptions } from "./useEditorScene";
 
-/** Edits something that is not an annotation. */
-export interface CanvasTool {
-  guides: DisplayItem;
-  handles: readonly Handle[];
-  onPointerEvent: (event: PointerEvent) => void;
-}
+export type { CanvasTool } from "./useEditorScene";
 
-interface EditorCanvasProps extends Pick<SceneContent, "overlay"> {
+interface EditorCanvasProps extends EditorSceneOptions, Pick<SceneContent, "overlay"> {
   store: EditorStore;
   viewport: ViewportController;
   bottomInset: number | null;
   rightInset?: number;
-  /** Hides the handles, and gives one finger to the viewport. */
-  isReadOnly?: boolean;
-  /** Shows the plan before surgery. Requires `isReadOnly`. */
-  isUncut?: boolean;
-  /** Takes one-finger input in place of the viewport. Requires `isReadOnly`. */
-  tool?: CanvasTool;
   children?: ReactNode;
-}
-
-/**
- * Returns the annotations within touch distance of `point`, which covers the magnifier's field of
- * view, and the preview of a drawing. A drag then costs the same renders in a plan of any size.
- */
-function selectMagnifierItems(
-  items: DisplayItem[],
-  preview: DisplayItem | null,
-  plan: Plan,
-  point: Point | null,
-  scale: number,
-): DisplayItem[] {
-  if (point === null) return [];
-  const nearbyIds = new Set(findAnnotationIdsAtPoint(plan, point, scale));
-  return items.filter((item) => item === preview || nearbyIds.has(item.id));
 }
 
 /** Draws the editor's plan and sends it one-finger input. */
 export function EditorCanvas({
   store,
-  isReadOnly = false,
-  isUncut = false,
+  isReadOnly,
+  isUncut,
   tool,
   ...canvasProps
 }: EditorCanvasProps): ReactElement {
-  // A pan changes only `gesture`, which is left out here so that a pan renders nothing.
-  const view = useStore(
-    store,
-    useShallow((state) => ({
-      plan: getDisplayedPlan(state),
-      drawing: isReadOnly ? null : state.drawing,
-      selection: isReadOnly ? null : state.selection,
-      isGuideOpen: !isReadOnly && state.openGuide !== null,
-      gesture: state.gesture?.kind === "pan" ? null : state.gesture,
-    })),
-  );
-  const adjustments = useStore(
-    store,
-    useShallow((state) => getAdjustments(state.history.present.image)),
-  );
-  // The zoom of the current edit. A render must not read the shared viewport.
-  const [editScale, setEditScale] = useState(1);
-  const { drawing, selection, gesture, isGuideOpen } = view;
-  const plan = useMemo(
-    () => (isUncut ? createUncutPlan(view.plan) : view.plan),
-    [isUncut, view.plan],
-  );
-  const lineColor = store.getEnvironment().colors.measurement;
-  const drawingColors = useMemo(() => ({ ...colors.canvas, measurement: lineColor }), [lineColor]);
-  const layers = useMemo(() => buildPixelLayers(plan), [plan]);
-  const preview = useMemo(
-    () =>
-      buildDrawingPreview(plan, { drawing, gesture }, drawingColors) ??
-      buildOutlinePreview(plan, selection),
-    [plan, drawing, gesture, selection, drawingColors],
-  );
-  const items = useMemo(() => {
-    const planItems = buildDisplayList(plan);
-    if (isGuideOpen) return removeCoveringLabels(planItems, plan);
-    return preview ? [...planItems, preview] : planItems;
-  }, [plan, preview, isGuideOpen]);
-  const handles = useMemo(
-    () =>
-      isGuideOpen
-        ? buildGuideHandles(plan, selection?.annotationId, drawingColors.measurement)
-        : buildEditorHandles(plan, { drawing, selection }, drawingColors),
-    [plan, isGuideOpen, drawing, selection, drawingColors],
-  );
-
-  const handlePointerEvent = useCallback(
-    (event: PointerEvent) => {
-      store.dispatch({ type: "pointer", event });
-      if (store.getState().gesture?.kind === "pan") return "pan";
-      if (event.type === "down") setEditScale(event.scale);
-      return "edit";
-    },
-    [store],
-  );
-
-  const { image } = plan;
-  const isPlacingPoints = drawing !== null || (isGuideOpen && getGuidePrompt(plan) !== null);
-  const magnifierPoint = getMagnifierPoint(gesture);
+  const image = useStore(store, (state) => getDisplayedPlan(state).image);
+  const scene = useEditorScene(store, { isReadOnly, isUncut, tool });
   return (
     <RadiographCanvas
       {...canvasProps}
+      {...scene}
       imagePath={getProjectFilePath(image.projectId, image.processedUri)}
       imageSize={{ width: image.widthPx, height: image.heightPx }}
-      layers={layers}
-      adjustments={adjustments}
-      items={tool ? [...items, tool.guides] : items}
-      handles={tool?.handles ?? handles}
-      selectedHandleId={selection?.handleId}
-      magnifierPoint={magnifierPoint}
-      magnifierItems={selectMagnifierItems(items, preview, plan, magnifierPoint, editScale)}
-      mmPerPx={image.mmPerPx}
-      canDoubleTapFit={!isPlacingPoints}
-      onPointerEvent={isReadOnly ? tool?.onPointerEvent : handlePointerEvent}
     />
   );
 }
