@@ -235,13 +235,15 @@ export const circularCutDefinition: AnnotationDefinition<CircularCut> = {
       ...computeClosingPoints(rotated),
       computeArcPoint(rotated, 0),
     ];
-    const createArcLabel = (text: string, fraction: number) =>
-      createLabel(
+    const createArcLabel = (text: string, fraction: number) => ({
+      ...createLabel(
         cut,
         text,
         computeArcPoint(fixed, fraction),
         fixed.startDeg + fixed.sweepDeg * fraction,
-      );
+      ),
+      isOneSided: true,
+    });
     const labels = [
       createArcLabel(`R ${formatLength(cut.radiusPx, context.mmPerPx)}`, RADIUS_HANDLE_FRACTION),
     ];

@@ -25,6 +25,8 @@ export interface Label {
   anchor: Point;
   /** The preferred direction from `anchor` to the label. */
   directionDeg: number;
+  /** Set when the opposite direction would cover anatomy, such as the inside of a circular cut. */
+  isOneSided?: boolean;
 }
 
 /** The graphics of one annotation. The object keeps its identity while they are unchanged. */

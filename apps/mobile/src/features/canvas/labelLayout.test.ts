@@ -53,6 +53,13 @@ describe("layoutLabels", () => {
     expect(rectangle!.x + rectangle!.width).toBeCloseTo(288);
   });
 
+  it("puts a one-sided label below its anchor when the preferred side has no room", () => {
+    const label = { ...createLabel(300, 100), isOneSided: true };
+    const [rectangle] = layoutLabels([label], viewport, area);
+    expect(rectangle!.x + rectangle!.width).toBe(336);
+    expect(rectangle!.y).toBeGreaterThan(100);
+  });
+
   it("keeps a label off an obstacle", () => {
     const obstacle = { x: 110, y: 90, width: 40, height: 20 };
     const obstructedArea = { ...area, obstacles: [obstacle] };

@@ -89,6 +89,7 @@ function clampRectangle(rectangle: Rectangle, area: LabelArea): Rectangle {
 /** Reverses a direction that leaves `area`, because clamping could push a label onto its own line. */
 function chooseDirectionDeg(label: Label, anchor: Point, width: number, area: LabelArea): number {
   "worklet";
+  if (label.isOneSided) return label.directionDeg;
   const fittingDeg = [label.directionDeg, label.directionDeg + 180].find((directionDeg) => {
     const candidate = createCandidate(anchor, width, directionDeg, MIN_ANCHOR_DISTANCE_PT);
     const clamped = clampRectangle(candidate, area);

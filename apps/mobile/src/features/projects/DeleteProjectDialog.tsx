@@ -39,7 +39,9 @@ export function DeleteProjectDialog({
     <DeleteDialog
       isOpen={isOpen}
       title={t("projects.actions.deleteTitle")}
-      message={t("projects.actions.deleteMessage", { title: project.title })}
+      message={t(`projects.actions.${hasUpload ? "deleteMessageWithBackup" : "deleteMessage"}`, {
+        title: project.title,
+      })}
       onDelete={deleteProject}
       onClose={() => {
         setShouldDeleteBackup(false);

@@ -1,19 +1,16 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useServices } from "../../services/ServicesContext";
-import { ExportView } from "../export/ExportView";
 import { findPlanArea } from "../export/planArea";
 import { AreaControl } from "./PictureOptions";
-import { PictureFailure, PictureProgress } from "./PictureStatus";
+import { PicturePreview } from "./PicturePreview";
 import type { PictureSubject } from "./pictureSubjects";
-import { ScaleToFit } from "./ScaleToFit";
 import { ShareBody } from "./ShareBody";
 import { buildShareFileName, type ShareSource } from "./shareFileName";
 import { ShareFooter } from "./ShareFooter";
 import type { FileSharing } from "./useFileSharing";
-import { usePicture } from "./usePicture";
 
 interface PicturePanelProps {
   source: ShareSource;
@@ -24,7 +21,7 @@ interface PicturePanelProps {
   children: ReactNode;
 }
 
-/** The preview of the PNG, which is also the view that is captured, and the button that shares it. */
+/** The preview of the PNG, its options, and the button that shares it. */
 export function PicturePanel({
   source,
   subject,
@@ -34,22 +31,17 @@ export function PicturePanel({
 }: PicturePanelProps): ReactElement {
   const { t } = useTranslation();
   const { fileSystem, viewCapture } = useServices();
-  const exportViewRef = useRef<View>(null);
+  const [exportView, setExportView] = useState<View | null>(null);
   const [isCloseUp, setIsCloseUp] = useState(false);
-  const [displayedPath, setDisplayedPath] = useState<string | null>(null);
-  const [failedPath, setFailedPath] = useState<string | null>(null);
 
   const planArea = useMemo(
     () => (subject.kind === "plan" ? findPlanArea(subject.plan) : null),
     [subject],
   );
-  const picture = usePicture(subject, isCloseUp && planArea ? planArea : undefined, source);
-  const radiographPath = picture.status === "ready" ? picture.figure.radiographPath : undefined;
-  const hasFailed = picture.status === "failed" || radiographPath === failedPath;
 
   async function writeFile(targetPath: string): Promise<void> {
-    if (exportViewRef.current === null) throw new Error("exportViewRef.current is null");
-    await fileSystem.writeBytes(targetPath, await viewCapture.capturePng(exportViewRef.current));
+    if (exportView === null) throw new Error("exportView is null");
+    await fileSystem.writeBytes(targetPath, await viewCapture.capturePng(exportView));
   }
 
   function handleSharePress(): void {
@@ -66,19 +58,13 @@ export function PicturePanel({
     <>
       <ShareBody isLocked={sharing.isPending}>
         <View className="min-h-56 grow">
-          {hasFailed && <PictureFailure onRetry={onRetry} />}
-          {picture.status === "loading" && <PictureProgress />}
-          {picture.status === "ready" && !hasFailed && (
-            <ScaleToFit>
-              <ExportView
-                ref={exportViewRef}
-                figure={picture.figure}
-                caption={picture.caption}
-                onRadiographDisplay={() => setDisplayedPath(picture.figure.radiographPath)}
-                onRadiographError={() => setFailedPath(picture.figure.radiographPath)}
-              />
-            </ScaleToFit>
-          )}
+          <PicturePreview
+            source={source}
+            subject={subject}
+            extent={isCloseUp && planArea ? planArea : undefined}
+            onViewChange={setExportView}
+            onRetry={onRetry}
+          />
         </View>
         {planArea && <AreaControl isCloseUp={isCloseUp} onChange={setIsCloseUp} />}
         {children}
@@ -86,7 +72,7 @@ export function PicturePanel({
       <ShareFooter
         format="png"
         sharing={sharing}
-        isDisabled={radiographPath !== displayedPath}
+        isDisabled={exportView === null}
         onSharePress={handleSharePress}
       />
     </>
