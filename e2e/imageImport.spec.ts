@@ -108,6 +108,7 @@ test("leaves nothing behind when the crop is cancelled", async ({ page }) => {
 
 test("keeps the library available when the camera is denied", async ({ page }) => {
   await tapButton(page, /^Take a photo/);
+  await tapButton(page, "Open camera");
   await tapButton(page, "Deny access from now on");
   await tapButton(page, /^Take a photo/);
   await expect(page.getByText("Camera access is off")).toBeVisible();

@@ -3,8 +3,6 @@ import { POSTOP_TIBIA } from "./postopTibia";
 import { PREOP_TIBIA } from "./preopTibia";
 import type { SyntheticRadiograph } from "./syntheticRadiograph";
 
-export type { SyntheticRadiograph };
-
 export const SYNTHETIC_RADIOGRAPHS: readonly SyntheticRadiograph[] = [
   PREOP_TIBIA,
   POSTOP_TIBIA,

@@ -1,10 +1,15 @@
-import { SYNTHETIC_RADIOGRAPHS, type SyntheticRadiograph } from "../../radiographs";
+import { SYNTHETIC_RADIOGRAPHS } from "../../radiographs";
+import { insertFocalLength } from "../../radiographs/insertFocalLength";
+import type { LuminanceImage } from "../../radiographs/rendering/detector";
+import { TILTED_PHOTO } from "../../radiographs/tiltedPhoto";
 
 export type PickerChoice =
   { kind: "file"; file: Blob } | { kind: "cancel" } | { kind: "denyAccess" };
 
-function encodeRadiograph(radiograph: SyntheticRadiograph): Promise<Blob> {
-  const { luminance, widthPx, heightPx } = radiograph.render();
+function encodeImage(
+  { luminance, widthPx, heightPx }: LuminanceImage,
+  type: string,
+): Promise<Blob> {
   const pixels = new ImageData(widthPx, heightPx);
   luminance.forEach((value, pixelIndex) => {
     pixels.data.fill(value, pixelIndex * 4, pixelIndex * 4 + 3);
@@ -12,7 +17,12 @@ function encodeRadiograph(radiograph: SyntheticRadiograph): Promise<Blob> {
   });
   const canvas = new OffscreenCanvas(widthPx, heightPx);
   canvas.getContext("2d")?.putImageData(pixels, 0, 0);
-  return canvas.convertToBlob({ type: "image/png" });
+  return canvas.convertToBlob({ type });
+}
+
+async function encodeTiltedPhoto(): Promise<Blob> {
+  const jpeg = await encodeImage(TILTED_PHOTO.render(), "image/jpeg");
+  return insertFocalLength(jpeg, TILTED_PHOTO.focalLength35mm);
 }
 
 function createButton(label: string, onClick: () => void): HTMLButtonElement {
@@ -52,9 +62,14 @@ export function showPickerDialog(title: string): Promise<PickerChoice> {
       heading,
       ...SYNTHETIC_RADIOGRAPHS.map((radiograph) =>
         createButton(radiograph.title, () => {
-          void encodeRadiograph(radiograph).then((file) => closeDialog({ kind: "file", file }));
+          void encodeImage(radiograph.render(), "image/png").then((file) =>
+            closeDialog({ kind: "file", file }),
+          );
         }),
       ),
+      createButton(`Photo of a film, tilted ${TILTED_PHOTO.tiltDeg}°`, () => {
+        void encodeTiltedPhoto().then((file) => closeDialog({ kind: "file", file }));
+      }),
       createButton("Choose a file…", () => fileInput.click()),
       createButton("Deny access from now on", () => closeDialog({ kind: "denyAccess" })),
       createButton("Cancel", () => closeDialog({ kind: "cancel" })),

@@ -19,8 +19,8 @@ export interface CalibrationMarker {
 
 export const MM_PER_PX = 0.125;
 
-const WIDTH_PX = 1280;
-const HEIGHT_PX = 2240;
+export const WIDTH_PX = 1280;
+export const HEIGHT_PX = 2240;
 const EXPOSURE_GAIN = 1.15;
 const AIR_LUMINANCE = 8;
 const METAL_LUMINANCE = 250;

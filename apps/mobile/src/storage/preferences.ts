@@ -17,6 +17,7 @@ export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 
 export interface Preferences {
   isDisclaimerAccepted: boolean;
+  isCameraTipSeen: boolean;
   isBackupEnabled: boolean;
   /** Whether backups continued under a new key, whose code the surgeon has not been shown. */
   isRecoveryCodeUnseen: boolean;
@@ -39,6 +40,7 @@ export type PreferenceName = keyof Preferences;
 
 const DEFAULT_PREFERENCES: Preferences = {
   isDisclaimerAccepted: false,
+  isCameraTipSeen: false,
   isBackupEnabled: false,
   isRecoveryCodeUnseen: false,
   isSawSnappingEnabled: false,
@@ -59,6 +61,7 @@ export function createPreferenceAccessors(
     createRecordStore(keyValueStore, "preference", schema);
   const stores: { [Name in PreferenceName]: RecordStore<Preferences[Name]> } = {
     isDisclaimerAccepted: createStore(z.boolean()),
+    isCameraTipSeen: createStore(z.boolean()),
     isBackupEnabled: createStore(z.boolean()),
     isRecoveryCodeUnseen: createStore(z.boolean()),
     isSawSnappingEnabled: createStore(z.boolean()),

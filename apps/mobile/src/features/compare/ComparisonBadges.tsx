@@ -33,6 +33,9 @@ export function ComparisonBadges({
       />
       {image.limbSide !== "none" && <Badge label={t(`common.limbSide.${image.limbSide}`)} />}
       {isShownMirrored(image, matrix) && <Badge tone="warning" label={t("planner.mirrored")} />}
+      {image.isUncorrectedPhoto && (
+        <Badge tone="warning" label={t("imageImport.uncorrectedPhoto")} />
+      )}
     </View>
   );
 }

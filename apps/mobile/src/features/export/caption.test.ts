@@ -57,6 +57,10 @@ it("says that an image without a scale is not calibrated", () => {
   expect(getBadgeLabels({ mmPerPx: null })).toContain("Not calibrated");
 });
 
+it("marks an uncorrected photo", () => {
+  expect(getBadgeLabels({ isUncorrectedPhoto: true })).toContain("Uncorrected photo");
+});
+
 it("names an implant, with its size, as a generic template", () => {
   expect(getNotes([PLATE])).toEqual(["Implant (generic template): 3.5 Test plate"]);
 });
@@ -89,6 +93,15 @@ describe("a comparison", () => {
       "Postop · Mirrored",
       "Not aligned",
     ]);
+  });
+
+  it("says which image is an uncorrected photo", () => {
+    const preop = createTestPlan({ isUncorrectedPhoto: true });
+
+    expect(buildComparisonCaption({ ...comparison, preop }, SOURCE).badges).toContainEqual({
+      label: "Preop · Uncorrected photo",
+      isWarning: true,
+    });
   });
 
   it("states the opacity of an overlay", () => {

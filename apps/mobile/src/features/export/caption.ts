@@ -43,6 +43,9 @@ function buildBadges({ image }: Plan): CaptionBadge[] {
   if (image.mmPerPx === null) {
     badges.push({ label: i18n.t("export.caption.notCalibrated"), isWarning: true });
   }
+  if (image.isUncorrectedPhoto) {
+    badges.push({ label: i18n.t("imageImport.uncorrectedPhoto"), isWarning: true });
+  }
   return badges;
 }
 
@@ -62,6 +65,9 @@ function buildComparisonBadges(image: PlanImage, isMirrored: boolean): CaptionBa
   const phase = i18n.t(`common.phase.${image.phase}`);
   const badges = [{ label: i18n.t(`export.caption.limbSide.${image.limbSide}`), isWarning: false }];
   if (isMirrored) badges.push({ label: i18n.t("export.caption.mirrored"), isWarning: true });
+  if (image.isUncorrectedPhoto) {
+    badges.push({ label: i18n.t("imageImport.uncorrectedPhoto"), isWarning: true });
+  }
   return badges.map((badge) => ({ ...badge, label: phase + LIST_SEPARATOR + badge.label }));
 }
 

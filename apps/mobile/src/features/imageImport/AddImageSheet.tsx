@@ -14,6 +14,7 @@ import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import type { ImageOrigin, PickedImage } from "../../services/imagePicker";
 import { useServices } from "../../services/ServicesContext";
 import { useProjectPlans, useStorage } from "../../storage";
+import { CameraTip } from "./CameraTip";
 import { openImportScreen } from "./importRequest";
 import { MAX_IMAGE_COUNT } from "../bundle/bundleError";
 
@@ -45,6 +46,7 @@ export function AddImageSheet({
   const storage = useStorage();
   const [phase, setPhase] = useState(initialPhase);
   const [pickerError, setPickerError] = useState<PickerError | null>(null);
+  const [isTipShown, setIsTipShown] = useState(false);
   const projectPlans = useProjectPlans(projectId);
   const isFull =
     projectPlans.status === "ready" && projectPlans.value.plans.length >= MAX_IMAGE_COUNT;
@@ -52,6 +54,7 @@ export function AddImageSheet({
 
   function closeSheet(): void {
     setPickerError(null);
+    setIsTipShown(false);
     onClose();
   }
 
@@ -67,9 +70,14 @@ export function AddImageSheet({
 
   const pickAction = useAsyncAction(async (origin: ImageOrigin) => {
     setPickerError(null);
+    setIsTipShown(false);
     try {
       if (!(await imagePicker.requestPermission(origin))) {
         setPickerError({ origin, kind: "denied" });
+        return;
+      }
+      if (origin === "camera" && !storage.getPreference("isCameraTipSeen")) {
+        setIsTipShown(true);
         return;
       }
       const pickedImage = await pickRecoverableImage(origin);
@@ -81,6 +89,18 @@ export function AddImageSheet({
     }
   });
 
+  function handleOpenCameraPress(): void {
+    storage.setPreference("isCameraTipSeen", true);
+    pickAction.run("camera");
+  }
+
+  if (isTipShown) {
+    return (
+      <BottomSheet isOpen={isOpen} onClose={closeSheet} title={t("imageImport.cameraTip.title")}>
+        <CameraTip onOpenCameraPress={handleOpenCameraPress} />
+      </BottomSheet>
+    );
+  }
   if (isFull) {
     return (
       <BottomSheet isOpen={isOpen} onClose={closeSheet} title={t("imageImport.sheet.title")}>

@@ -22,7 +22,10 @@ export function CanvasBadges({
   onCalibratePress,
 }: CanvasBadgesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { limbSide, mirrored, mmPerPx } = useStore(store, (state) => state.history.present.image);
+  const { limbSide, mirrored, mmPerPx, isUncorrectedPhoto } = useStore(
+    store,
+    (state) => state.history.present.image,
+  );
   const isEditing = useStore(store, ({ gesture }) => gesture !== null && gesture.kind !== "pan");
   if (isEditing) return null;
 
@@ -35,6 +38,7 @@ export function CanvasBadges({
         {isUncut && <Badge label={t("image.uncut.title")} tone="accent" icon={Eye} />}
         {limbSide !== "none" && <Badge label={t(`common.limbSide.${limbSide}`)} />}
         {mirrored && <Badge label={t("planner.mirrored")} tone="warning" />}
+        {isUncorrectedPhoto && <Badge label={t("imageImport.uncorrectedPhoto")} tone="warning" />}
         <TemplateBadge store={store} />
       </View>
       {mmPerPx === null && (

@@ -49,6 +49,11 @@ export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactEleme
               <Badge tone="warning" icon={TriangleAlert} label={t("projects.notCalibrated")} />
             </View>
           )}
+          {image.isUncorrectedPhoto && (
+            <View className="mt-1.5">
+              <Badge tone="warning" label={t("imageImport.uncorrectedPhoto")} />
+            </View>
+          )}
         </View>
         <View className="absolute left-2.5 right-11 top-2.5 flex-row flex-wrap gap-1">
           <ImageBadges image={image} />

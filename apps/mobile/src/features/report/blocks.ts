@@ -67,7 +67,7 @@ export function createImageHeading(
   widthPt: number,
   mirrored = plan.image.mirrored,
 ): Block {
-  const { limbSide, phase, mmPerPx } = plan.image;
+  const { limbSide, phase, mmPerPx, isUncorrectedPhoto } = plan.image;
   const isOppositeLimb = areOppositeLimbs(limbSide, projectLimbSide);
   const badges = [
     renderText("badge", i18n.t(`common.phase.${phase}`)),
@@ -75,6 +75,7 @@ export function createImageHeading(
     isOppositeLimb ? renderText("badge warning", i18n.t("report.oppositeLimb")) : "",
     mirrored ? renderText("badge warning", i18n.t("export.caption.mirrored")) : "",
     mmPerPx === null ? renderText("badge warning", i18n.t("export.caption.notCalibrated")) : "",
+    isUncorrectedPhoto ? renderText("badge warning", i18n.t("imageImport.uncorrectedPhoto")) : "",
   ];
   const lines = wrapText(title, widthPt, TITLE_TEXT.fontSizePt);
   return createBlock(

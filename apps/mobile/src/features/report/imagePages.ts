@@ -6,6 +6,7 @@ import type { ContentSize } from "./pageFrame";
 import { computeSectionsHeight, paginate } from "./paginate";
 import { buildPlanSections } from "./planSections";
 import type { Block, Page, Report, ReportFigure, ReportImage } from "./reportTypes";
+import { listScaleWarnings } from "./scaleWarnings";
 
 /** Figures shrink to this share of the page to keep their tables beside them, and no further. */
 const MIN_FIGURE_HEIGHT_FRACTION = 0.48;
@@ -23,8 +24,7 @@ function listFigures({ plan, uncutFigure, plannedFigure }: ReportImage): Caption
 }
 
 function listWarnings(image: ReportImage): string[] {
-  const warnings: string[] = [];
-  if (image.plan.image.mmPerPx === null) warnings.push(i18n.t("report.calibration.missing"));
+  const warnings = listScaleWarnings(image.plan.image);
   if (listFigures(image).some(({ figure }) => figure.hasOmittedLabels)) {
     warnings.push(i18n.t("report.figure.omittedLabels"));
   }

@@ -64,6 +64,7 @@ it("numbers the pages", () => {
 it.each([
   [{ mirrored: true }, "Mirrored"],
   [{ mmPerPx: null }, "Not calibrated"],
+  [{ isUncorrectedPhoto: true }, "Uncorrected photo"],
   [{ limbSide: "right" }, "Opposite limb"],
 ] as const)("marks an image with %j", (overrides, expectedMark) => {
   expect(getPageTexts(createTestPlan(overrides))[0]).toContain(expectedMark);
@@ -189,6 +190,14 @@ describe("theatre sheet", () => {
     const [sheet] = getPageTexts({ ...plan, image: { ...plan.image, mmPerPx: null } });
 
     expect(sheet).not.toContain(" mm");
+  });
+
+  it("warns of an uncorrected photo", () => {
+    const plan = addTplo();
+
+    const [sheet] = getPageTexts({ ...plan, image: { ...plan.image, isUncorrectedPhoto: true } });
+
+    expect(sheet).toContain("Uncorrected photo: any tilt of the camera");
   });
 
   it("is left out for a TPA alone", () => {

@@ -13,6 +13,7 @@ import type { ContentSize } from "./pageFrame";
 import { computeSectionsHeight, paginate, type Section } from "./paginate";
 import { THEATRE_TEXT } from "./reportStyles";
 import type { Block, Page, Report, ReportFigure, ReportImage } from "./reportTypes";
+import { listScaleWarnings } from "./scaleWarnings";
 
 const TITLE_HEIGHT_PT = 40;
 const DETAIL_HEIGHT_PT = 42;
@@ -102,13 +103,13 @@ function buildTheatreSheet(
   { project }: Report,
   { widthPt, heightPt }: ContentSize,
 ): Page[] {
-  const { limbSide, mmPerPx } = image.plan.image;
+  const { limbSide } = image.plan.image;
   const title = [i18n.t(`keyFigures.title.${kind}`), i18n.t(`export.caption.limbSide.${limbSide}`)];
   const titleBlock = createBlock("theatre-heading", TITLE_HEIGHT_PT, [
     renderText("theatre-title", title.join(LIST_SEPARATOR)),
     renderText("section-title", i18n.t("report.theatreSheet")),
   ]);
-  const scaleWarnings = mmPerPx === null ? [i18n.t("report.calibration.missing")] : [];
+  const scaleWarnings = listScaleWarnings(image.plan.image);
   const summaryBlocks = [
     ...(description === null ? [] : [createLargeText("strong", description, widthPt)]),
     createFigureTiles(figures),
