@@ -77,6 +77,8 @@ export function CornerStep({
   const { corners, selectedIndex, drag } = state;
   const image = radiograph.status === "ready" ? radiograph.image : null;
   const isComplete = corners.length === CORNER_COUNT;
+  // The prompt stays on a corner until the finger lifts. The preview follows the last one at once.
+  const placedCornerCount = drag && !isComplete ? drag.previousCorners.length : corners.length;
   const correction = computePerspectiveCorrection({
     corners: orderCorners(corners),
     ...imageSize,
@@ -130,7 +132,7 @@ export function CornerStep({
         )}
         <CornerStatus
           image={image}
-          cornerCount={corners.length}
+          cornerCount={placedCornerCount}
           correction={correction}
           isWorking={isWorking}
         />
