@@ -85,7 +85,7 @@ describe("measuring", () => {
   it("opens calibration from the warning badge", async () => {
     await renderEditor("");
     await pressButton("Not calibrated. Calibrate now");
-    expect(screen.getByText("Draw across the marker")).toBeOnTheScreen();
+    expect(screen.getByText("Tap the marker ball")).toBeOnTheScreen();
   });
 });
 
