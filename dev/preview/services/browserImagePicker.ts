@@ -11,8 +11,8 @@ const DIALOG_TITLES = { camera: "Preview camera", library: "Preview photo librar
 async function readExifTags(file: Blob): Promise<object | null> {
   const buffer = await file.arrayBuffer();
   try {
-    const tags = ExifReader.load(buffer, { computed: true });
-    return Object.fromEntries(Object.entries(tags).map(([name, tag]) => [name, tag.computed]));
+    const { exif = {} } = ExifReader.load(buffer, { expanded: true, computed: true });
+    return Object.fromEntries(Object.entries(exif).map(([name, tag]) => [name, tag.computed]));
   } catch {
     return null;
   }
