@@ -77,6 +77,20 @@ function createCorrectionSetter(correction: WedgeCut["correction"]): (plan: Plan
   };
 }
 
+const listCutEditables: GuideStep["listEditables"] = (plan) => {
+  const guide = findCtwoGuide(plan);
+  if (!guide) return [];
+  return [
+    { annotationId: guide.id },
+    { annotationId: guide.cutId, handleIds: ["apex", "proximalEnd"] },
+  ];
+};
+
+const listPlateEditables: GuideStep["listEditables"] = (plan) => {
+  const plateId = findCtwoGuide(plan)?.plateId;
+  return plateId ? [{ annotationId: plateId }] : [];
+};
+
 export const CTWO_STEPS: readonly GuideStep[] = [
   plateauStep,
   {
@@ -88,23 +102,9 @@ export const CTWO_STEPS: readonly GuideStep[] = [
       shouldAdvance: () => false,
     },
     enter: createCorrectionSetter("none"),
-    listEditables(plan) {
-      const guide = findCtwoGuide(plan);
-      return guide
-        ? [
-            { annotationId: guide.id },
-            { annotationId: guide.cutId, handleIds: ["apex", "proximalEnd"] },
-          ]
-        : [];
-    },
+    listEditables: listCutEditables,
   },
   { name: "closure", enter: createCorrectionSetter("closing"), listEditables: () => [] },
-  {
-    name: "plate",
-    listEditables(plan) {
-      const plateId = findCtwoGuide(plan)?.plateId;
-      return plateId ? [{ annotationId: plateId }] : [];
-    },
-  },
+  { name: "plate", listEditables: listPlateEditables },
   { name: "review", listEditables: () => [] },
 ];
