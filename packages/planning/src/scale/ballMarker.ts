@@ -124,20 +124,22 @@ function detectWithPolarity(
   seedPoint: Point,
   polarity: Polarity,
 ): Circle | null {
-  const roughPoints = SEARCH_DIRECTIONS.flatMap(
+  const initialEdgePoints = SEARCH_DIRECTIONS.flatMap(
     (direction) => findFirstEdge(image, seedPoint, direction, polarity) ?? [],
   );
-  const roughFit = fitCircleRobustly(roughPoints, (radiusPx) =>
+  const initialFit = fitCircleRobustly(initialEdgePoints, (radiusPx) =>
     Math.min(8, 1.5 + radiusPx * EDGE_TOLERANCE_FRACTION),
   );
-  if (!roughFit || roughFit.inlierCount < SEARCH_DIRECTIONS.length * MIN_SEARCH_INLIER_FRACTION)
+  if (!initialFit || initialFit.inlierCount < SEARCH_DIRECTIONS.length * MIN_SEARCH_INLIER_FRACTION)
     return null;
-  if (!hasMarkerSize(roughFit.circle)) return null;
+  if (!hasMarkerSize(initialFit.circle)) return null;
 
   // The second pass centres each profile on the edge, which the levels at its ends depend on.
-  const firstFit = fitEdge(image, roughFit.circle, polarity);
+  const refinedFit = fitEdge(image, initialFit.circle, polarity);
   const fit =
-    firstFit && hasMarkerSize(firstFit.circle) ? fitEdge(image, firstFit.circle, polarity) : null;
+    refinedFit && hasMarkerSize(refinedFit.circle)
+      ? fitEdge(image, refinedFit.circle, polarity)
+      : null;
   if (!fit || fit.inlierCount < EDGE_DIRECTIONS.length * MIN_EDGE_INLIER_FRACTION) return null;
   const { circle } = fit;
   return hasMarkerSize(circle) && computeDistance(circle.centre, seedPoint) < circle.radiusPx

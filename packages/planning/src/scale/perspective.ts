@@ -104,13 +104,16 @@ export function computePerspectiveCorrection(
   const squareMatrix = mapUnitSquare(topLeft, topRight, bottomRight, bottomLeft);
   const aspectRatio = computeAspectRatio(squareMatrix, input);
   // The nearest edge keeps its resolution, up to the limit.
-  const detailedHeightPx = Math.max(
+  const fullResolutionHeightPx = Math.max(
     computeDistance(topLeft, bottomLeft),
     computeDistance(topRight, bottomRight),
     computeDistance(topLeft, topRight) / aspectRatio,
     computeDistance(bottomLeft, bottomRight) / aspectRatio,
   );
-  const exactHeightPx = Math.min(detailedHeightPx, MAX_IMAGE_SIDE_PX / Math.max(1, aspectRatio));
+  const exactHeightPx = Math.min(
+    fullResolutionHeightPx,
+    MAX_IMAGE_SIDE_PX / Math.max(1, aspectRatio),
+  );
   const exactWidthPx = exactHeightPx * aspectRatio;
 
   // The matrix uses the exact sizes, since rounding them would change the aspect ratio.

@@ -1,4 +1,10 @@
-import { buildPixelLayers, createEmptyPlan, formatDecimal, type PlanImage } from "@kerf/planning";
+import {
+  buildPixelLayers,
+  createEmptyPlan,
+  formatDecimal,
+  type PlanImage,
+  type Circle,
+} from "@kerf/planning";
 import type { SkImage } from "@shopify/react-native-skia";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,14 +16,13 @@ import { colors } from "../../theme";
 import { DisplayItemPaths } from "../canvas/DisplayItemPaths";
 import { PixelCanvas } from "../canvas/PixelCanvas";
 import { buildBallOutlines } from "./ballGraphics";
-import type { Ball } from "./findBall";
 
 const SIDE_PT = 96;
 const BALL_RADIUS_PT = 36;
 const SIZE = { width: SIDE_PT, height: SIDE_PT };
 
 interface BallPreviewProps {
-  ball: Ball;
+  ball: Circle;
   image: SkImage;
   planImage: PlanImage;
 }

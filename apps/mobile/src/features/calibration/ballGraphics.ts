@@ -1,9 +1,8 @@
-import type { DisplayItem } from "@kerf/planning";
+import type { DisplayItem, Circle } from "@kerf/planning";
 
 import { colors } from "../../theme";
-import type { Ball } from "./findBall";
 
-export function buildBallOutlines(balls: readonly Ball[]): DisplayItem {
+export function buildBallOutlines(balls: readonly Circle[]): DisplayItem {
   const primitives = balls.map((ball) => ({
     kind: "arc" as const,
     ...ball,

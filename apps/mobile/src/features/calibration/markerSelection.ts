@@ -3,9 +3,8 @@ import {
   computePolarPoint,
   MIN_CALIBRATION_LINE_PX,
   type CalibrationLine,
+  type Circle,
 } from "@kerf/planning";
-
-import type { Ball } from "./findBall";
 
 export const CALIBRATION_METHODS = ["ball", "twoBalls", "line"] as const;
 export type CalibrationMethod = (typeof CALIBRATION_METHODS)[number];
@@ -14,7 +13,7 @@ const LINE_TOLERANCE_PX = 1e-6;
 
 export interface MarkerSelection {
   method: CalibrationMethod;
-  balls: readonly Ball[];
+  balls: readonly Circle[];
   /** Why the last tap added no ball. */
   rejection: "notFound" | "tooSmall" | "sameBall" | null;
 }
@@ -24,7 +23,7 @@ export function createMarkerSelection(method: CalibrationMethod): MarkerSelectio
 }
 
 /** Records the result of a tap. `ball` is null when the tap found none. */
-export function addBall(selection: MarkerSelection, ball: Ball | null): MarkerSelection {
+export function addBall(selection: MarkerSelection, ball: Circle | null): MarkerSelection {
   if (ball === null) return { ...selection, rejection: "notFound" };
   if (2 * ball.radiusPx < MIN_CALIBRATION_LINE_PX) return { ...selection, rejection: "tooSmall" };
   if (

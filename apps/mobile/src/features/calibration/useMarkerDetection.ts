@@ -25,7 +25,7 @@ export interface MarkerDetection extends MarkerSelection {
 export function useMarkerDetection(
   store: EditorStore<CalibrationAction>,
   image: SkImage | null,
-  onLineDetected: () => void,
+  onMarkerChange: () => void,
 ): MarkerDetection {
   const [selection, setSelection] = useState(() => createMarkerSelection("ball"));
   const isDrawnByHand = useStore(store, (state) => {
@@ -37,6 +37,7 @@ export function useMarkerDetection(
     setSelection(createMarkerSelection(method));
     store.dispatch({ type: "deleteSelection" });
     store.dispatch({ type: "selectTool", tool: "line" });
+    onMarkerChange();
   }
 
   function handleTouchEnd(): void {
@@ -51,7 +52,7 @@ export function useMarkerDetection(
       return;
     }
     store.dispatch({ type: "setLine", line });
-    onLineDetected();
+    onMarkerChange();
   }
 
   return { ...selection, balls: isDrawnByHand ? [] : selection.balls, restart, handleTouchEnd };

@@ -8,9 +8,12 @@ import {
   Skia,
   type SkImage,
 } from "@shopify/react-native-skia";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo } from "react";
 
 import { createRadiographPaint } from "./radiographPaint";
+
+/** A frame that is already queued may still draw a replaced picture. */
+const DISPOSAL_DELAY_MS = 2000;
 
 function clipToPolygon(canvas: SkCanvas, polygon: readonly Point[], operation: ClipOp): void {
   const path = Skia.Path.Polygon([...polygon], true);
@@ -30,7 +33,6 @@ function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactEl
   const { includePolygons, excludePolygons } = layer;
   const { a, b, c, d, e, f } = layer.matrix;
   // Recorded without the matrix, because Skia may cull a picture's content at negative coordinates.
-  // It is left to the garbage collector: a frame that is already queued may still draw it.
   const picture = useMemo(
     () =>
       createPicture((canvas) => {
@@ -42,6 +44,8 @@ function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactEl
       }),
     [image, adjustments, includePolygons, excludePolygons],
   );
+  // A picture retains its image, whose size the garbage collector does not see.
+  useEffect(() => () => void setTimeout(() => picture.dispose(), DISPOSAL_DELAY_MS), [picture]);
   return (
     <Group matrix={[a, c, e, b, d, f, 0, 0, 1]}>
       <Picture picture={picture} />

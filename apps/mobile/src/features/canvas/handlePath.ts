@@ -2,6 +2,9 @@ import type { Handle, Point } from "@kerf/planning";
 
 import { formatArc, formatCircle, formatCross, formatPolyline } from "./pathData";
 
+/** For the handles of a frame, such as a crop, which no other item competes with. */
+export const HANDLE_TOUCH_RADIUS_PT = 28;
+
 export const HANDLE_RADII_PT: Record<Handle["role"], number> = {
   point: 9,
   midpoint: 7,

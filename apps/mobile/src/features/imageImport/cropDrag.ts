@@ -1,5 +1,6 @@
 import { computeDistance, subtractPoints, type ImageSize, type Point } from "@kerf/planning";
 
+import { HANDLE_TOUCH_RADIUS_PT } from "../canvas/handlePath";
 import {
   CROP_ANCHORS,
   getAnchorPoint,
@@ -8,8 +9,6 @@ import {
   type CropAnchor,
   type CropRect,
 } from "./cropRect";
-
-const HANDLE_TOUCH_RADIUS_PT = 28;
 
 export interface CropDrag {
   /** The grabbed handle, or null when the whole frame moves. */

@@ -44,7 +44,7 @@ interface CornerStatusProps {
   image: SkImage | null;
   cornerCount: number;
   correction: PerspectiveCorrection | null;
-  isWorking: boolean;
+  isPending: boolean;
 }
 
 /** The next corner to place, the reason that the corners are refused, or the corrected preview. */
@@ -52,7 +52,7 @@ export function CornerStatus({
   image,
   cornerCount,
   correction,
-  isWorking,
+  isPending,
 }: CornerStatusProps): ReactElement {
   const { t } = useTranslation();
   const nextCornerName = CORNER_NAMES[cornerCount];
@@ -74,7 +74,7 @@ export function CornerStatus({
       </StatusRow>
     );
   }
-  const status = isWorking ? "working" : "valid";
+  const status = isPending ? "working" : "valid";
   return (
     <StatusRow
       title={t(`perspective.${status}.title`)}

@@ -92,7 +92,7 @@ export function CornerStep({
     if (image && correction && navigation.isFocused())
       await onStraighten(image, correction, corners);
   });
-  const isWorking = straightenAction.isPending;
+  const { isPending } = straightenAction;
 
   function handlePointerEvent(event: PointerEvent): "edit" | "pan" {
     dispatch(event);
@@ -102,7 +102,7 @@ export function CornerStep({
   }
 
   return (
-    <View className="flex-1" style={{ pointerEvents: isWorking ? "none" : "auto" }}>
+    <View className="flex-1" style={{ pointerEvents: isPending ? "none" : "auto" }}>
       <ScreenHeader
         title={t("perspective.title")}
         subtitle={t("perspective.subtitle")}
@@ -134,8 +134,11 @@ export function CornerStep({
           image={image}
           cornerCount={placedCornerCount}
           correction={correction}
-          isWorking={isWorking}
+          isPending={isPending}
         />
+        {correction !== null && focalLength35mm === null && (
+          <Notice tone="warning" message={t("perspective.unknownLens")} />
+        )}
         <View className="min-h-11 flex-row items-center justify-between gap-3">
           {corners.length === 0 && isPhoto && (
             <Text variant="secondary" className="flex-1">
@@ -157,17 +160,17 @@ export function CornerStep({
         </View>
         <View className="flex-row gap-2.5">
           <Button
-            label={t("perspective.skip")}
+            label={t(initialCorners.length > 0 ? "perspective.useOriginal" : "perspective.skip")}
             variant="secondary"
             className="flex-1"
-            isDisabled={isWorking}
+            isDisabled={isPending}
             onPress={onSkip}
           />
           <Button
             label={t("perspective.confirm")}
             className="flex-[2]"
             isDisabled={image === null || correction === null}
-            isLoading={isWorking}
+            isLoading={isPending}
             onPress={straightenAction.run}
           />
         </View>

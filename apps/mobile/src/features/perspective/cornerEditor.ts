@@ -7,8 +7,9 @@ import {
   type PointerEvent,
 } from "@kerf/planning";
 
+import { HANDLE_TOUCH_RADIUS_PT } from "../canvas/handlePath";
+
 export const CORNER_COUNT = 4;
-const HANDLE_TOUCH_RADIUS_PT = 28;
 
 export interface CornerEditorState {
   imageSize: ImageSize;
