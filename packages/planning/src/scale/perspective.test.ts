@@ -104,6 +104,11 @@ describe("a photo tilted up to 20° in any direction", () => {
   });
 });
 
+it("refuses a corner that is 20 mm along the film's edge, when the focal length is known", () => {
+  const corners = FILM_CORNERS.with(2, [60, 140]).map((corner) => photographPoint(corner, 15, 40));
+  expect(computePerspectiveCorrection({ ...PHOTO, corners })).toBeNull();
+});
+
 function correctCorners(...positions) {
   return computePerspectiveCorrection({
     widthPx: 1000,

@@ -1,3 +1,4 @@
+import { convertRadiansToDegrees } from "../geometry/angle";
 import { listEdges } from "../geometry/outline";
 import {
   computeCrossProduct,
@@ -32,6 +33,8 @@ const DEFAULT_FOCAL_LENGTH_35MM = 26;
 const FULL_FRAME_DIAGONAL_MM = 43.27;
 const MIN_CORNER_ANGLE_DEG = 10;
 const MIN_EDGE_LENGTH_PX = 20;
+/** Corners that are 2 px out give under 1°, so more than this is a misplaced corner. */
+const MAX_SKEW_DEG = 3;
 
 function isConvexAndClockwise(corners: readonly Point[]): boolean {
   return listEdges(corners).every(([previous, corner], index) => {
@@ -80,20 +83,34 @@ function invertMatrix3([a, b, c, d, e, f, g, h, i]: Matrix3): number[] {
   return adjugate.map((value) => value / determinant);
 }
 
-/** Returns the rectangle's true width over its height: the ratio of its edges in the camera's frame. */
-function computeAspectRatio(
+/** Returns the photographed parallelogram's width over its height, and its departure from a right angle. */
+function computeTrueShape(
   [a, b, , d, e, , g, h]: Matrix3,
   { widthPx, heightPx, focalLength35mm }: PerspectiveInput,
-): number {
+): { aspectRatio: number; skewDeg: number } {
   const focalLengthPx =
     ((focalLength35mm || DEFAULT_FOCAL_LENGTH_35MM) / FULL_FRAME_DIAGONAL_MM) *
     Math.hypot(widthPx, heightPx);
-  const measureColumn = (x: number, y: number, w: number) =>
-    Math.hypot(x - (w * widthPx) / 2, y - (w * heightPx) / 2, w * focalLengthPx);
-  return measureColumn(a, d, g) / measureColumn(b, e, h);
+  const computeEdge = (x: number, y: number, w: number) => ({
+    x: x - (w * widthPx) / 2,
+    y: y - (w * heightPx) / 2,
+    z: w * focalLengthPx,
+  });
+  const top = computeEdge(a, d, g);
+  const left = computeEdge(b, e, h);
+  const topLength = Math.hypot(top.x, top.y, top.z);
+  const leftLength = Math.hypot(left.x, left.y, left.z);
+  const cosine = (top.x * left.x + top.y * left.y + top.z * left.z) / (topLength * leftLength);
+  return {
+    aspectRatio: topLength / leftLength,
+    skewDeg: Math.abs(convertRadiansToDegrees(Math.asin(cosine))),
+  };
 }
 
-/** Maps a photographed rectangle to its true shape. Returns null unless `corners` are convex and clockwise. */
+/**
+ * Maps a photographed rectangle to its true shape. Returns null unless `corners` are convex and
+ * clockwise and, if the focal length is known, can be those of a rectangle.
+ */
 export function computePerspectiveCorrection(
   input: PerspectiveInput,
 ): PerspectiveCorrection | null {
@@ -102,7 +119,8 @@ export function computePerspectiveCorrection(
   if (input.corners.length !== 4 || !isConvexAndClockwise(input.corners)) return null;
 
   const squareMatrix = mapUnitSquare(topLeft, topRight, bottomRight, bottomLeft);
-  const aspectRatio = computeAspectRatio(squareMatrix, input);
+  const { aspectRatio, skewDeg } = computeTrueShape(squareMatrix, input);
+  if (input.focalLength35mm && skewDeg > MAX_SKEW_DEG) return null;
   // The nearest edge keeps its resolution, up to the limit.
   const fullResolutionHeightPx = Math.max(
     computeDistance(topLeft, bottomLeft),
