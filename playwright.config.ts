@@ -9,6 +9,13 @@ const exportCommand = `npm run preview:export -- "${exportDirectory}"`;
 const serveCommand = `npm run preview:serve -- "${exportDirectory}" --port ${port} --quiet`;
 const baseURL = `http://127.0.0.1:${port}`;
 
+export const PREVIEW_SERVER = {
+  command:
+    process.env.E2E_REUSE_EXPORT === "1" ? serveCommand : `${exportCommand} && ${serveCommand}`,
+  url: baseURL,
+  timeout: 600_000,
+};
+
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
@@ -26,10 +33,5 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
   },
-  webServer: {
-    command:
-      process.env.E2E_REUSE_EXPORT === "1" ? serveCommand : `${exportCommand} && ${serveCommand}`,
-    url: baseURL,
-    timeout: 600_000,
-  },
+  webServer: PREVIEW_SERVER,
 });
