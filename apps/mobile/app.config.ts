@@ -5,6 +5,9 @@ import { colors } from "./src/theme/tokens";
 
 const APPLICATION_ID = "vet.kerf.app";
 
+/** Both stores reject an upload that repeats an earlier build number. */
+const BUILD_NUMBER = 1;
+
 /** Names that RFC 2606 reserves for examples and tests, with their subdomains. */
 const RESERVED_DOMAIN = /(^|[.@])(example|invalid|localhost|test|example\.(com|net|org))$/i;
 
@@ -53,17 +56,20 @@ const config: ExpoConfig = {
   extra: readBuildSettings(),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: colors.primary,
     },
-    // The system photo picker needs no media permission, and the app draws over no other app.
+    // Libraries and Expo's template declare these for features that the app does not use.
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_MEDIA_VIDEO",
       "android.permission.SYSTEM_ALERT_WINDOW",

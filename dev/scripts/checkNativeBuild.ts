@@ -2,6 +2,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
+import { checkPermissions } from "./checkPermissions";
 import { findDevSources } from "./findDevSources";
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from "./paths";
 import { runExpo } from "./runExpo";
@@ -22,6 +23,7 @@ function checkPrebuild(projectDirectory: string): void {
     "junction",
   );
   runExpo(projectDirectory, ["prebuild", "--no-install"]);
+  checkPermissions(projectDirectory);
 }
 
 function checkBundle(outputDirectory: string, platform: string): void {
