@@ -5,11 +5,21 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palettes, type Appearance } from "../../theme";
 import { AppearanceProvider } from "../../theme/AppearanceProvider";
+import { useContentMargin } from "./useContentMargin";
 
 interface ScreenProps {
   appearance?: Appearance;
   /** `ScreenHeader` clears the top inset and `ScreenFooter` the bottom inset. */
   children: ReactNode;
+}
+
+function ContentColumn({ children }: { children: ReactNode }): ReactElement {
+  const marginHorizontal = useContentMargin();
+  return (
+    <View className="flex-1" style={{ marginHorizontal }}>
+      {children}
+    </View>
+  );
 }
 
 export function Screen({ appearance = "light", children }: ScreenProps): ReactElement {
@@ -25,7 +35,7 @@ export function Screen({ appearance = "light", children }: ScreenProps): ReactEl
           paddingRight: insets.right,
         }}
       >
-        {children}
+        <ContentColumn>{children}</ContentColumn>
       </View>
     </AppearanceProvider>
   );

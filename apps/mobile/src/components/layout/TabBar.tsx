@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native";
 import { colors } from "../../theme";
 import { Icon, type IconComponent } from "../icons/Icon";
 import { Text } from "../ui/Text";
+import { useContentMargin } from "./useContentMargin";
 
 export interface TabDefinition {
   routeName: string;
@@ -21,13 +22,18 @@ interface TabBarProps extends BottomTabBarProps {
 /** Clears the bottom inset, so the screen of a tab must not add it again. */
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
   const { t } = useTranslation();
+  const contentMargin = useContentMargin();
   const selectedRouteName = state.routes[state.index]?.name;
 
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-header"
-      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left + contentMargin,
+        paddingRight: insets.right + contentMargin,
+      }}
     >
       {tabs.map(({ routeName, labelKey, icon }) => {
         const isSelected = routeName === selectedRouteName;

@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palettes, radii, type Appearance } from "../../theme";
 import { AppearanceProvider } from "../../theme/AppearanceProvider";
 import { useSheetTransition } from "../hooks/useSheetTransition";
+import { MAX_CONTENT_WIDTH_PT } from "../layout/useContentMargin";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -135,6 +136,9 @@ export function BottomSheet({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   sheet: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH_PT,
     flexShrink: 1,
     overflow: "hidden",
     borderTopLeftRadius: radii.sheet,

@@ -90,5 +90,13 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.card, flexShrink: 1, maxHeight: "90%" },
+  dialog: {
+    alignSelf: "center",
+    width: "87%",
+    maxWidth: 420,
+    marginHorizontal: 0,
+    borderRadius: radii.card,
+    flexShrink: 1,
+    maxHeight: "90%",
+  },
 });

@@ -66,6 +66,14 @@ describe("browsing", () => {
     expect(screen.getByRole("radio", { name: "3.5" })).toBeChecked();
   });
 
+  it("clears the search when it is reopened", async () => {
+    await openPicker();
+    await enterQuery("broad");
+    await pressControl("button", "Close");
+    await pressControl("button", "Implant");
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("");
+  });
+
   it("marks the usual size for the body weight", async () => {
     const { app, readStoredPlan } = await renderEditor("", CALIBRATED_IMAGE);
     const { image } = await readStoredPlan();

@@ -1,5 +1,5 @@
 import type { Implant } from "@kerf/shared";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -28,8 +28,14 @@ export function ImplantPicker({
   onSelect,
 }: ImplantPickerProps): ReactElement {
   const { t } = useTranslation();
-  // Held above the sheet's content, which unmounts, so that reopening shows the same list.
+  // Held above the sheet's content, which unmounts, so that reopening keeps the size and type.
   const filterState = useImplantFilter(getDefaultType(project?.procedure ?? "other"));
+  // The query is cleared on opening, because on closing the rows would change in view.
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) filterState.updateFilter({ query: "" });
+  }
 
   function handleClose(): void {
     Keyboard.dismiss();

@@ -26,7 +26,8 @@ export function ProjectActions({
   const { t } = useTranslation();
   const compareReason = selectComparisonPair(plans) ? undefined : t("compare.needsImages");
   const shareReason = plans.length > 0 ? undefined : t("projects.detail.shareNeedsImage");
-  const hint = [compareReason, shareReason].filter(Boolean).join(" ");
+  const phaseHint = compareReason && plans.length > 1 ? t("projects.detail.phaseHint") : undefined;
+  const hint = [compareReason, phaseHint, shareReason].filter(Boolean).join(" ");
 
   return (
     <>

@@ -6,7 +6,6 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
@@ -29,7 +28,6 @@ const FLOATING_BUTTON_CLEARANCE_PT = 96;
 
 export function ProjectListScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const storage = useStorage();
   const { projects, unreadableProjectIds } = useProjectList();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -119,7 +117,7 @@ export function ProjectListScreen(): ReactElement {
       {hasProjects && (
         <View
           className="absolute rounded-control bg-surface"
-          style={[shadows.floating, { right: insets.right + 20, bottom: 20 }]}
+          style={[shadows.floating, { right: 20, bottom: 20 }]}
         >
           {newProjectButton}
         </View>

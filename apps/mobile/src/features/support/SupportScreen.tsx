@@ -5,7 +5,6 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Screen } from "../../components/layout/Screen";
@@ -32,7 +31,6 @@ function openRequest({ id, status }: SupportRequest): void {
 
 export function SupportScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { requests, unreadableCount } = useStore(useSupportOutbox().store);
   // The request outlives its dialog, so that the text stays during the closing animation.
   const [deletion, setDeletion] = useState<{ request: SupportRequest; isOpen: boolean } | null>(
@@ -92,7 +90,7 @@ export function SupportScreen(): ReactElement {
           />
           <View
             className="absolute rounded-control bg-surface"
-            style={[shadows.floating, { right: insets.right + 20, bottom: 20 }]}
+            style={[shadows.floating, { right: 20, bottom: 20 }]}
           >
             {newMessageButton}
           </View>
