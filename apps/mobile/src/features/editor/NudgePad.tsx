@@ -8,23 +8,19 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "../../components/ui/IconButton";
+import { NUDGE_DIRECTIONS } from "./nudgeDirections";
 
-const DIRECTIONS = [
-  { name: "left", icon: ArrowLeft, offset: { x: -1, y: 0 } },
-  { name: "up", icon: ArrowUp, offset: { x: 0, y: -1 } },
-  { name: "down", icon: ArrowDown, offset: { x: 0, y: 1 } },
-  { name: "right", icon: ArrowRight, offset: { x: 1, y: 0 } },
-] as const;
+const ICONS = { left: ArrowLeft, up: ArrowUp, down: ArrowDown, right: ArrowRight };
 
 /** Four arrows, each of which reports an offset of one image pixel. */
 export function NudgePad({ onNudge }: { onNudge: (offset: Point) => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row rounded-full bg-dark-surfaceMuted px-0.5">
-      {DIRECTIONS.map(({ name, icon, offset }) => (
+      {NUDGE_DIRECTIONS.map(({ name, offset }) => (
         <IconButton
           key={name}
-          icon={icon}
+          icon={ICONS[name]}
           label={t(`planner.nudge.${name}`)}
           onPress={() => onNudge(offset)}
         />

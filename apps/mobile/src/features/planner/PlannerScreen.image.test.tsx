@@ -139,6 +139,27 @@ describe("item list", () => {
     expect((await readSavedPlan()).annotations).toMatchObject([{ isHidden: true }]);
   });
 
+  it("offers a screen reader four nudge actions beside an item's values", async () => {
+    await renderPlannerWithLine();
+    await pressButton("Items");
+    const row = screen.getByRole("button", { name: "Line, Length 20.0 mm" });
+    expect(row.props.accessibilityActions.map(({ label }) => label)).toEqual([
+      "Nudge left",
+      "Nudge up",
+      "Nudge down",
+      "Nudge right",
+    ]);
+  });
+
+  it("moves an item by one pixel on a screen reader's action", async () => {
+    const { readSavedPlan } = await renderPlannerWithLine();
+    await pressButton("Items");
+    const row = screen.getByRole("button", { name: "Line, Length 20.0 mm" });
+    fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "down" } });
+    const [start] = (await readSavedPlan()).annotations[0].points;
+    expect(start).toMatchObject({ x: expect.closeTo(50), y: expect.closeTo(101) });
+  });
+
   it("shows and selects a hidden item on a tap", async () => {
     const { readSavedPlan } = await renderPlannerWithLine();
     await pressButton("Items");

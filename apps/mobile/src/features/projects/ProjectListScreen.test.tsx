@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
 import { addPreopTpa, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
@@ -65,6 +65,18 @@ it("duplicates a project", async () => {
   await pressButton("Duplicate");
 
   expect(await screen.findByText("Left stifle (copy)")).toBeVisible();
+});
+
+it("makes one copy on a double tap", async () => {
+  await renderProjectList();
+  await pressButton("Options for Left stifle");
+  const duplicateButton = await screen.findByRole("button", { name: "Duplicate" });
+
+  fireEvent.press(duplicateButton);
+  fireEvent.press(duplicateButton);
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getAllByText("Left stifle (copy)")).toHaveLength(1);
 });
 
 it("reports a failed duplication", async () => {

@@ -106,6 +106,17 @@ it("uploads the captured snapshot", async () => {
   expect(server.supportRequests[0]?.snapshot).toEqual(Uint8Array.of(1, 2, 3));
 });
 
+it("sends one request on a double tap", async () => {
+  const { server } = await composeMessage();
+  const sendButton = screen.getByRole("button", { name: "Send" });
+
+  fireEvent.press(sendButton);
+  fireEvent.press(sendButton);
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(server.supportRequests).toHaveLength(1);
+});
+
 it("shows the reason for a refusal", async () => {
   const { server } = await composeMessage();
   server.fail(429, "rateLimited");

@@ -1,4 +1,4 @@
-import { measureAnnotation } from "@kerf/planning";
+import { measureAnnotation, type Point } from "@kerf/planning";
 import { FlashList } from "@shopify/flash-list";
 import Layers from "lucide-react-native/icons/layers";
 import type { ReactElement } from "react";
@@ -32,6 +32,13 @@ function ItemList({ store, onClose }: ItemListProps): ReactElement {
     onClose();
   }
 
+  function nudgeItem(annotationId: string, offset: Point): void {
+    store.dispatch({ type: "selectAnnotation", annotationId });
+    // An item that a guide owns selects that guide instead.
+    if (store.getState().selection?.annotationId !== annotationId) return;
+    store.dispatch({ type: "nudgeSelection", offset });
+  }
+
   if (plan.annotations.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow">
@@ -56,6 +63,7 @@ function ItemList({ store, onClose }: ItemListProps): ReactElement {
           measurements={measureAnnotation(plan, item)}
           isSelected={item.id === selectedId}
           onPress={() => selectItem(item.id)}
+          onNudge={(offset) => nudgeItem(item.id, offset)}
           onVisibilityPress={() => setHidden(item.id, !item.isHidden)}
         />
       )}

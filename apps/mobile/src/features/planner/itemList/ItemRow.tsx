@@ -1,14 +1,21 @@
-import { formatQuantity, type Annotation, type LimbSide, type Measurement } from "@kerf/planning";
+import {
+  formatQuantity,
+  type Annotation,
+  type LimbSide,
+  type Measurement,
+  type Point,
+} from "@kerf/planning";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, View, type AccessibilityActionEvent } from "react-native";
 
 import { Icon } from "../../../components/icons/Icon";
 import { IconButton } from "../../../components/ui/IconButton";
 import { Text } from "../../../components/ui/Text";
 import { colors } from "../../../theme";
+import { NUDGE_DIRECTIONS } from "../../editor/nudgeDirections";
 import { getAnnotationTitle } from "../annotationTitle";
 import { TOOL_ICONS } from "../toolIcons";
 
@@ -19,6 +26,8 @@ interface ItemRowProps {
   isSelected: boolean;
   onPress: () => void;
   onVisibilityPress: () => void;
+  /** Called for a screen reader's action, with an offset in image pixels. */
+  onNudge: (offset: Point) => void;
 }
 
 export function ItemRow({
@@ -28,6 +37,7 @@ export function ItemRow({
   isSelected,
   onPress,
   onVisibilityPress,
+  onNudge,
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { isHidden } = annotation;
@@ -40,6 +50,15 @@ export function ItemRow({
   const accessibleName = [title, ...values, ...(isHidden ? [t("image.items.hidden")] : [])].join(
     ", ",
   );
+  const nudgeActions = NUDGE_DIRECTIONS.map(({ name }) => ({
+    name,
+    label: t(`planner.nudge.${name}`),
+  }));
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const direction = NUDGE_DIRECTIONS.find(({ name }) => name === nativeEvent.actionName);
+    if (direction) onNudge(direction.offset);
+  }
 
   return (
     <View
@@ -50,6 +69,8 @@ export function ItemRow({
         role="button"
         aria-label={accessibleName}
         aria-selected={isSelected}
+        accessibilityActions={isHidden ? [] : nudgeActions}
+        onAccessibilityAction={handleAccessibilityAction}
         onPress={() => onPress()}
         className="flex-1 flex-row items-center gap-3 p-2 active:opacity-60"
       >
