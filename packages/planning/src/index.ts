@@ -1,4 +1,4 @@
-export { resizeCircularCut } from "./annotations/circularCut";
+export { resizeCircularCut } from "./annotations/circularCutGeometry";
 export type {
   AnnotationEdit,
   HandleMode,

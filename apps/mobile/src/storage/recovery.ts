@@ -1,6 +1,7 @@
 import type { Database } from "./database";
 import { runDeferrable } from "./errors";
 import { removeUnlistedPlan } from "./imageOperations";
+import { finishLimbSideChange } from "./limbSideChange";
 import {
   EXPORTS_DIRECTORY,
   getImageFileUris,
@@ -18,10 +19,11 @@ import { readProjectPlans } from "./queries";
 import { getRecordCopy, listCopiedImageIds } from "./recordCopies";
 
 /** Decides from the keys and the small records alone, so an intact project's plans are not parsed. */
-function needsRepair(database: Database, projectId: string, keys: Set<string>): boolean {
+function isRepairRequired(database: Database, projectId: string, keys: Set<string>): boolean {
   const imageIds = database.imageLists.read(projectId);
   return (
     keys.has(database.pendingMarkers.getKey(projectId)) ||
+    keys.has(database.limbSideMarkers.getKey(projectId)) ||
     keys.has(database.cleanupMarkers.getKey(projectId)) ||
     !keys.has(database.projects.getKey(projectId)) ||
     database.index.read(projectId).status !== "ready" ||
@@ -67,6 +69,7 @@ async function repairProject(database: Database, projectId: string): Promise<voi
   // A directory without a project record has unknown contents, so it is never deleted.
   if (database.projects.read(projectId).status === "missing") return;
 
+  finishLimbSideChange(database, projectId);
   database.cleanupMarkers.write(projectId, true);
   const imageIds = database.imageLists.read(projectId);
   await updateDerivedData(database, projectId, imageIds.status === "ready" ? imageIds.value : []);
@@ -86,7 +89,7 @@ export async function recoverDatabase(database: Database): Promise<void> {
 
   const keys = new Set(database.keyValueStore.listKeys());
   for (const projectId of await fileSystem.listDirectory(PROJECTS_DIRECTORY)) {
-    if (!needsRepair(database, projectId, keys)) continue;
+    if (!isRepairRequired(database, projectId, keys)) continue;
     await runDeferrable(`repair of project ${projectId}`, () => repairProject(database, projectId));
   }
 }

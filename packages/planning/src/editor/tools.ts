@@ -1,6 +1,6 @@
 import { createAngle } from "../annotations/angle";
 import { createCircle } from "../annotations/circle";
-import { createCircularCut } from "../annotations/circularCut";
+import { createCircularCut } from "../annotations/circularCutGeometry";
 import type { AnnotationEdit, CreationContext } from "../annotations/definition";
 import { createFreeCut } from "../annotations/freeCut";
 import { createFreeDraw } from "../annotations/freeDraw";

@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
 
-import { reshapeCircularCut } from "../annotations/circularCut";
+import { reshapeCircularCut } from "../annotations/circularCutGeometry";
 import type { CtwoGuide } from "../annotations/ctwoGuide";
 import { findAnnotationOfKind, getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";

@@ -1,5 +1,5 @@
 import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
-import { createCircularCut } from "../annotations/circularCut";
+import { createCircularCut } from "../annotations/circularCutGeometry";
 import { convertToCutPoint, getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";
 import { getSaw, projectOntoSaw, type TploGuide } from "../annotations/tploGuide";

@@ -173,7 +173,7 @@ export function runEditorSteps(steps: readonly EditorStep[]): EditorDriver {
   return editor;
 }
 
-/** A plan with annotations of any kind, as any sequence of edits leaves it. */
+/** A plan with annotations of every kind, after an arbitrary sequence of edits. */
 export const editedPlan: fc.Arbitrary<Plan> = editorSteps.map(
   (steps) => runEditorSteps(steps).plan,
 );

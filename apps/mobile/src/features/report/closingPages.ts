@@ -10,7 +10,7 @@ import { i18n } from "../../i18n";
 import { createTextBlocks, createValueRow, type RowValue } from "./blocks";
 import { createBlock, sumHeights } from "./markup";
 import type { ContentSize } from "./pageFrame";
-import { paginate } from "./paginate";
+import { paginateSections } from "./paginate";
 import type { Block, Page, Report } from "./reportTypes";
 
 const DISCLAIMER_TOPICS = ["judgement", "scale", "implants"] as const;
@@ -54,7 +54,7 @@ export function buildClosingPages({ notes, images }: Report, content: ContentSiz
   const calibrationRows = images.map(({ plan, title }) =>
     createValueRow({ title, values: listCalibrationValues(plan.image) }),
   );
-  return paginate({
+  return paginateSections({
     heightPt,
     sections: [
       { heading: i18n.t("report.notes"), rows: noteRows },

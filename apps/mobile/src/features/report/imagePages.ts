@@ -3,7 +3,7 @@ import { createImageHeading, createTextBlocks } from "./blocks";
 import { createFigureBlock, type CaptionedFigure } from "./figureBlock";
 import { sumHeights } from "./markup";
 import type { ContentSize } from "./pageFrame";
-import { computeSectionsHeight, paginate } from "./paginate";
+import { computeSectionsHeight, paginateSections } from "./paginate";
 import { buildPlanSections } from "./planSections";
 import type { Block, Page, Report, ReportFigure, ReportImage } from "./reportTypes";
 import { listScaleWarnings } from "./scaleWarnings";
@@ -44,7 +44,7 @@ function buildPlanPages(image: ReportImage, heading: Block, content: ContentSize
     widthPt,
     heightPt: isSinglePage ? freeHeightPt : heightPt * DEFAULT_FIGURE_HEIGHT_FRACTION,
   });
-  return paginate({
+  return paginateSections({
     heightPt,
     repeatedBlocks: [heading],
     leadingBlocks: [figures, ...warnings],

@@ -1,10 +1,10 @@
-import { paginate } from "./paginate";
+import { paginateSections } from "./paginate";
 
 const createRow = (html: string, heightPt = 30) => ({ html, heightPt });
 
 /** A page holds a heading and two rows. */
-function getPageTexts(flow: Omit<Parameters<typeof paginate>[0], "heightPt">) {
-  return paginate({ heightPt: 90, ...flow }).map((page) =>
+function getPageTexts(flow: Omit<Parameters<typeof paginateSections>[0], "heightPt">) {
+  return paginateSections({ heightPt: 90, ...flow }).map((page) =>
     page.map(({ html }) => html.replace(/<[^>]+>/g, "")),
   );
 }

@@ -34,7 +34,7 @@ export function computeSectionsHeight(sections: readonly Section[]): number {
 }
 
 /** Fills pages in order. A heading stays with its first row and is repeated after a page break. */
-export function paginate({
+export function paginateSections({
   heightPt,
   repeatedBlocks = [],
   leadingBlocks = [],

@@ -10,7 +10,7 @@ import { createFigureBlock } from "./figureBlock";
 import { createFigureTiles } from "./figureTiles";
 import { createBlock, LIST_SEPARATOR, renderBox, renderText, sumHeights } from "./markup";
 import type { ContentSize } from "./pageFrame";
-import { computeSectionsHeight, paginate, type Section } from "./paginate";
+import { computeSectionsHeight, paginateSections, type Section } from "./paginate";
 import { THEATRE_TEXT } from "./reportStyles";
 import type { Block, Page, Report, ReportFigure, ReportImage } from "./reportTypes";
 import { listScaleWarnings } from "./scaleWarnings";
@@ -123,7 +123,7 @@ function buildTheatreSheet(
     widthPt,
     heightPt: heightPt - usedHeightPt,
   });
-  return paginate({
+  return paginateSections({
     heightPt,
     repeatedBlocks: [titleBlock],
     leadingBlocks: [...summaryBlocks, imageHeading, columns],
