@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Services } from "../../services/services";
 import type { ServerResponse } from "../../services/uploader";
 import { createRecordStore, parseJson } from "../../storage/recordStore";
+import { createJobSchedule, type ScheduleEntry } from "./jobSchedule";
 import {
   uploadJobSchema,
   type UploadFailure,
@@ -15,6 +16,8 @@ import { runWithTimeout, TimeoutError } from "../../services/runWithTimeout";
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const OFFLINE_POLL_INTERVAL_MS = 30_000;
+/** A message goes before backups, of which hundreds may be waiting. */
+const KINDS_BY_PRIORITY: UploadKind[] = ["support", "backup"];
 
 export interface UploadQueueState {
   /** By `getJobKey`. It changes in place, so that queueing a job costs the same with any number waiting. */
@@ -77,6 +80,8 @@ export function createUploadQueue({
     return record.status === "ready" ? [[key, record.value] as const] : [];
   });
   const jobs = new Map(storedJobs);
+  const schedule = createJobSchedule((job) => jobs.get(getJobKey(job.kind, job.subjectId)) === job);
+  jobs.forEach(schedule.addJob);
   const store = createStore<UploadQueueState>(() => ({
     jobs,
     sendingKey: null,
@@ -89,26 +94,29 @@ export function createUploadQueue({
   let isRunning = false;
   let isProcessing = false;
 
+  function cacheJob(key: string, job: UploadJob): void {
+    jobs.set(key, job);
+    schedule.addJob(job);
+  }
+
   /** Memory comes first, so that a full disk cannot make the queue repeat a finished attempt. */
   function setJob(key: string, job: UploadJob | null): void {
     if (job === null) jobs.delete(key);
-    else jobs.set(key, job);
+    else cacheJob(key, job);
     store.setState({ jobs });
     if (job === null) records.remove(key);
     else records.write(key, job);
   }
 
-  function listScheduledJobs(): (UploadJob & { nextAttemptAtMs: number })[] {
-    return [...jobs.values()].filter(
-      (job): job is UploadJob & { nextAttemptAtMs: number } =>
-        job.nextAttemptAtMs !== null && handlers.has(job.kind),
+  /** Returns the earliest entry of each kind that has a handler, in order of priority. */
+  function listEarliestEntries(): ScheduleEntry[] {
+    return KINDS_BY_PRIORITY.filter((kind) => handlers.has(kind)).flatMap(
+      (kind) => schedule.findEarliestEntry(kind) ?? [],
     );
   }
 
-  /** A message goes before backups, of which hundreds may be waiting. */
   function findDueJob(): UploadJob | undefined {
-    const dueJobs = listScheduledJobs().filter((job) => job.nextAttemptAtMs <= Date.now());
-    return dueJobs.find(({ kind }) => kind === "support") ?? dueJobs[0];
+    return listEarliestEntries().find((entry) => entry.nextAttemptAtMs <= Date.now())?.job;
   }
 
   async function checkConnection(): Promise<boolean> {
@@ -161,9 +169,8 @@ export function createUploadQueue({
   }
 
   function scheduleNextPass(): void {
-    const nextAttemptAtMs = listScheduledJobs().reduce(
-      (earliestMs, job) => Math.min(earliestMs, job.nextAttemptAtMs),
-      Infinity,
+    const nextAttemptAtMs = Math.min(
+      ...listEarliestEntries().map((entry) => entry.nextAttemptAtMs),
     );
     if (!isRunning || nextAttemptAtMs === Infinity) return;
     // Offline, the connection is polled in case its event is missed.
@@ -190,7 +197,7 @@ export function createUploadQueue({
     for (const [key, job] of jobs) {
       const isBackingOff = job.failedAttemptCount > 0 && job.nextAttemptAtMs !== null;
       if (isBackingOff && key !== store.getState().sendingKey)
-        jobs.set(key, { ...job, nextAttemptAtMs: Date.now() });
+        cacheJob(key, { ...job, nextAttemptAtMs: Date.now() });
     }
     store.setState({ jobs });
     processJobs();
