@@ -16,28 +16,35 @@ function compareByLastEdit(first: ProjectSummary, second: ProjectSummary): numbe
   return first.id < second.id ? -1 : 1;
 }
 
-function buildProjectList(summaries: Map<string, ReadResult<ProjectSummary>>): ProjectList {
-  const list: ProjectList = { projects: [], unreadableProjectIds: [] };
-  summaries.forEach((summary, projectId) => {
+/** Replaces the entries of `staleIds`, and leaves the others in their sorted order. */
+function updateProjectList(
+  database: Database,
+  previousList: ProjectList,
+  staleIds: Set<string>,
+): ProjectList {
+  const list: ProjectList = {
+    projects: previousList.projects.filter(({ id }) => !staleIds.has(id)),
+    unreadableProjectIds: previousList.unreadableProjectIds.filter((id) => !staleIds.has(id)),
+  };
+  for (const projectId of staleIds) {
+    const summary = readProjectSummary(database, projectId);
     if (summary.status === "ready") list.projects.push(summary.value);
     if (summary.status === "unreadable") list.unreadableProjectIds.push(projectId);
-  });
+  }
   list.projects.sort(compareByLastEdit);
   return list;
 }
 
 export function createQueryCache(database: Database): QueryCache {
   const plansByProjectId = new Map<string, ReadResult<ProjectPlans>>();
-  const summaries = new Map<string, ReadResult<ProjectSummary>>();
   const staleSummaryIds = new Set(database.projects.findIds(database.keyValueStore.listKeys()));
-  let projectList = buildProjectList(summaries);
+  let projectList: ProjectList = { projects: [], unreadableProjectIds: [] };
 
   return {
     getProjectList() {
       if (staleSummaryIds.size > 0) {
-        staleSummaryIds.forEach((id) => summaries.set(id, readProjectSummary(database, id)));
+        projectList = updateProjectList(database, projectList, staleSummaryIds);
         staleSummaryIds.clear();
-        projectList = buildProjectList(summaries);
       }
       return projectList;
     },

@@ -36,6 +36,7 @@ export function filterProjects<Item extends SearchableProject>(
   const queryWords = normaliseSearchText(query).split(/\s+/);
   return projects.filter((project) => {
     if (procedure !== null && project.procedure !== procedure) return false;
+    if (query === "") return true;
     const searchText = normaliseSearchText(`${project.title} ${project.patientName ?? ""}`);
     return queryWords.every((word) => searchText.includes(word));
   });
