@@ -8,7 +8,7 @@ import {
 } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
-import { colors, fonts } from "../../theme";
+import { colors, fonts } from "../../theme/tokens";
 import {
   estimateLabelWidth,
   LABEL_FONT_SIZE_PT,

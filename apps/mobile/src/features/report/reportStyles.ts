@@ -1,5 +1,5 @@
 import type { PaperSize } from "../../services/pdfPrinter";
-import { colors } from "../../theme";
+import { colors } from "../../theme/tokens";
 
 export const PAGE_PADDING_PT = 32;
 export const FOOTER_HEIGHT_PT = 24;
