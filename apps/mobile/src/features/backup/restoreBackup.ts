@@ -3,6 +3,7 @@ import { dequal } from "dequal";
 
 import { i18n } from "../../i18n";
 import { createTemporaryPath, type ProjectContent, type Storage } from "../../storage";
+import { runDeferrable } from "../../storage/errors";
 import { BundleError } from "../bundle/bundleError";
 import { readBundle } from "../bundle/readBundle";
 import type { BundleServices } from "../bundle/writeBundle";
@@ -67,6 +68,8 @@ export async function restoreBackup(request: RestoreRequest): Promise<RestoreOut
       return storeContent(storage, content);
     });
   } finally {
-    await services.fileSystem.deleteFile(targetPath);
+    await runDeferrable(`deletion of ${targetPath}`, () =>
+      services.fileSystem.deleteFile(targetPath),
+    );
   }
 }

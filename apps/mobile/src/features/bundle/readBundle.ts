@@ -9,6 +9,7 @@ import {
   projectSchema,
   type ProjectContent,
 } from "../../storage";
+import { runDeferrable } from "../../storage/errors";
 import { BundleError } from "./bundleError";
 import {
   BUNDLE_FORMAT_VERSION,
@@ -42,7 +43,9 @@ export async function readBundle<Result>(
     const rootDirectory = await extractBundle(services, archivePath, workDirectory);
     return await consumeContent(await readContent(services.fileSystem, rootDirectory));
   } finally {
-    await services.fileSystem.deleteDirectory(workDirectory);
+    await runDeferrable(`deletion of ${workDirectory}/`, () =>
+      services.fileSystem.deleteDirectory(workDirectory),
+    );
   }
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { useServices } from "../../services/ServicesContext";
-import { createTemporaryPath, useStorage } from "../../storage";
+import { useStorage } from "../../storage";
 import { BundleError, describeBundleError } from "./bundleError";
-import { readBundle } from "./readBundle";
+import { importBundleFile } from "./importBundleFile";
 
 export interface BundleImport {
   start: () => void;
@@ -23,14 +23,8 @@ export function useBundleImport(): BundleImport {
   const action = useAsyncAction(async () => {
     const uri = await services.documentPicker.pickZipFile();
     if (uri === null) return;
-    const archivePath = createTemporaryPath("zip");
-    try {
-      await services.fileSystem.importFile(uri, archivePath);
-      const project = await readBundle(services, archivePath, storage.importProject);
-      router.navigate(`/projects/${project.id}`);
-    } finally {
-      await services.fileSystem.deleteFile(archivePath);
-    }
+    const project = await importBundleFile(services, storage, uri);
+    router.navigate(`/projects/${project.id}`);
   });
 
   function getErrorMessage(): string | null {
