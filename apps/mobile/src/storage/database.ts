@@ -21,6 +21,8 @@ export interface Database extends StorageServices {
   pendingMarkers: RecordStore<true>;
   /** Present while a project's directory may hold files that no plan refers to. */
   cleanupMarkers: RecordStore<true>;
+  /** Present while a project and its images change their limb side, which takes several writes. */
+  limbSideMarkers: RecordStore<true>;
   /** Projects that read as missing although some of their keys may remain. */
   deletedProjectIds: Set<string>;
 }
@@ -35,6 +37,7 @@ export function createDatabase({ fileSystem, keyValueStore }: StorageServices): 
     index: createRecordStore(keyValueStore, "index", indexEntrySchema),
     pendingMarkers: createRecordStore(keyValueStore, "pending", z.literal(true)),
     cleanupMarkers: createRecordStore(keyValueStore, "cleanup", z.literal(true)),
+    limbSideMarkers: createRecordStore(keyValueStore, "limbSide", z.literal(true)),
     deletedProjectIds: new Set(),
   };
 }

@@ -17,8 +17,16 @@ export async function finishDeletion(database: Database, projectId: string): Pro
     ]);
     for (const imageId of imageIds) database.plans.remove(imageId);
 
-    const { imageLists, projects, index, pendingMarkers, cleanupMarkers } = database;
-    for (const store of [imageLists, projects, index, pendingMarkers, cleanupMarkers]) {
+    const { imageLists, projects, index, pendingMarkers, cleanupMarkers, limbSideMarkers } =
+      database;
+    for (const store of [
+      imageLists,
+      projects,
+      index,
+      pendingMarkers,
+      cleanupMarkers,
+      limbSideMarkers,
+    ]) {
       store.remove(projectId);
     }
     await database.fileSystem.deleteDirectory(getTrashDirectory(projectId));

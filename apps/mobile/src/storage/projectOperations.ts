@@ -4,6 +4,11 @@ import type { Database } from "./database";
 import { duplicatePlans } from "./duplicatePlans";
 import { requireValue, runDeferrable } from "./errors";
 import {
+  commitLimbSideChange,
+  finishLimbSideChange,
+  listImageIdsToCorrect,
+} from "./limbSideChange";
+import {
   getImageFileUris,
   getProjectDirectory,
   getProjectFilePath,
@@ -65,18 +70,6 @@ export async function createProject(
   return project;
 }
 
-/**
- * Returns the project's plans with its corrected limb side. If any image has a side of its own, the
- * surgeon has set them by hand, and none changes.
- */
-function propagateLimbSide(database: Database, previous: Project, { limbSide }: Project): Plan[] {
-  if (limbSide === previous.limbSide) return [];
-  const result = readProjectPlans(database, previous.id);
-  const plans = result.status === "ready" ? result.value.plans : [];
-  if (plans.some(({ image }) => image.limbSide !== previous.limbSide)) return [];
-  return plans.map((plan) => ({ ...plan, image: { ...plan.image, limbSide } }));
-}
-
 export async function updateProject(
   database: Database,
   projectId: string,
@@ -88,14 +81,15 @@ export async function updateProject(
     ...projectFieldsSchema.parse(fields),
     updatedAt: new Date().toISOString(),
   };
-  const changedPlans = propagateLimbSide(database, previous, project);
+  finishLimbSideChange(database, projectId);
+  const changedImageIds = listImageIdsToCorrect(database, previous, project);
   return writeToProject(database, projectId, {
-    commit() {
-      for (const plan of changedPlans) database.plans.write(plan.image.id, plan);
-      database.projects.write(projectId, project);
+    async commit() {
+      if (changedImageIds.length > 0) await commitLimbSideChange(database, project);
+      else database.projects.write(projectId, project);
       return project;
     },
-    changedImageIds: changedPlans.map(({ image }) => image.id),
+    changedImageIds,
   });
 }
 
