@@ -1,9 +1,8 @@
 import X from "lucide-react-native/icons/x";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Animated,
-  BackHandler,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -17,6 +16,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palettes, radii, type Appearance } from "../../theme";
 import { AppearanceProvider } from "../../theme/AppearanceProvider";
+import { useHardwareBackPress } from "../hooks/useHardwareBackPress";
 import { useSheetTransition } from "../hooks/useSheetTransition";
 import { MAX_CONTENT_WIDTH_PT } from "../layout/useContentMargin";
 import { IconButton } from "./IconButton";
@@ -49,15 +49,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const { isMounted, progress } = useSheetTransition(isOpen);
-
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useHardwareBackPress(isOpen, onClose);
 
   if (!isMounted) return null;
 

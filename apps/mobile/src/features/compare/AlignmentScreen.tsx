@@ -11,6 +11,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
+import { useHardwareBackPress } from "../../components/hooks/useHardwareBackPress";
 import { useUnsavedChangesGuard } from "../../components/hooks/useUnsavedChangesGuard";
 import { navigateBack } from "../../components/layout/navigateBack";
 import { Screen } from "../../components/layout/Screen";
@@ -42,6 +43,7 @@ export function AlignmentScreen({ pair, preopView }: AlignmentScreenProps): Reac
   const [isRemoveDialogOpen, setIsRemoveDialogOpen] = useState(false);
   const saving = useAsyncAction((image: PlanImage) => storage.savePlan({ ...pair.postop, image }));
   const guard = useUnsavedChangesGuard(draft.hasChanges && !saving.hasSucceeded);
+  useHardwareBackPress(phase === "postop", () => setPhase("preop"));
 
   // Navigates after the render that disables the guard.
   useEffect(() => {

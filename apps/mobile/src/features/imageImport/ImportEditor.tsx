@@ -4,6 +4,7 @@ import { Redirect } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useHardwareBackPress } from "../../components/hooks/useHardwareBackPress";
 import { useUnsavedChangesGuard } from "../../components/hooks/useUnsavedChangesGuard";
 import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
 import type { Project } from "../../storage";
@@ -33,6 +34,7 @@ export function ImportEditor({ project, request, original }: ImportEditorProps):
   const [addedImageId, setAddedImageId] = useState<string | null>(null);
   // A photo from the camera has no other copy.
   const guard = useUnsavedChangesGuard(request.origin === "camera" && addedImageId === null);
+  useHardwareBackPress(step === "reopenedCorners", () => setStep("crop"));
 
   async function handleStraighten(
     image: SkImage,

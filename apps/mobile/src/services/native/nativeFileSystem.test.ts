@@ -15,6 +15,9 @@ jest.mock("expo-file-system", () => {
     get parentDirectory() {
       return new Entry(this.uri.replace(/\/[^/]+$/, ""));
     }
+    size = 3;
+    bytes = async () => `bytes of ${this.uri}`;
+    text = async () => `text of ${this.uri}`;
     list = () => [{ name: "child.png" }];
     create = (options: object) => mockRecordCall("create", this.uri, options);
     write = (content: unknown) => mockRecordCall("write", this.uri, content);
@@ -41,6 +44,31 @@ beforeEach(() => {
 
 it("resolves a path against the document directory", () => {
   expect(fileSystem.getUri("projects/a.png")).toBe("file:///documents/projects/a.png");
+});
+
+it.each([
+  ["present", true],
+  ["missing", false],
+])("reports whether the path %s exists", async (path, expected) => {
+  mockExistingUris.add("file:///documents/present");
+  expect(await fileSystem.exists(path)).toBe(expected);
+});
+
+it.each([
+  ["getSizeBytes", 3],
+  ["readBytes", "bytes of file:///documents/a.png"],
+  ["readText", "text of file:///documents/a.png"],
+] as const)("%s returns the library's result", async (method, expected) => {
+  expect(await fileSystem[method]("a.png")).toBe(expected);
+});
+
+it("passes bytes to the library unchanged", async () => {
+  await fileSystem.writeBytes("to/a.png", Uint8Array.of(1, 2));
+  expect(mockRecordCall).toHaveBeenLastCalledWith(
+    "write",
+    "file:///documents/to/a.png",
+    Uint8Array.of(1, 2),
+  );
 });
 
 it("creates the parent directory before a write", async () => {

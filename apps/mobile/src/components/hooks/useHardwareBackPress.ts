@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler } from "react-native";
+
+/**
+ * While `isEnabled`, Android's back button calls `onPress` instead of leaving the screen. The newest
+ * subscription takes precedence, so a render does not renew it: a dialog opened later closes first.
+ */
+export function useHardwareBackPress(isEnabled: boolean, onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
