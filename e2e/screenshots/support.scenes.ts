@@ -21,7 +21,7 @@ test("writing and following a message", async ({ page, context }) => {
   await tapTab(page, "Support");
   await captureText(page, "support-empty", "Ask an engineer");
 
-  await tapButton(page, "Contact support");
+  await tapButton(page, "New message");
   await fillField(page, "Reply address", "surgeon");
   await tapButton(page, "Send");
   await captureText(page, "support-compose-invalid", "Write a message");
@@ -47,7 +47,7 @@ test("writing and following a message", async ({ page, context }) => {
   await captureLargeText(page, "support-request-large-text");
 
   await tapButton(page, "Back");
-  await tapButton(page, "Contact support");
+  await tapButton(page, "New message");
   await fillField(page, "Message", "Which plate suits a 4 kg cat?");
   await waitForText(page, "Draft saved");
   await tapButton(page, "Back");

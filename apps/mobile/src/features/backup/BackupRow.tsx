@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsLargeText } from "../../components/hooks/useIsLargeText";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { IconButton } from "../../components/ui/IconButton";
@@ -24,6 +25,7 @@ interface BackupRowProps {
 
 export function BackupRow({ backup, restore, onDelete }: BackupRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const result = restore.results[backup.projectId];
   const isAnyRestoring = restore.progress !== null;
   const isRestoring = restore.progress?.projectId === backup.projectId;
@@ -31,8 +33,8 @@ export function BackupRow({ backup, restore, onDelete }: BackupRowProps): ReactE
 
   return (
     <Card className="gap-2 py-3 pl-4 pr-1">
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1 pr-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-1">
+        <View className="grow pr-1" style={{ flexBasis: isLargeText ? "100%" : 0 }}>
           <Text variant="title">{title}</Text>
           <Text variant="secondary">
             {t("backup.list.details", {

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
+import { useIsLargeText } from "../../components/hooks/useIsLargeText";
 import { Icon, type IconComponent } from "../../components/icons/Icon";
 import { Card } from "../../components/ui/Card";
 import { Text } from "../../components/ui/Text";
 import { colors } from "../../theme";
-
-/** Above this font scale a label no longer fits a quarter of the row, so tiles wrap in pairs. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 interface ActionTileProps {
   icon: IconComponent;
@@ -25,8 +23,8 @@ export function ActionTile({
   disabledReason,
   onPress,
 }: ActionTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? "40%" : 0;
+  // A large label does not fit a quarter of the row, so tiles wrap in pairs.
+  const flexBasis = useIsLargeText() ? "40%" : 0;
   const isDisabled = disabledReason !== undefined;
   const enabledIconColor = isPrimary ? colors.onPrimary : colors.accentText;
   const enabledTileColor = isPrimary ? colors.onPrimaryTint : colors.accentTint;

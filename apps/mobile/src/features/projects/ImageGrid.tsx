@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsLargeText } from "../../components/hooks/useIsLargeText";
 import { useStorage } from "../../storage";
 import { DeleteDialog } from "./DeleteDialog";
 import { ImageCard } from "./ImageCard";
@@ -17,6 +18,7 @@ interface Selection {
 export function ImageGrid({ images }: { images: PlanImage[] }): ReactElement {
   const { t } = useTranslation();
   const storage = useStorage();
+  const cardWidth = useIsLargeText() ? "100%" : "50%";
   const [selection, setSelection] = useState<Selection | null>(null);
   const selectedImage = images.find(({ id }) => id === selection?.imageId);
   const setOverlay = (overlay: Selection["overlay"]) =>
@@ -26,7 +28,7 @@ export function ImageGrid({ images }: { images: PlanImage[] }): ReactElement {
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {images.map((image) => (
-        <View key={image.id} className="w-1/2 p-1.5">
+        <View key={image.id} className="p-1.5" style={{ width: cardWidth }}>
           <ImageCard
             image={image}
             onOptionsPress={() => setSelection({ imageId: image.id, overlay: "options" })}

@@ -27,7 +27,7 @@ export function ProjectActions({
   const compareReason = selectComparisonPair(plans) ? undefined : t("compare.needsImages");
   const shareReason = plans.length > 0 ? undefined : t("projects.detail.shareNeedsImage");
   const phaseHint = compareReason && plans.length > 1 ? t("projects.detail.phaseHint") : undefined;
-  const hint = [compareReason, phaseHint, shareReason].filter(Boolean).join(" ");
+  const hints = [compareReason, phaseHint, shareReason].filter(Boolean);
 
   return (
     <>
@@ -56,10 +56,14 @@ export function ProjectActions({
           onPress={() => router.navigate(`/support/compose?projectId=${projectId}`)}
         />
       </View>
-      {hint !== "" && (
-        <Text variant="caption" className="text-center">
-          {hint}
-        </Text>
+      {hints.length > 0 && (
+        <View>
+          {hints.map((hint) => (
+            <Text key={hint} variant="caption" className="text-center">
+              {hint}
+            </Text>
+          ))}
+        </View>
       )}
     </>
   );

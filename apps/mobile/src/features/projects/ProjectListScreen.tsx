@@ -33,6 +33,7 @@ export function ProjectListScreen(): ReactElement {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const bundleImport = useBundleImport();
   const hasProjects = projects.length > 0;
+  const matchingProjects = filterProjects(projects, filter);
 
   function handleNewProjectPress(): void {
     // A filter that is left in place could hide the new project.
@@ -63,6 +64,7 @@ export function ProjectListScreen(): ReactElement {
             label={t("projects.list.noResults.clear")}
             onPress={() => setFilter(EMPTY_FILTER)}
           />
+          {newProjectButton}
         </EmptyState>
       ) : (
         <EmptyState
@@ -110,11 +112,11 @@ export function ProjectListScreen(): ReactElement {
       )}
       {hasProjects && <ProjectFilterBar filter={filter} onChange={setFilter} />}
       <ProjectList
-        projects={filterProjects(projects, filter)}
+        projects={matchingProjects}
         emptyState={emptyState}
         paddingBottom={FLOATING_BUTTON_CLEARANCE_PT}
       />
-      {hasProjects && (
+      {matchingProjects.length > 0 && (
         <View
           className="absolute rounded-control bg-surface"
           style={[shadows.floating, { right: 20, bottom: 20 }]}
