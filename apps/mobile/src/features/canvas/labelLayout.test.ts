@@ -60,6 +60,18 @@ describe("layoutLabels", () => {
     expect(rectangle!.y).toBeGreaterThan(100);
   });
 
+  it("keeps a label below its anchor when the edge only shifts it sideways", () => {
+    const [rectangle] = layoutLabels([createLabel(320, 100, 90)], viewport, area);
+    expect(rectangle!.y).toBeCloseTo(112);
+  });
+
+  it("moves a label further out before it tries the opposite side", () => {
+    const obstacle = { x: 100, y: 0, width: 60, height: 600 };
+    const obstructedArea = { ...area, obstacles: [obstacle] };
+    const [rectangle] = layoutLabels([createLabel(100, 300)], viewport, obstructedArea);
+    expect(rectangle!.x).toBe(178);
+  });
+
   it("keeps a label off an obstacle", () => {
     const obstacle = { x: 110, y: 90, width: 40, height: 20 };
     const obstructedArea = { ...area, obstacles: [obstacle] };

@@ -22,7 +22,15 @@ const LABEL_GAP_PT = 2;
 const ROW_HEIGHT_PT = LABEL_HEIGHT_PT + LABEL_GAP_PT;
 const MIN_ANCHOR_DISTANCE_PT = 12;
 const ANCHOR_DISTANCES_PT = [MIN_ANCHOR_DISTANCE_PT, 26, 52, 78, 104, 130];
-const DIRECTION_OFFSETS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
+/** The preferred side at any distance comes before the opposite side, which is often on the bone. */
+const CANDIDATE_POSITIONS = [
+  [0, 45, -45, 90, -90],
+  [135, -135, 180],
+].flatMap((offsetsDeg) =>
+  ANCHOR_DISTANCES_PT.flatMap((distancePt) =>
+    offsetsDeg.map((offsetDeg) => ({ distancePt, offsetDeg })),
+  ),
+);
 
 const NARROW_CHARACTERS = " .,:°·'()Iijl";
 const WIDE_CHARACTERS = "MWmw%";
@@ -86,14 +94,18 @@ function clampRectangle(rectangle: Rectangle, area: LabelArea): Rectangle {
   };
 }
 
-/** Reverses a direction that leaves `area`, because clamping could push a label onto its own line. */
+/** Reverses a direction in which clamping to `area` would push the label onto its own line. */
 function chooseDirectionDeg(label: Label, anchor: Point, width: number, area: LabelArea): number {
   "worklet";
   if (label.isOneSided) return label.directionDeg;
   const fittingDeg = [label.directionDeg, label.directionDeg + 180].find((directionDeg) => {
     const candidate = createCandidate(anchor, width, directionDeg, MIN_ANCHOR_DISTANCE_PT);
     const clamped = clampRectangle(candidate, area);
-    return clamped.x === candidate.x && clamped.y === candidate.y;
+    const directionRad = (directionDeg * Math.PI) / 180;
+    const shiftToAnchorPt =
+      (candidate.x - clamped.x) * Math.cos(directionRad) +
+      (candidate.y - clamped.y) * Math.sin(directionRad);
+    return shiftToAnchorPt <= MIN_ANCHOR_DISTANCE_PT;
   });
   return fittingDeg ?? label.directionDeg;
 }
@@ -116,19 +128,17 @@ function findFreeRectangle(
   const width = estimateLabelWidth(label.text);
   const obstacles = [createSquare(anchor, 0), ...area.obstacles];
   const preferredDeg = chooseDirectionDeg(label, anchor, width, area);
-  for (const distancePt of ANCHOR_DISTANCES_PT) {
-    for (const offsetDeg of DIRECTION_OFFSETS_DEG) {
-      const directionDeg = preferredDeg + offsetDeg;
-      const candidate = clampRectangle(
-        createCandidate(anchor, width, directionDeg, distancePt),
-        area,
-      );
-      const rowNumber = computeRowNumber(candidate);
-      const overlapsLabel = [rowNumber - 1, rowNumber, rowNumber + 1].some((adjacentNumber) =>
-        overlapsAny(candidate, rows[adjacentNumber] ?? []),
-      );
-      if (!overlapsLabel && !overlapsAny(candidate, obstacles)) return candidate;
-    }
+  for (const { distancePt, offsetDeg } of CANDIDATE_POSITIONS) {
+    const directionDeg = preferredDeg + offsetDeg;
+    const candidate = clampRectangle(
+      createCandidate(anchor, width, directionDeg, distancePt),
+      area,
+    );
+    const rowNumber = computeRowNumber(candidate);
+    const overlapsLabel = [rowNumber - 1, rowNumber, rowNumber + 1].some((adjacentNumber) =>
+      overlapsAny(candidate, rows[adjacentNumber] ?? []),
+    );
+    if (!overlapsLabel && !overlapsAny(candidate, obstacles)) return candidate;
   }
   return null;
 }
