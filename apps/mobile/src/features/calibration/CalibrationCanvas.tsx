@@ -1,5 +1,5 @@
 import type { PointerEvent } from "@kerf/planning";
-import { useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { DecodedRadiographCanvas } from "../canvas/RadiographCanvas";
@@ -29,6 +29,14 @@ export function CalibrationCanvas({
   const { widthPx, heightPx } = useStore(store, (state) => state.history.present.image);
   const { onPointerEvent, items = [], ...scene } = useEditorScene(store);
   const outlines = useMemo(() => buildBallOutlines(marker.balls), [marker.balls]);
+
+  // The form opens over the lower half of the image, where a found ball may lie.
+  useEffect(() => {
+    const isHandleSelected = typeof store.getState().selection?.handleId === "string";
+    if (marker.balls.length === 0 || bottomInset === null || isHandleSelected) return;
+    const ballBottomYs = marker.balls.map(({ centre, radiusPx }) => centre.y + radiusPx);
+    viewport.uncoverRows(ballBottomYs, bottomInset);
+  }, [store, viewport, marker.balls, bottomInset]);
 
   function handlePointerEvent(event: PointerEvent) {
     const result = onPointerEvent?.(event);

@@ -24,6 +24,9 @@ import { CalibrationCanvas } from "./CalibrationCanvas";
 import { CalibrationPanel } from "./CalibrationPanel";
 import { useMarkerDetection } from "./useMarkerDetection";
 
+/** Fits the form of a found ball, down to its buttons. */
+const FORM_HEIGHT_PT = 360;
+
 interface CalibrationScreenProps {
   imageId: string;
   /** After an import the screen can be skipped, and it leads on to the planner. */
@@ -92,7 +95,7 @@ function CalibrationEditor({
         marker={marker}
         bottomInset={panelHeight}
       />
-      <BottomPanel onHeightChange={setPanelHeight}>
+      <BottomPanel onHeightChange={setPanelHeight} unscrolledHeightPt={FORM_HEIGHT_PT}>
         <CalibrationPanel
           store={store}
           plan={plan}

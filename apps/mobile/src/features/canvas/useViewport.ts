@@ -8,6 +8,7 @@ import {
   computeFitViewport,
   convertScreenToImage,
   createAnchoredViewport,
+  panClearOfPanel,
   type Viewport,
 } from "./viewport";
 
@@ -20,6 +21,8 @@ export interface ViewportController {
   getVisibleCentre: () => Point;
   /** Pans, without zooming, until `getVisibleCentre` returns `imagePoint`. */
   setVisibleCentre: (imagePoint: Point) => void;
+  /** Pans up if the bottom panel covers one of the pixel rows `imageYs`. */
+  uncoverRows: (imageYs: readonly number[], panelHeightPt: number) => void;
   /** Returns the zoom in screen points per image pixel. */
   getScale: () => number;
 }
@@ -44,6 +47,11 @@ function createViewportController(sharedViewport: SharedValue<Viewport>): Viewpo
       sharedViewport.set(
         createAnchoredViewport(imagePoint, screenPoint, sharedViewport.get().scale),
       );
+    },
+    uncoverRows(imageYs, panelHeightPt) {
+      if (currentLayout === null) return;
+      const panel = { topPt: currentLayout.visibleSize.height, heightPt: panelHeightPt };
+      sharedViewport.set(panClearOfPanel(sharedViewport.get(), imageYs, panel));
     },
     getScale: () => sharedViewport.get().scale,
   };

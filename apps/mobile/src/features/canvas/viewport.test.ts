@@ -4,6 +4,7 @@ import {
   computeFitViewport,
   convertImageToScreen,
   convertScreenToImage,
+  panClearOfPanel,
   panViewport,
   pinchViewport,
   type PointPair,
@@ -90,5 +91,17 @@ describe("pinchViewport", () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe("panClearOfPanel", () => {
+  const panel = { topPt: 400, heightPt: 300 };
+
+  it("lifts the lowest covered row to 16 pt above the panel", () => {
+    expect(panClearOfPanel(viewport, [1500, 2000], panel).offsetY).toBe(-216);
+  });
+
+  it("ignores rows above the panel and below the screen", () => {
+    expect(panClearOfPanel(viewport, [100, 3000], panel)).toEqual(viewport);
   });
 });

@@ -48,6 +48,19 @@ export function convertScreenToImage(point: Point, viewport: Viewport): Point {
   };
 }
 
+/** Pans up until each of `imageYs` that lies under the panel is above it. Others are ignored. */
+export function panClearOfPanel(
+  viewport: Viewport,
+  imageYs: readonly number[],
+  panel: { topPt: number; heightPt: number },
+): Viewport {
+  const overlapsPt = imageYs
+    .map((y) => convertImageToScreen({ x: 0, y }, viewport).y - panel.topPt)
+    .filter((overlapPt) => overlapPt > 0 && overlapPt <= panel.heightPt);
+  if (overlapsPt.length === 0) return viewport;
+  return { ...viewport, offsetY: viewport.offsetY - Math.max(...overlapsPt) - FIT_MARGIN_PT };
+}
+
 export function computeCentre(size: Size): Point {
   "worklet";
   return { x: size.width / 2, y: size.height / 2 };

@@ -8,12 +8,21 @@ const MAX_WINDOW_FRACTION = 0.5;
 interface BottomPanelProps {
   /** Receives the height to pass to the canvas as `bottomInset`. */
   onHeightChange: (heightPt: number) => void;
+  /** Content up to this height never scrolls, however short the window is. */
+  unscrolledHeightPt?: number;
   children: ReactNode;
 }
 
 /** Lies over the bottom of a canvas, so that a change of its height never moves the image. */
-export function BottomPanel({ onHeightChange, children }: BottomPanelProps): ReactElement {
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+export function BottomPanel({
+  onHeightChange,
+  unscrolledHeightPt = 0,
+  children,
+}: BottomPanelProps): ReactElement {
+  const maxHeight = Math.max(
+    useWindowDimensions().height * MAX_WINDOW_FRACTION,
+    unscrolledHeightPt,
+  );
   return (
     <ScreenFooter
       testID="bottom-panel"
