@@ -70,7 +70,7 @@ it("does not mark an image that is not a photo", async () => {
   const app = await importLibraryImage(null);
   await pressButton("Perspective");
 
-  await pressButton("Skip");
+  await pressButton("Cancel");
 
   expect((await confirmImage(app))?.isUncorrectedPhoto).toBe(false);
 });

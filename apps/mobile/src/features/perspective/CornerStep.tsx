@@ -94,6 +94,11 @@ export function CornerStep({
   });
   const { isPending } = straightenAction;
 
+  function getSkipLabel(): string {
+    if (initialCorners.length > 0) return t("perspective.useOriginal");
+    return t(isPhoto ? "perspective.skip" : "common.cancel");
+  }
+
   function handlePointerEvent(event: PointerEvent): "edit" | "pan" {
     dispatch(event);
     const isPan =
@@ -160,7 +165,7 @@ export function CornerStep({
         </View>
         <View className="flex-row gap-2.5">
           <Button
-            label={t(initialCorners.length > 0 ? "perspective.useOriginal" : "perspective.skip")}
+            label={getSkipLabel()}
             variant="secondary"
             className="flex-1"
             isDisabled={isPending}
