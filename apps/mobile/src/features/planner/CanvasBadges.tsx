@@ -31,7 +31,7 @@ export function CanvasBadges({
 
   return (
     <View
-      className="absolute left-3 right-16 top-1 min-h-11 flex-row flex-wrap items-center gap-x-1.5"
+      className="absolute left-3 right-16 top-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5"
       pointerEvents="box-none"
     >
       <View className="shrink flex-row flex-wrap gap-1.5" style={{ pointerEvents: "none" }}>
