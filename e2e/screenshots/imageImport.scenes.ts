@@ -1,0 +1,66 @@
+import { PREOP_TIBIA } from "../../dev/radiographs/preopTibia";
+import { TILTED_PHOTO } from "../../dev/radiographs/tiltedPhoto";
+import { createCanvasDriver } from "../support/canvas";
+import { expect, test } from "../support/fixtures";
+import { tapButton } from "../support/flows";
+import { captureMainState, captureState } from "./capture";
+import { captureLargeText, captureWithKeyboard } from "./imitations";
+import { createPatientProject, expectText, importRadiograph, tapRadio } from "./radiographFlows";
+
+const SOFT_TISSUE_POINT = { x: 900, y: 900 };
+
+test("an unreadable file, corners and crop", async ({ page }) => {
+  await createPatientProject(page);
+  await tapButton(page, "Add image");
+  await tapButton(page, /^Choose from library/);
+  await page
+    .locator("dialog input")
+    .setInputFiles({ name: "a.png", mimeType: "image/png", buffer: Buffer.from("not an image") });
+  await expectText(page, "Cannot open image");
+  await captureState(page, "import-unreadable");
+
+  await tapButton(page, "Back");
+  await tapButton(page, "Add image");
+  await tapButton(page, /^Choose from library/);
+  await tapButton(page, "Photo of a film, tilted 20°");
+  await expectText(page, "Top left corner");
+  await captureState(page, "corners-prompt");
+
+  await createCanvasDriver(page, TILTED_PHOTO.widthPx).tap(...TILTED_PHOTO.corners);
+  await expectText(page, "Check the preview");
+  await captureMainState(page, "corners-placed");
+  await captureLargeText(page, "corners-large-text");
+
+  await tapButton(page, "Straighten");
+  await expect(page.getByRole("button", { name: "Use image" })).toBeVisible();
+  await captureMainState(page, "crop-ready");
+
+  await tapButton(page, "Mirror");
+  await expectText(page, "Mirrored");
+  await captureLargeText(page, "crop-large-text");
+});
+
+test("calibration", async ({ page }) => {
+  await createPatientProject(page);
+  const canvas = await importRadiograph(page, PREOP_TIBIA);
+  await captureState(page, "calibration-prompt");
+
+  await canvas.tap(SOFT_TISSUE_POINT);
+  await expectText(page, "No ball here");
+  await captureState(page, "calibration-not-found");
+
+  await canvas.tap(PREOP_TIBIA.marker.centre);
+  await tapButton(page, "Set scale");
+  await expectText(page, "Enter the marker’s length");
+  await captureState(page, "calibration-length-missing");
+
+  await page.getByRole("textbox", { name: "Real diameter of the ball" }).fill("250");
+  await expectText(page, "No radiograph is this size");
+  await captureWithKeyboard(page, "calibration-keyboard");
+  await captureState(page, "calibration-warning");
+
+  await tapRadio(page, "25 mm");
+  await expectText(page, "Ball found");
+  await captureMainState(page, "calibration-found");
+  await captureLargeText(page, "calibration-large-text");
+});

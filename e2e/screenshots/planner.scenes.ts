@@ -1,0 +1,76 @@
+import { FRACTURED_TIBIA } from "../../dev/radiographs/fracturedTibia";
+import { PREOP_TIBIA } from "../../dev/radiographs/preopTibia";
+import { expect, test } from "../support/fixtures";
+import { tapButton } from "../support/flows";
+import { chooseImplant, getCanvasLabel } from "../support/planner";
+import { captureMainState, captureState } from "./capture";
+import { captureLargeText, captureWithKeyboard } from "./imitations";
+import {
+  createPatientProject,
+  expectText,
+  importCalibratedRadiograph,
+  importRadiograph,
+} from "./radiographFlows";
+
+test("the planner's tools and panels", async ({ page }) => {
+  const { intercondylarEminence, talusCentre } = PREOP_TIBIA.landmarks;
+  await createPatientProject(page);
+  await importRadiograph(page, FRACTURED_TIBIA);
+  await tapButton(page, "Skip");
+  await expectText(page, "Not calibrated");
+  await captureState(page, "planner-uncalibrated");
+
+  await chooseImplant(page, "3.5 tplo", /TPLO plate/);
+  await expectText(page, "Calibrate this image first");
+  await captureState(page, "planner-calibration-prompt");
+
+  await tapButton(page, "Calibrate now");
+  await expectText(page, "Tap the marker ball");
+  await tapButton(page, "Back");
+  await tapButton(page, "Back");
+  const canvas = await importCalibratedRadiograph(page, PREOP_TIBIA);
+  await captureMainState(page, "planner-tools");
+  await captureLargeText(page, "planner-large-text");
+
+  await tapButton(page, "Line");
+  await canvas.tap(intercondylarEminence);
+  await expectText(page, "Touch the other end");
+  await captureState(page, "planner-drawing");
+
+  await canvas.tap(talusCentre);
+  await expect(getCanvasLabel(page, /^18\d\.\d mm$/)).toBeVisible();
+  await captureMainState(page, "planner-selection");
+
+  await tapButton(page, "Done");
+  await tapButton(page, "Adjust image");
+  await expectText(page, "Brightness");
+  await captureMainState(page, "planner-adjustments");
+
+  await tapButton(page, "Show uncut image");
+  await expectText(page, "Uncut image");
+  await captureState(page, "planner-uncut");
+
+  await tapButton(page, "Sound-limb template");
+  await expectText(page, "Calibrate the radiograph of the opposite limb first");
+  await captureState(page, "planner-template-disabled");
+
+  await tapButton(page, "Sound-limb template");
+  await tapButton(page, "Implant");
+  const searchBox = page.getByRole("searchbox").filter({ visible: true });
+  await expect(searchBox).toBeVisible();
+  await captureMainState(page, "planner-implant-picker");
+
+  await searchBox.fill("3.5 tplo");
+  await captureWithKeyboard(page, "planner-implant-picker-keyboard");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /TPLO plate/ })
+    .first()
+    .tap();
+  await expectText(page, "Screws");
+  await captureMainState(page, "planner-implant");
+
+  await tapButton(page, "Items");
+  await expect(page.getByRole("button", { name: /^Hide / })).toHaveCount(2);
+  await captureState(page, "planner-items");
+});
