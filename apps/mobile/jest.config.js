@@ -58,6 +58,8 @@ const logicProjectConfig = {
 module.exports = {
   projects: [...["ios", "android"].map(createProjectConfig), logicProjectConfig],
   maxWorkers: "100%",
+  // A worker retains the modules of each file that it has run.
+  workerIdleMemoryLimit: "1GB",
   // With an empty cache, the first test of a file also transforms every module that it imports.
   testTimeout: 120_000,
 };
