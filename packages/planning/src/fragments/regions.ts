@@ -36,9 +36,11 @@ export function getRegion(tree: FragmentTree, fragmentId: string | null): Region
 }
 
 export function isPointInRegion(uncutPoint: Point, region: Region): boolean {
+  const containsPoint = (polygon: Polygon) => isPointInPolygon(uncutPoint, polygon);
+  // The fragment's own polygon is last, and rejects most points without a test of its ancestors.
   return (
-    region.includePolygons.every((polygon) => isPointInPolygon(uncutPoint, polygon)) &&
-    !region.excludePolygons.some((polygon) => isPointInPolygon(uncutPoint, polygon))
+    region.includePolygons.findLast((polygon) => !containsPoint(polygon)) === undefined &&
+    !region.excludePolygons.some(containsPoint)
   );
 }
 
