@@ -23,8 +23,20 @@ import { CatalogueProvider } from "../src/features/catalogueUpdate/CatalogueProv
 
 void SplashScreen.preventAutoHideAsync();
 
+/** Hides the splash screen once the fonts have loaded or failed, and returns true from then on. */
+function useSplashScreen(): boolean {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = areFontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+  return isReady;
+}
+
 /** Catches errors of the providers, above which there is no screen to return to. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement | null {
+  const isReady = useSplashScreen();
+  if (!isReady) return null;
   return <ErrorScreen retry={retry} hasNavigator={false} />;
 }
 
@@ -32,13 +44,7 @@ export const unstable_settings = { screenErrorBoundary: ErrorScreen };
 
 /** Mounts once storage is open. */
 function AppContent(): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
-  }, [isReady]);
-
+  const isReady = useSplashScreen();
   if (!isReady) return null;
   return (
     <DisclaimerGate>
