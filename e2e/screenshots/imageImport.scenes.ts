@@ -56,8 +56,8 @@ test("calibration", async ({ page }) => {
 
   await page.getByRole("textbox", { name: "Real diameter of the ball" }).fill("250");
   await expectText(page, "No radiograph is this size");
-  await captureWithKeyboard(page, "calibration-keyboard");
   await captureState(page, "calibration-warning");
+  await captureWithKeyboard(page, "calibration-keyboard");
 
   await tapRadio(page, "25 mm");
   await expectText(page, "Ball found");

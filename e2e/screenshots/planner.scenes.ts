@@ -32,6 +32,11 @@ test("the planner's tools and panels", async ({ page }) => {
   await captureMainState(page, "planner-tools");
   await captureLargeText(page, "planner-large-text");
 
+  await tapButton(page, "Items");
+  await expectText(page, "Nothing drawn yet");
+  await captureState(page, "planner-items-empty");
+
+  await tapButton(page, "Back to the image");
   await tapButton(page, "Line");
   await canvas.tap(intercondylarEminence);
   await expectText(page, "Touch the other end");
@@ -59,6 +64,10 @@ test("the planner's tools and panels", async ({ page }) => {
   const searchBox = page.getByRole("searchbox").filter({ visible: true });
   await expect(searchBox).toBeVisible();
   await captureMainState(page, "planner-implant-picker");
+
+  await searchBox.fill("hip stem");
+  await expectText(page, "No matching implants");
+  await captureState(page, "planner-implant-picker-no-results");
 
   await searchBox.fill("3.5 tplo");
   await captureWithKeyboard(page, "planner-implant-picker-keyboard");
