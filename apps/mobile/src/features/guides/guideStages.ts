@@ -1,9 +1,9 @@
 import type { GuideName, GuideProgress } from "@kerf/planning";
 import type { TFunction } from "i18next";
 
-import type guides from "../../i18n/en/guides.json";
+import type translation from "../../i18n/en.json";
 
-type StageName = keyof typeof guides.stage;
+type StageName = keyof typeof translation.guides.stage;
 
 /** A stage is what the surgeon counts as a step. The review follows the last one. */
 const GUIDE_STAGES: Record<GuideName, readonly { name: StageName; stepNames: string[] }[]> = {

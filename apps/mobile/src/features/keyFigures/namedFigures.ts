@@ -1,11 +1,11 @@
 import type { Quantity } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
-import type keyFigures from "../../i18n/en/keyFigures.json";
+import type translation from "../../i18n/en.json";
 import type { ExplainedFigure, KeyFigure } from "./keyFigureTypes";
 
-type FigureName = keyof typeof keyFigures.figure;
-type DetailName = keyof typeof keyFigures.detail;
+type FigureName = keyof typeof translation.keyFigures.figure;
+type DetailName = keyof typeof translation.keyFigures.detail;
 
 export function createFigure(name: FigureName, quantity: Quantity): KeyFigure {
   return { caption: i18n.t(`keyFigures.figure.${name}`), quantity };

@@ -1,7 +1,7 @@
-import type guides from "../../../i18n/en/guides.json";
+import type translation from "../../../i18n/en.json";
 import type { BoneDrawingProps } from "../drawings/BoneDrawing";
 
-type TibialLandmark = keyof typeof guides.landmark;
+type TibialLandmark = keyof typeof translation.guides.landmark;
 
 const PLATEAU_PATH = "M18 10L56 29";
 const CREST_PATH = "M11.3 17L14.6 45";
