@@ -3,12 +3,8 @@ import { PREOP_TIBIA } from "../../dev/radiographs/preopTibia";
 import { expect, test } from "../support/fixtures";
 import { tapButton } from "../support/flows";
 import { captureMainState, captureState } from "./capture";
-import {
-  createPatientProject,
-  expectText,
-  importCalibratedRadiograph,
-  tapRadio,
-} from "./radiographFlows";
+import { createPatientProject, importCalibratedRadiograph } from "./radiographFlows";
+import { expectText, tapRadio } from "./sceneSteps";
 
 const WEDGE_APEX = { x: 490, y: 790 };
 const PROXIMAL_CUT_END = { x: 253, y: 776 };

@@ -4,9 +4,11 @@ import { createCanvasDriver } from "../support/canvas";
 import { expect, test } from "../support/fixtures";
 import { tapButton } from "../support/flows";
 import { captureMainState, captureState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./imitations";
-import { createPatientProject, expectText, importRadiograph, tapRadio } from "./radiographFlows";
+import { captureLargeText, captureWithKeyboard } from "./emulation";
+import { createPatientProject, importRadiograph } from "./radiographFlows";
+import { captureText, expectText, tapRadio, setWriteFailure } from "./sceneSteps";
 
+const MISPLACED_CORNER = { x: 2000, y: 3000 };
 const SOFT_TISSUE_POINT = { x: 900, y: 900 };
 
 test("an unreadable file, corners and crop", async ({ page }) => {
@@ -26,7 +28,11 @@ test("an unreadable file, corners and crop", async ({ page }) => {
   await expectText(page, "Top left corner");
   await captureState(page, "corners-prompt");
 
-  await createCanvasDriver(page, TILTED_PHOTO.widthPx).tap(...TILTED_PHOTO.corners);
+  const canvas = createCanvasDriver(page, TILTED_PHOTO.widthPx);
+  await canvas.tap(...TILTED_PHOTO.corners.with(2, MISPLACED_CORNER));
+  await captureText(page, "corners-invalid", "These corners do not fit");
+  await tapButton(page, "Start again");
+  await canvas.tap(...TILTED_PHOTO.corners);
   await expectText(page, "Check the preview");
   await captureMainState(page, "corners-placed");
   await captureLargeText(page, "corners-large-text");
@@ -38,6 +44,10 @@ test("an unreadable file, corners and crop", async ({ page }) => {
   await tapButton(page, "Mirror");
   await expectText(page, "Mirrored");
   await captureLargeText(page, "crop-large-text");
+
+  await setWriteFailure(page, true);
+  await tapButton(page, "Use image");
+  await captureText(page, "crop-error", /storage|space/);
 });
 
 test("calibration", async ({ page }) => {

@@ -1,7 +1,7 @@
 import { test } from "../support/fixtures";
 import { acceptDisclaimer, tapButton } from "../support/flows";
 import { captureMainState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./imitations";
+import { captureLargeText, captureWithKeyboard } from "./emulation";
 import { captureText, tapRadio, tapTab, waitForText } from "./sceneSteps";
 
 test("the catalogue and an implant", async ({ page }) => {

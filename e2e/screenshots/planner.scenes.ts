@@ -4,13 +4,13 @@ import { expect, test } from "../support/fixtures";
 import { tapButton } from "../support/flows";
 import { chooseImplant, getCanvasLabel } from "../support/planner";
 import { captureMainState, captureState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./imitations";
+import { captureLargeText, captureWithKeyboard } from "./emulation";
 import {
   createPatientProject,
-  expectText,
   importCalibratedRadiograph,
   importRadiograph,
 } from "./radiographFlows";
+import { captureText, expectText, setWriteFailure } from "./sceneSteps";
 
 test("the planner's tools and panels", async ({ page }) => {
   const { intercondylarEminence, talusCentre } = PREOP_TIBIA.landmarks;
@@ -82,4 +82,9 @@ test("the planner's tools and panels", async ({ page }) => {
   await tapButton(page, "Items");
   await expect(page.getByRole("button", { name: /^Hide / })).toHaveCount(2);
   await captureState(page, "planner-items");
+
+  await setWriteFailure(page, true);
+  await tapButton(page, "Hide Line");
+  await tapButton(page, /^Line, /);
+  await captureText(page, "planner-error", /not saved/i);
 });

@@ -10,7 +10,7 @@ import { expect, test } from "../support/fixtures";
 import { acceptDisclaimer, createProject, importImage, tapButton } from "../support/flows";
 import { calibrateImage } from "../support/planner";
 import { captureMainState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./imitations";
+import { captureLargeText, captureWithKeyboard } from "./emulation";
 import {
   captureText,
   closeSheet,

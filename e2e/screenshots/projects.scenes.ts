@@ -1,7 +1,7 @@
 import { expect, test } from "../support/fixtures";
 import { acceptDisclaimer, createProject, tapButton } from "../support/flows";
 import { captureMainState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./imitations";
+import { captureLargeText, captureWithKeyboard } from "./emulation";
 import {
   captureText,
   fillField,

@@ -1,15 +1,23 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { captureState } from "./capture";
 
 export const LONG_TITLE = "Comminuted mid-diaphyseal fracture of the left tibia, second revision";
 export const LONG_PATIENT_NAME = "Sir Bartholomew Featherstonehaugh of Kirkcudbrightshire";
 
+function findVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true }).last();
+}
+
 /** Waits for `text`, which identifies the state, and scrolls it into view. */
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  const element = page.getByText(text).filter({ visible: true }).last();
-  await expect(element).toBeVisible();
-  await element.scrollIntoViewIfNeeded();
+  await expectText(page, text);
+  await findVisibleText(page, text).scrollIntoViewIfNeeded();
+}
+
+/** Like `waitForText`, without scrolling. Screens under the topmost stay in the document, hidden. */
+export async function expectText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(findVisibleText(page, text)).toBeVisible();
 }
 
 export async function captureText(page: Page, name: string, text: string | RegExp): Promise<void> {

@@ -2,7 +2,7 @@ import { test } from "../support/fixtures";
 import { acceptDisclaimer, createProject, tapButton } from "../support/flows";
 import { connectToServer } from "../support/serverFixture";
 import { captureMainState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./imitations";
+import { captureLargeText, captureWithKeyboard } from "./emulation";
 import {
   captureText,
   fillField,

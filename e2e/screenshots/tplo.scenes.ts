@@ -8,14 +8,9 @@ import { tapButton } from "../support/flows";
 import { getImplantOutlines } from "../support/planner";
 import { startTouch } from "../support/touch";
 import { captureMainState, captureState } from "./capture";
-import { captureLargeText } from "./imitations";
-import {
-  createPatientProject,
-  expectText,
-  importCalibratedRadiograph,
-  tapRadio,
-  zoomCanvas,
-} from "./radiographFlows";
+import { captureLargeText } from "./emulation";
+import { createPatientProject, importCalibratedRadiograph, zoomCanvas } from "./radiographFlows";
+import { expectText, tapRadio } from "./sceneSteps";
 
 const { landmarks } = PREOP_TIBIA;
 const CREST_POINT = { x: 253, y: 776 };

@@ -18,3 +18,23 @@ it("gives the project's corrected side to its images", async () => {
 it("leaves the images alone when one has a side of its own", async () => {
   expect(await changeProjectSideToRight(["left", "right"])).toEqual(["left", "right"]);
 });
+
+it.each([1, 2, 3, 4, 5])(
+  "keeps an image on its project's side when it is renamed after a side change fails at write %i",
+  async (writeNumber) => {
+    const services = createFakeServices();
+    const { id } = await seedProject(services, { limbSide: "left" });
+    const { image } = await seedImage(services, id, { limbSide: "left" });
+    await seedImage(services, id, { limbSide: "left" });
+    const storage = await openStorage(services);
+    services.keyValueStore.faults.failWritesFrom(writeNumber);
+    await expect(
+      storage.updateProject(id, buildProjectFields({ limbSide: "right" })),
+    ).rejects.toThrow();
+    services.keyValueStore.faults.clearFaults();
+
+    await storage.updateImage(image.id, { name: "Lateral" });
+
+    expect(storage.getPlan(image.id).value.image.limbSide).toBe("left");
+  },
+);

@@ -3,7 +3,7 @@ import type { Plan } from "@kerf/planning";
 import type { Database } from "./database";
 import { runDeferrable } from "./errors";
 import type { Project } from "./projectSchema";
-import { readProjectPlans } from "./queries";
+import { readImageIds, readProjectPlans } from "./queries";
 
 function listReadablePlans(database: Database, projectId: string): Plan[] {
   const result = readProjectPlans(database, projectId);
@@ -11,9 +11,11 @@ function listReadablePlans(database: Database, projectId: string): Plan[] {
 }
 
 function writePlanLimbSides(database: Database, { id, limbSide }: Project): void {
-  for (const plan of listReadablePlans(database, id)) {
-    if (plan.image.limbSide === limbSide) continue;
-    database.plans.write(plan.image.id, { ...plan, image: { ...plan.image, limbSide } });
+  const imageIds = readImageIds(database, id);
+  for (const imageId of imageIds.status === "ready" ? imageIds.value : []) {
+    const plan = database.plans.read(imageId);
+    if (plan.status !== "ready" || plan.value.image.limbSide === limbSide) continue;
+    database.plans.write(imageId, { ...plan.value, image: { ...plan.value.image, limbSide } });
   }
 }
 
@@ -33,7 +35,7 @@ export function listImageIdsToCorrect(
 }
 
 /** If a change is unfinished, gives every image the stored project's side, be it old or new. */
-export function finishLimbSideChange(database: Database, projectId: string): void {
+export function reconcileLimbSides(database: Database, projectId: string): void {
   if (database.limbSideMarkers.read(projectId).status === "missing") return;
   const project = database.projects.read(projectId);
   if (project.status === "ready") writePlanLimbSides(database, project.value);
@@ -48,7 +50,7 @@ export async function commitLimbSideChange(database: Database, project: Project)
     database.projects.write(project.id, project);
   } finally {
     await runDeferrable(`limb side of project ${project.id}`, async () =>
-      finishLimbSideChange(database, project.id),
+      reconcileLimbSides(database, project.id),
     );
   }
 }

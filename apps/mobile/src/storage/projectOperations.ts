@@ -3,11 +3,7 @@ import type { Plan } from "@kerf/planning";
 import type { Database } from "./database";
 import { duplicatePlans } from "./duplicatePlans";
 import { requireValue, runDeferrable } from "./errors";
-import {
-  commitLimbSideChange,
-  finishLimbSideChange,
-  listImageIdsToCorrect,
-} from "./limbSideChange";
+import { commitLimbSideChange, reconcileLimbSides, listImageIdsToCorrect } from "./limbSideChange";
 import {
   getImageFileUris,
   getProjectDirectory,
@@ -81,7 +77,7 @@ export async function updateProject(
     ...projectFieldsSchema.parse(fields),
     updatedAt: new Date().toISOString(),
   };
-  finishLimbSideChange(database, projectId);
+  reconcileLimbSides(database, projectId);
   const changedImageIds = listImageIdsToCorrect(database, previous, project);
   return writeToProject(database, projectId, {
     async commit() {

@@ -1,6 +1,6 @@
 import { isWritePending, type Database } from "./database";
 import { runDeferrable } from "./errors";
-import { finishLimbSideChange } from "./limbSideChange";
+import { reconcileLimbSides } from "./limbSideChange";
 import { getProjectDirectory } from "./paths";
 import { buildIndexEntry } from "./queries";
 import { getRecordCopy } from "./recordCopies";
@@ -38,7 +38,7 @@ export async function writeToProject<Result>(
   projectId: string,
   { commit, changedImageIds = [], cleanUp }: ProjectWrite<Result>,
 ): Promise<Result> {
-  finishLimbSideChange(database, projectId);
+  reconcileLimbSides(database, projectId);
   const hasEarlierFailure = isWritePending(database, projectId);
   database.pendingMarkers.write(projectId, true);
 

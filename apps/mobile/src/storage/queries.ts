@@ -13,9 +13,23 @@ export function readImageIds(database: Database, projectId: string): ReadResult<
   return database.deletedProjectIds.has(projectId) ? MISSING : database.imageLists.read(projectId);
 }
 
+/** While a change of side is unfinished, the project's record holds the side of all its images. */
+function readReconciledPlan(database: Database, imageId: string): ReadResult<Plan> {
+  const plan = database.plans.read(imageId);
+  if (plan.status !== "ready") return plan;
+  const { image } = plan.value;
+  if (database.limbSideMarkers.read(image.projectId).status === "missing") return plan;
+  const project = database.projects.read(image.projectId);
+  if (project.status !== "ready") return plan;
+  return {
+    ...plan,
+    value: { ...plan.value, image: { ...image, limbSide: project.value.limbSide } },
+  };
+}
+
 /** A plan that its project does not list is the remainder of an unfinished addition or deletion. */
 export function readPlan(database: Database, imageId: string): ReadResult<Plan> {
-  const plan = database.plans.read(imageId);
+  const plan = readReconciledPlan(database, imageId);
   if (plan.status !== "ready") return plan;
   const imageIds = readImageIds(database, plan.value.image.projectId);
   if (imageIds.status === "unreadable") return plan;
@@ -28,7 +42,7 @@ export function readProjectPlans(database: Database, projectId: string): ReadRes
 
   const value: ProjectPlans = { plans: [], unreadableImageIds: [] };
   for (const imageId of imageIds.value) {
-    const plan = database.plans.read(imageId);
+    const plan = readReconciledPlan(database, imageId);
     if (plan.status === "ready") value.plans.push(plan.value);
     else value.unreadableImageIds.push(imageId);
   }

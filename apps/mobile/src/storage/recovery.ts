@@ -1,7 +1,7 @@
 import type { Database } from "./database";
 import { runDeferrable } from "./errors";
 import { removeUnlistedPlan } from "./imageOperations";
-import { finishLimbSideChange } from "./limbSideChange";
+import { reconcileLimbSides } from "./limbSideChange";
 import {
   EXPORTS_DIRECTORY,
   getImageFileUris,
@@ -69,7 +69,7 @@ async function repairProject(database: Database, projectId: string): Promise<voi
   // A directory without a project record has unknown contents, so it is never deleted.
   if (database.projects.read(projectId).status === "missing") return;
 
-  finishLimbSideChange(database, projectId);
+  reconcileLimbSides(database, projectId);
   database.cleanupMarkers.write(projectId, true);
   const imageIds = database.imageLists.read(projectId);
   await updateDerivedData(database, projectId, imageIds.status === "ready" ? imageIds.value : []);

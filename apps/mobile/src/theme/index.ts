@@ -1,3 +1,3 @@
 export * from "./appearance";
-export { colors, fonts, radii, shadows } from "./tokens";
+export { colors, radii, shadows } from "./tokens";
 export * from "./typography";

@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import type { LuminanceImage } from "../scale/luminanceImage";
+import { createRandom } from "./random";
 
 interface DiscOptions {
   diameterPx: number;
@@ -29,8 +30,8 @@ export function drawDisc({
 }: DiscOptions): { image: LuminanceImage; centre: Point } {
   const sidePx = Math.round(diameterPx * 1.3 + 40);
   const centre = { x: sidePx / 2 + 0.3, y: sidePx / 2 - 0.2 };
-  let seed = 1;
-  const drawUniform = () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+  const random = createRandom(1);
+  const drawUniform = () => random.drawNumber(0, 1);
 
   const pixels = new Uint8ClampedArray(sidePx ** 2);
   for (let index = 0; index < pixels.length; index++) {

@@ -35,7 +35,7 @@ export function CalibrationCanvas({
     const isHandleSelected = typeof store.getState().selection?.handleId === "string";
     if (marker.balls.length === 0 || bottomInset === null || isHandleSelected) return;
     const ballBottomYs = marker.balls.map(({ centre, radiusPx }) => centre.y + radiusPx);
-    viewport.uncoverRows(ballBottomYs, bottomInset);
+    viewport.panRowsIntoView(ballBottomYs, bottomInset);
   }, [store, viewport, marker.balls, bottomInset]);
 
   function handlePointerEvent(event: PointerEvent) {

@@ -8,15 +8,16 @@ import {
   type Plan,
   parseDecimal,
 } from "@kerf/planning";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { TextField } from "../../components/ui/TextField";
+import { BottomPanel } from "../editor/BottomPanel";
 import { parseCalibrationInput } from "./calibrationInput";
 import { CalibrationSummary } from "./CalibrationSummary";
 import type { CalibrationMethod } from "./markerSelection";
@@ -41,6 +42,9 @@ interface CalibrationFormProps {
   onLengthTextChange: (text: string) => void;
   onRedraw: () => void;
   onSave: (calibration: Calibration) => Promise<void>;
+  onHeightChange: (heightPt: number) => void;
+  /** Shown above the fields. */
+  children: ReactNode;
 }
 
 export function CalibrationForm({
@@ -51,6 +55,8 @@ export function CalibrationForm({
   onLengthTextChange,
   onRedraw,
   onSave,
+  onHeightChange,
+  children,
 }: CalibrationFormProps): ReactElement {
   const { t } = useTranslation();
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -66,8 +72,25 @@ export function CalibrationForm({
     saveAction.run(input.calibration);
   }
 
-  return (
+  const actions = (
     <>
+      <Button
+        label={t(method === "line" ? "calibration.redraw" : "calibration.restart")}
+        variant="secondary"
+        onPress={onRedraw}
+      />
+      <Button
+        label={t("calibration.save")}
+        isLoading={saveAction.isPending || saveAction.hasSucceeded}
+        onPress={handleSavePress}
+        className="flex-1"
+      />
+    </>
+  );
+
+  return (
+    <BottomPanel onHeightChange={onHeightChange} actions={actions}>
+      {children}
       <TextField
         label={t(`calibration.length.${method}`)}
         unit="mm"
@@ -95,19 +118,6 @@ export function CalibrationForm({
       />
       {plan.annotations.length > 0 && <Notice message={t("calibration.rescales")} />}
       {saveAction.hasFailed && <Notice tone="danger" message={t("calibration.saveFailed")} />}
-      <View className="flex-row gap-2.5">
-        <Button
-          label={t(method === "line" ? "calibration.redraw" : "calibration.restart")}
-          variant="secondary"
-          onPress={onRedraw}
-        />
-        <Button
-          label={t("calibration.save")}
-          isLoading={saveAction.isPending || saveAction.hasSucceeded}
-          onPress={handleSavePress}
-          className="flex-1"
-        />
-      </View>
-    </>
+    </BottomPanel>
   );
 }

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { Text } from "../../components/ui/Text";
+import { BottomPanel } from "../editor/BottomPanel";
 import type { EditorStore } from "../editor/editorStore";
 import { NudgeControls } from "../editor/NudgeControls";
 import { BallPreview } from "./BallPreview";
@@ -22,6 +23,7 @@ interface CalibrationPanelProps {
   lengthText: string;
   onLengthTextChange: (text: string) => void;
   onSave: (calibration: Calibration) => Promise<void>;
+  onHeightChange: (heightPt: number) => void;
 }
 
 /** Asks for the marker, then for its real size. */
@@ -38,31 +40,34 @@ export function CalibrationPanel({
   const hasHandle = useStore(store, (state) => typeof state.selection?.handleId === "string");
 
   if (drawing !== null || line === null) {
-    return <MarkerPrompt marker={marker} hasLineStart={Boolean(drawing?.placedPoints.length)} />;
+    return (
+      <BottomPanel onHeightChange={formProps.onHeightChange}>
+        <MarkerPrompt marker={marker} hasLineStart={Boolean(drawing?.placedPoints.length)} />
+      </BottomPanel>
+    );
   }
 
   const method = marker.balls.length > 0 ? marker.method : "line";
   return (
-    <>
+    <CalibrationForm
+      {...formProps}
+      plan={plan}
+      line={line}
+      method={method}
+      onRedraw={() => marker.restart(marker.method)}
+    >
       {hasHandle && <NudgeControls store={store} />}
       {method !== "line" && image !== null && (
         <View aria-live="polite" className="flex-row flex-wrap items-center gap-2.5">
           {marker.balls.map((ball, index) => (
             <BallPreview key={index} ball={ball} image={image} planImage={plan.image} />
           ))}
-          <View className="min-w-[120px] flex-1">
+          <View className="min-w-[100px] flex-1">
             <Text variant="title">{t(`calibration.fit.${method}.title`)}</Text>
             <Text variant="secondary">{t(`calibration.fit.${method}.message`)}</Text>
           </View>
         </View>
       )}
-      <CalibrationForm
-        {...formProps}
-        plan={plan}
-        line={line}
-        method={method}
-        onRedraw={() => marker.restart(marker.method)}
-      />
-    </>
+    </CalibrationForm>
   );
 }

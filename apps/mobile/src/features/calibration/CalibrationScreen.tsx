@@ -17,15 +17,11 @@ import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { Button } from "../../components/ui/Button";
 import { getProjectFilePath, usePlan, useStorage } from "../../storage";
 import { useRadiograph } from "../canvas/useRadiograph";
-import { BottomPanel } from "../editor/BottomPanel";
 import { createEditorEnvironment } from "../editor/editorEnvironment";
 import { createEditorStore } from "../editor/editorStore";
 import { CalibrationCanvas } from "./CalibrationCanvas";
 import { CalibrationPanel } from "./CalibrationPanel";
 import { useMarkerDetection } from "./useMarkerDetection";
-
-/** Fits the form of a found ball, down to its buttons. */
-const FORM_HEIGHT_PT = 360;
 
 interface CalibrationScreenProps {
   imageId: string;
@@ -95,17 +91,16 @@ function CalibrationEditor({
         marker={marker}
         bottomInset={panelHeight}
       />
-      <BottomPanel onHeightChange={setPanelHeight} unscrolledHeightPt={FORM_HEIGHT_PT}>
-        <CalibrationPanel
-          store={store}
-          plan={plan}
-          image={image}
-          marker={marker}
-          lengthText={lengthText}
-          onLengthTextChange={setLengthText}
-          onSave={saveCalibration}
-        />
-      </BottomPanel>
+      <CalibrationPanel
+        store={store}
+        plan={plan}
+        image={image}
+        marker={marker}
+        lengthText={lengthText}
+        onLengthTextChange={setLengthText}
+        onSave={saveCalibration}
+        onHeightChange={setPanelHeight}
+      />
     </Screen>
   );
 }

@@ -12,14 +12,19 @@ import { StyleSheet, View } from "react-native";
 import type { DerivedValue } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
+import { colors } from "../../theme";
+import { OutlinedPath } from "./AnimatedPath";
 import { DisplayItemPaths } from "./DisplayItemPaths";
 import { HandlePaths } from "./HandlePaths";
 import { ImageFrame } from "./ImageFrame";
+import type { Rectangle } from "./labelLayout";
 import { LabelOverlay } from "./LabelOverlay";
+import { LEADER_WIDTH_PT } from "./leaderPath";
 import { Magnifier } from "./Magnifier";
 import type { DecodedOverlay, ImageOverlay } from "./OverlayLayers";
 import { PixelCanvas } from "./PixelCanvas";
 import { computeScaleBarBounds, ScaleBarPath, ScaleBarText } from "./ScaleBar";
+import { useLabelLayout } from "./useLabelLayout";
 import type { CanvasLayout, Size, Viewport } from "./viewport";
 
 export interface SceneContent {
@@ -37,6 +42,8 @@ export interface SceneContent {
   mmPerPx?: number | null;
   /** The width of a button column over the right edge. Labels and the magnifier keep out of it. */
   rightInset?: number;
+  /** The bounds of badges over the canvas, in points. Labels keep off them. */
+  badgeBounds?: Rectangle | null;
 }
 
 interface CanvasSceneProps extends Omit<SceneContent, "overlay"> {
@@ -63,10 +70,13 @@ export function CanvasScene({
   magnifierItems = [],
   mmPerPx = null,
   rightInset = 0,
+  badgeBounds = null,
 }: CanvasSceneProps): ReactElement {
   const scaleBar =
     mmPerPx === null ? null : { mmPerPx, viewport, bounds: computeScaleBarBounds(visibleSize) };
-  const labelArea = { size: visibleSize, rightInset, obstacles: scaleBar ? [scaleBar.bounds] : [] };
+  const obstacles = [scaleBar?.bounds, badgeBounds].flatMap((bounds) => bounds ?? []);
+  const labelArea = { size: visibleSize, rightInset, obstacles };
+  const labelLayout = useLabelLayout(items, handles, labelArea, viewport);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.scene]}>
@@ -82,6 +92,11 @@ export function CanvasScene({
         {items.map((item) => (
           <DisplayItemPaths key={item.id} item={item} viewport={viewport} canvasSize={canvasSize} />
         ))}
+        <OutlinedPath
+          pathData={labelLayout.leaderPathData}
+          color={colors.dark.heading}
+          widthPt={LEADER_WIDTH_PT}
+        />
         {handles.map((handle) => (
           <HandlePaths
             key={handle.id}
@@ -93,7 +108,7 @@ export function CanvasScene({
         {scaleBar && <ScaleBarPath {...scaleBar} />}
       </Svg>
       {scaleBar && <ScaleBarText {...scaleBar} />}
-      <LabelOverlay items={items} handles={handles} area={labelArea} viewport={viewport} />
+      <LabelOverlay layout={labelLayout} />
       <Magnifier
         point={magnifierPoint}
         image={image}

@@ -1,33 +1,17 @@
-import type { DisplayItem, Handle } from "@kerf/planning";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  type DerivedValue,
-  useAnimatedStyle,
-  useDerivedValue,
-} from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "../../components/ui/Text";
 import { colors } from "../../theme";
-import { HANDLE_RADII_PT } from "./handlePath";
-import {
-  createSquare,
-  estimateLabelWidth,
-  LABEL_FONT_SIZE_PT,
-  LABEL_HEIGHT_PT,
-  type LabelArea,
-  layoutLabels,
-  type Rectangle,
-} from "./labelLayout";
-import { convertImageToScreen, type Viewport } from "./viewport";
-
-type RectanglesByKey = Record<string, Rectangle | null | undefined>;
+import { estimateLabelWidth, LABEL_FONT_SIZE_PT, LABEL_HEIGHT_PT } from "./labelLayout";
+import type { LabelLayout } from "./useLabelLayout";
 
 interface LabelViewProps {
   labelKey: string;
   text: string;
   color: string;
-  rectangles: DerivedValue<RectanglesByKey>;
+  rectangles: LabelLayout["rectangles"];
 }
 
 const LabelView = memo(function LabelView({
@@ -58,27 +42,11 @@ const LabelView = memo(function LabelView({
   );
 });
 
-interface LabelOverlayProps {
-  items: readonly DisplayItem[];
-  /** Labels keep off these, in addition to `area.obstacles`. */
-  handles: readonly Handle[];
-  area: LabelArea;
-  viewport: DerivedValue<Viewport>;
-}
-
-export function LabelOverlay({ items, handles, area, viewport }: LabelOverlayProps): ReactElement {
-  const labels = items.flatMap((item) =>
-    item.labels.map((label, index) => ({ ...label, key: `${item.id}:${index}` })),
-  );
-  const rectangles = useDerivedValue<RectanglesByKey>(() => {
-    const currentViewport = viewport.get();
-    const handleSquares = handles.map(({ point, role }) =>
-      createSquare(convertImageToScreen(point, currentViewport), 2 * HANDLE_RADII_PT[role]),
-    );
-    const obstacles = [...area.obstacles, ...handleSquares];
-    const layout = layoutLabels(labels, currentViewport, { ...area, obstacles });
-    return Object.fromEntries(labels.map(({ key }, index) => [key, layout[index]]));
-  });
+export function LabelOverlay({
+  layout: { labels, rectangles },
+}: {
+  layout: LabelLayout;
+}): ReactElement {
   return (
     <>
       {labels.map(({ key, text, color }) => (

@@ -8,7 +8,7 @@ import {
   computeFitViewport,
   convertScreenToImage,
   createAnchoredViewport,
-  panClearOfPanel,
+  panRowsAbovePanel,
   type Viewport,
 } from "./viewport";
 
@@ -22,7 +22,7 @@ export interface ViewportController {
   /** Pans, without zooming, until `getVisibleCentre` returns `imagePoint`. */
   setVisibleCentre: (imagePoint: Point) => void;
   /** Pans up if the bottom panel covers one of the pixel rows `imageYs`. */
-  uncoverRows: (imageYs: readonly number[], panelHeightPt: number) => void;
+  panRowsIntoView: (imageYs: readonly number[], panelHeightPt: number) => void;
   /** Returns the zoom in screen points per image pixel. */
   getScale: () => number;
 }
@@ -48,10 +48,10 @@ function createViewportController(sharedViewport: SharedValue<Viewport>): Viewpo
         createAnchoredViewport(imagePoint, screenPoint, sharedViewport.get().scale),
       );
     },
-    uncoverRows(imageYs, panelHeightPt) {
+    panRowsIntoView(imageYs, panelHeightPt) {
       if (currentLayout === null) return;
       const panel = { topPt: currentLayout.visibleSize.height, heightPt: panelHeightPt };
-      sharedViewport.set(panClearOfPanel(sharedViewport.get(), imageYs, panel));
+      sharedViewport.set(panRowsAbovePanel(sharedViewport.get(), imageYs, panel));
     },
     getScale: () => sharedViewport.get().scale,
   };

@@ -4,7 +4,7 @@ import {
   computeFitViewport,
   convertImageToScreen,
   convertScreenToImage,
-  panClearOfPanel,
+  panRowsAbovePanel,
   panViewport,
   pinchViewport,
   type PointPair,
@@ -94,14 +94,14 @@ describe("pinchViewport", () => {
   });
 });
 
-describe("panClearOfPanel", () => {
+describe("panRowsAbovePanel", () => {
   const panel = { topPt: 400, heightPt: 300 };
 
   it("lifts the lowest covered row to 16 pt above the panel", () => {
-    expect(panClearOfPanel(viewport, [1500, 2000], panel).offsetY).toBe(-216);
+    expect(panRowsAbovePanel(viewport, [1500, 2000], panel).offsetY).toBe(-216);
   });
 
   it("ignores rows above the panel and below the screen", () => {
-    expect(panClearOfPanel(viewport, [100, 3000], panel)).toEqual(viewport);
+    expect(panRowsAbovePanel(viewport, [100, 3000], panel)).toEqual(viewport);
   });
 });

@@ -49,7 +49,7 @@ export function convertScreenToImage(point: Point, viewport: Viewport): Point {
 }
 
 /** Pans up until each of `imageYs` that lies under the panel is above it. Others are ignored. */
-export function panClearOfPanel(
+export function panRowsAbovePanel(
   viewport: Viewport,
   imageYs: readonly number[],
   panel: { topPt: number; heightPt: number },

@@ -8,21 +8,14 @@ const MAX_WINDOW_FRACTION = 0.5;
 interface BottomPanelProps {
   /** Receives the height to pass to the canvas as `bottomInset`. */
   onHeightChange: (heightPt: number) => void;
-  /** Content up to this height never scrolls, however short the window is. */
-  unscrolledHeightPt?: number;
+  /** A row of buttons that stays in view while `children` scroll. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
 /** Lies over the bottom of a canvas, so that a change of its height never moves the image. */
-export function BottomPanel({
-  onHeightChange,
-  unscrolledHeightPt = 0,
-  children,
-}: BottomPanelProps): ReactElement {
-  const maxHeight = Math.max(
-    useWindowDimensions().height * MAX_WINDOW_FRACTION,
-    unscrolledHeightPt,
-  );
+export function BottomPanel({ onHeightChange, actions, children }: BottomPanelProps): ReactElement {
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   return (
     <ScreenFooter
       testID="bottom-panel"
@@ -33,12 +26,16 @@ export function BottomPanel({
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        persistentScrollbar
         alwaysBounceVertical={false}
         className="-mx-5"
         style={{ maxHeight }}
       >
         <View className="w-full max-w-[600px] gap-2.5 self-center px-5">{children}</View>
       </ScrollView>
+      {actions && (
+        <View className="w-full max-w-[560px] flex-row gap-2.5 self-center">{actions}</View>
+      )}
     </ScreenFooter>
   );
 }

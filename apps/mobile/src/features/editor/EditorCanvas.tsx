@@ -11,11 +11,11 @@ import { useEditorScene, type EditorSceneOptions } from "./useEditorScene";
 
 export type { CanvasTool } from "./useEditorScene";
 
-interface EditorCanvasProps extends EditorSceneOptions, Pick<SceneContent, "overlay"> {
+interface EditorCanvasProps
+  extends EditorSceneOptions, Pick<SceneContent, "overlay" | "rightInset" | "badgeBounds"> {
   store: EditorStore;
   viewport: ViewportController;
   bottomInset: number | null;
-  rightInset?: number;
   children?: ReactNode;
 }
 

@@ -1,11 +1,4 @@
-import {
-  computeDirectionDeg,
-  computePolarPoint,
-  type DisplayItem,
-  type Label,
-  type Point,
-  type Shape,
-} from "@kerf/planning";
+import type { DisplayItem, Label, Point, Shape } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import { colors, fonts } from "../../theme/tokens";
@@ -16,10 +9,11 @@ import {
   layoutLabels,
   type Rectangle,
 } from "../canvas/labelLayout";
-import { formatCircle, formatPolyline } from "../canvas/pathData";
+import { buildLeaderPath, LEADER_WIDTH_PT } from "../canvas/leaderPath";
+import { formatPolyline } from "../canvas/pathData";
 import { computeScaleBarLength } from "../canvas/scaleBarLength";
 import { buildShapePath, DASH_PATTERN_PT, OUTLINE_EXTRA_WIDTH_PT } from "../canvas/shapePath";
-import { clampValue, convertImageToScreen, type Viewport } from "../canvas/viewport";
+import { convertImageToScreen, type Viewport } from "../canvas/viewport";
 import { FIGURE_MARGIN_PT, type FigureLayout } from "./figureLayout";
 import { escapeXmlText, serialiseElement, type Attributes } from "./xmlText";
 
@@ -27,8 +21,11 @@ const SCALE_BAR_MAX_LENGTH_PT = 150;
 const SCALE_BAR_TEXT_WIDTH_PT = 70;
 const SCALE_BAR_END_HEIGHT_PT = 7;
 const SCALE_BAR_BOTTOM_PT = 16;
-const LEADER_STROKE = { color: colors.dark.heading, strokeWidthPt: 0.6, isDashed: false };
-const LEADER_DOT_RADIUS_PT = 0.6;
+const LEADER_STROKE = {
+  color: colors.dark.heading,
+  strokeWidthPt: LEADER_WIDTH_PT,
+  isDashed: false,
+};
 /** From the middle of a digit to its baseline. */
 const BASELINE_OFFSET_PT = 0.33 * LABEL_FONT_SIZE_PT;
 
@@ -90,18 +87,9 @@ function serialiseShape(shape: Shape, viewport: Viewport): string {
   return (shape.fillOpacity > 0 ? fill : "") + (shape.strokeWidthPt > 0 ? stroke : "");
 }
 
-/** Joins a label to its anchor, since a picture has no selection to show what a label measures. */
 function serialiseLeader(label: Label, rectangle: Rectangle, viewport: Viewport): string {
   const anchor = convertImageToScreen(label.anchor, viewport);
-  const radius = rectangle.height / 2;
-  const nearestAxisPoint = {
-    x: clampValue(anchor.x, rectangle.x + radius, rectangle.x + rectangle.width - radius),
-    y: rectangle.y + radius,
-  };
-  const directionDeg = computeDirectionDeg(nearestAxisPoint, anchor);
-  const edgePoint = computePolarPoint(nearestAxisPoint, radius, directionDeg);
-  const pathData = formatPolyline([anchor, edgePoint]) + formatCircle(anchor, LEADER_DOT_RADIUS_PT);
-  return serialiseStroke(pathData, LEADER_STROKE);
+  return serialiseStroke(buildLeaderPath(anchor, rectangle), LEADER_STROKE);
 }
 
 function serialiseLabel(label: Pick<Label, "text" | "color">, rectangle: Rectangle): string {

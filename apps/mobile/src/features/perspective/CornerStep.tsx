@@ -12,6 +12,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
+import { useHardwareBackPress } from "../../components/hooks/useHardwareBackPress";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
@@ -93,6 +94,8 @@ export function CornerStep({
       await onStraighten(image, correction, corners);
   });
   const { isPending } = straightenAction;
+  // Like a touch, the back button does nothing until the correction is written.
+  useHardwareBackPress(isPending, () => undefined);
 
   function getSkipLabel(): string {
     if (initialCorners.length > 0) return t("perspective.useOriginal");

@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Badge } from "../../components/ui/Badge";
+import type { Rectangle } from "../canvas/labelLayout";
 import type { EditorStore } from "../editor/editorStore";
 import { TemplateBadge } from "../limbTemplate/TemplateBadge";
 
@@ -13,6 +14,8 @@ interface CanvasBadgesProps {
   store: EditorStore;
   isUncut: boolean;
   onCalibratePress: () => void;
+  /** Receives the area that the badges cover, in the canvas's points. */
+  onBoundsChange: (bounds: Rectangle) => void;
 }
 
 /** The limb side and any warnings. They give way to the magnifier, which uses the same corner. */
@@ -20,6 +23,7 @@ export function CanvasBadges({
   store,
   isUncut,
   onCalibratePress,
+  onBoundsChange,
 }: CanvasBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const { limbSide, mirrored, mmPerPx, isUncorrectedPhoto } = useStore(
@@ -30,27 +34,34 @@ export function CanvasBadges({
   if (isEditing) return null;
 
   return (
-    <View
-      className="absolute left-3 right-16 top-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5"
-      pointerEvents="box-none"
-    >
-      <View className="shrink flex-row flex-wrap gap-1.5" style={{ pointerEvents: "none" }}>
-        {isUncut && <Badge label={t("image.uncut.title")} tone="accent" icon={Eye} />}
-        {limbSide !== "none" && <Badge label={t(`common.limbSide.${limbSide}`)} />}
-        {mirrored && <Badge label={t("planner.mirrored")} tone="warning" />}
-        {isUncorrectedPhoto && <Badge label={t("imageImport.uncorrectedPhoto")} tone="warning" />}
-        <TemplateBadge store={store} />
+    <View className="absolute left-0 right-16 top-0 flex-row pl-3 pt-1" pointerEvents="box-none">
+      <View
+        className="min-h-11 shrink flex-row flex-wrap content-center items-center gap-x-1.5"
+        pointerEvents="box-none"
+        onLayout={({
+          nativeEvent: {
+            layout: { x, y, width, height },
+          },
+        }) => onBoundsChange({ x, y, width, height })}
+      >
+        <View className="shrink flex-row flex-wrap gap-1.5" style={{ pointerEvents: "none" }}>
+          {isUncut && <Badge label={t("image.uncut.title")} tone="accent" icon={Eye} />}
+          {limbSide !== "none" && <Badge label={t(`common.limbSide.${limbSide}`)} />}
+          {mirrored && <Badge label={t("planner.mirrored")} tone="warning" />}
+          {isUncorrectedPhoto && <Badge label={t("imageImport.uncorrectedPhoto")} tone="warning" />}
+          <TemplateBadge store={store} />
+        </View>
+        {mmPerPx === null && (
+          <Pressable
+            role="button"
+            aria-label={t("planner.notCalibratedAction")}
+            onPress={onCalibratePress}
+            className="min-h-11 justify-center active:opacity-60"
+          >
+            <Badge label={t("planner.notCalibrated")} tone="warning" icon={TriangleAlert} />
+          </Pressable>
+        )}
       </View>
-      {mmPerPx === null && (
-        <Pressable
-          role="button"
-          aria-label={t("planner.notCalibratedAction")}
-          onPress={onCalibratePress}
-          className="min-h-11 justify-center active:opacity-60"
-        >
-          <Badge label={t("planner.notCalibrated")} tone="warning" icon={TriangleAlert} />
-        </Pressable>
-      )}
     </View>
   );
 }

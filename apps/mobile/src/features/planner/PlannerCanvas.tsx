@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import type { Rectangle } from "../canvas/labelLayout";
 import type { ViewportController } from "../canvas/useViewport";
 import { EditorCanvas } from "../editor/EditorCanvas";
 import type { EditorStore } from "../editor/editorStore";
@@ -14,6 +15,7 @@ interface PlannerCanvasProps {
   viewport: ViewportController;
   mode: PlannerMode;
   bottomInset: number | null;
+  badgeBounds: Rectangle | null;
   children: ReactNode;
 }
 

@@ -7,6 +7,7 @@ import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Screen } from "../../components/layout/Screen";
 import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { useStorage } from "../../storage";
+import type { Rectangle } from "../canvas/labelLayout";
 import { useViewport } from "../canvas/useViewport";
 import { BottomPanel } from "../editor/BottomPanel";
 import { GuideOffer } from "../guides/GuideOffer";
@@ -24,7 +25,7 @@ import type { PlannerMode } from "./plannerMode";
 import { PlannerPanel } from "./PlannerPanel";
 import { UnsavedPlanGuard } from "./UnsavedPlanGuard";
 import { useCalibratedAction } from "./useCalibratedAction";
-import { useHardwareBack } from "./useHardwareBack";
+import { usePlannerBackPress } from "./usePlannerBackPress";
 import { useMirrorAction } from "./useMirrorAction";
 import { usePlannerSession } from "./usePlannerSession";
 import { useSnapFeedback } from "./useSnapFeedback";
@@ -42,6 +43,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
   const session = usePlannerSession(initialPlan);
   const { store, autosaver } = session;
   const viewport = useViewport();
+  const [badgeBounds, setBadgeBounds] = useState<Rectangle | null>(null);
   const [panelHeight, setPanelHeight] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isItemListOpen, setIsItemListOpen] = useState(false);
@@ -51,7 +53,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
   const mirrorAction = useMirrorAction(store);
   useSnapFeedback(store);
   useViewportReorientation(store, viewport);
-  useHardwareBack(store, mode, setMode);
+  usePlannerBackPress(store, mode, setMode);
 
   function changeMode(nextMode: PlannerMode): void {
     // Another finger may be dragging, and a read-only canvas would not report the end of that drag.
@@ -86,8 +88,19 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
     <Screen appearance="dark">
       <Stack.Screen options={{ gestureEnabled: false }} />
       <PlannerHeader session={session} onSharePress={() => openScreen.run("share")} />
-      <PlannerCanvas store={store} viewport={viewport} mode={mode} bottomInset={panelHeight}>
-        <CanvasBadges store={store} isUncut={mode === "uncut"} onCalibratePress={openCalibration} />
+      <PlannerCanvas
+        store={store}
+        viewport={viewport}
+        mode={mode}
+        bottomInset={panelHeight}
+        badgeBounds={badgeBounds}
+      >
+        <CanvasBadges
+          store={store}
+          isUncut={mode === "uncut"}
+          onCalibratePress={openCalibration}
+          onBoundsChange={setBadgeBounds}
+        />
         <CanvasButtons
           mode={mode}
           mirrorAction={mirrorAction}

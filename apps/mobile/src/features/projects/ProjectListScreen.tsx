@@ -7,12 +7,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { FloatingAction } from "../../components/layout/FloatingAction";
 import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useProjectList, useStorage } from "../../storage";
-import { shadows } from "../../theme";
 import { OverallBackupBadge } from "../backup/BackupBadges";
 import { filterProjects, type ProjectFilter } from "./filterProjects";
 import { ProjectFilterBar } from "./ProjectFilterBar";
@@ -116,14 +116,7 @@ export function ProjectListScreen(): ReactElement {
         emptyState={emptyState}
         paddingBottom={FLOATING_BUTTON_CLEARANCE_PT}
       />
-      {matchingProjects.length > 0 && (
-        <View
-          className="absolute rounded-control bg-surface"
-          style={[shadows.floating, { right: 20, bottom: 20 }]}
-        >
-          {newProjectButton}
-        </View>
-      )}
+      {matchingProjects.length > 0 && <FloatingAction>{newProjectButton}</FloatingAction>}
     </Screen>
   );
 }

@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
+import { FloatingAction } from "../../components/layout/FloatingAction";
 import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Notice } from "../../components/ui/Notice";
-import { shadows } from "../../theme";
 import { DeleteRequestDialog } from "./DeleteRequestDialog";
 import { RequestCard } from "./RequestCard";
 import { useSupportOutbox } from "./SupportProvider";
@@ -88,12 +88,7 @@ export function SupportScreen(): ReactElement {
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingTop: 10, paddingBottom: FLOATING_BUTTON_CLEARANCE_PT }}
           />
-          <View
-            className="absolute rounded-control bg-surface"
-            style={[shadows.floating, { right: 20, bottom: 20 }]}
-          >
-            {newMessageButton}
-          </View>
+          <FloatingAction>{newMessageButton}</FloatingAction>
         </>
       )}
       {deletion && (

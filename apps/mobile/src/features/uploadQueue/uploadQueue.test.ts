@@ -103,6 +103,17 @@ describe("offline", () => {
     expect(handler.send).toHaveBeenCalledTimes(2);
   });
 
+  it("retries a failed message before one that was queued offline", async () => {
+    const { queue, handler, setConnected } = startQueue(async () => UNAVAILABLE);
+    queue.enqueue("support", "a");
+    await advanceTime(1000);
+    await setConnected(false);
+    queue.enqueue("support", "b");
+    await advanceTime(1000);
+    await setConnected(true);
+    expect(handler.send.mock.calls.map(([subjectId]) => subjectId)).toEqual(["a", "a", "b"]);
+  });
+
   it("does not send a paused job on reconnecting", async () => {
     const { queue, handler, setConnected } = startQueue(async () => UNAVAILABLE);
     queue.enqueue("support", "a");

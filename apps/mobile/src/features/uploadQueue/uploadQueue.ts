@@ -193,11 +193,11 @@ export function createUploadQueue({
     store.setState({ isConnected });
     if (!isConnected) interruptAttempt();
     if (!hasReconnected) return;
-    // Only memory changes: after a restart the stored time applies again.
+    // Time 0 puts these jobs before any queued offline. After a restart the stored time applies again.
     for (const [key, job] of jobs) {
       const isBackingOff = job.failedAttemptCount > 0 && job.nextAttemptAtMs !== null;
       if (isBackingOff && key !== store.getState().sendingKey)
-        cacheJob(key, { ...job, nextAttemptAtMs: Date.now() });
+        cacheJob(key, { ...job, nextAttemptAtMs: 0 });
     }
     store.setState({ jobs });
     processJobs();

@@ -6,7 +6,7 @@ import type { PlannerStore } from "../editor/editorStore";
 import type { PlannerMode } from "./plannerMode";
 
 /** Android's back button leaves the mode, then the guide, the tool or the selection, then the screen. */
-export function useHardwareBack(
+export function usePlannerBackPress(
   store: PlannerStore,
   mode: PlannerMode,
   setMode: (mode: PlannerMode) => void,
