@@ -10,7 +10,7 @@ import {
 } from "@kerf/planning";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Button } from "../../components/ui/Button";
@@ -72,24 +72,33 @@ export function CalibrationForm({
     saveAction.run(input.calibration);
   }
 
-  const actions = (
+  // A warning about the size must be in view whenever the button that accepts it is.
+  const footer = (
     <>
-      <Button
-        label={t(method === "line" ? "calibration.redraw" : "calibration.restart")}
-        variant="secondary"
-        onPress={onRedraw}
+      <CalibrationSummary
+        assessment={
+          input.status === "valid" ? assessCalibration(input.calibration, plan.image) : null
+        }
       />
-      <Button
-        label={t("calibration.save")}
-        isLoading={saveAction.isPending || saveAction.hasSucceeded}
-        onPress={handleSavePress}
-        className="flex-1"
-      />
+      {saveAction.hasFailed && <Notice tone="danger" message={t("calibration.saveFailed")} />}
+      <View className="flex-row gap-2.5">
+        <Button
+          label={t(method === "line" ? "calibration.redraw" : "calibration.restart")}
+          variant="secondary"
+          onPress={onRedraw}
+        />
+        <Button
+          label={t("calibration.save")}
+          isLoading={saveAction.isPending || saveAction.hasSucceeded}
+          onPress={handleSavePress}
+          className="flex-1"
+        />
+      </View>
     </>
   );
 
   return (
-    <BottomPanel onHeightChange={onHeightChange} actions={actions}>
+    <BottomPanel onHeightChange={onHeightChange} footer={footer}>
       {children}
       <TextField
         label={t(`calibration.length.${method}`)}
@@ -111,13 +120,7 @@ export function CalibrationForm({
         value={parseDecimal(lengthText, /mm/)}
         onChange={(lengthMm) => onLengthTextChange(String(lengthMm))}
       />
-      <CalibrationSummary
-        assessment={
-          input.status === "valid" ? assessCalibration(input.calibration, plan.image) : null
-        }
-      />
       {plan.annotations.length > 0 && <Notice message={t("calibration.rescales")} />}
-      {saveAction.hasFailed && <Notice tone="danger" message={t("calibration.saveFailed")} />}
     </BottomPanel>
   );
 }

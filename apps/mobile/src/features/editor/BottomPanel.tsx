@@ -4,18 +4,20 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 
 const MAX_WINDOW_FRACTION = 0.5;
+const MAX_WINDOW_FRACTION_WITH_FOOTER = 0.38;
 
 interface BottomPanelProps {
   /** Receives the height to pass to the canvas as `bottomInset`. */
   onHeightChange: (heightPt: number) => void;
-  /** A row of buttons that stays in view while `children` scroll. */
-  actions?: ReactNode;
+  /** Stays in view while `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Lies over the bottom of a canvas, so that a change of its height never moves the image. */
-export function BottomPanel({ onHeightChange, actions, children }: BottomPanelProps): ReactElement {
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+export function BottomPanel({ onHeightChange, footer, children }: BottomPanelProps): ReactElement {
+  const maxHeight =
+    useWindowDimensions().height * (footer ? MAX_WINDOW_FRACTION_WITH_FOOTER : MAX_WINDOW_FRACTION);
   return (
     <ScreenFooter
       testID="bottom-panel"
@@ -33,9 +35,7 @@ export function BottomPanel({ onHeightChange, actions, children }: BottomPanelPr
       >
         <View className="w-full max-w-[600px] gap-2.5 self-center px-5">{children}</View>
       </ScrollView>
-      {actions && (
-        <View className="w-full max-w-[560px] flex-row gap-2.5 self-center">{actions}</View>
-      )}
+      {footer && <View className="w-full max-w-[560px] gap-2.5 self-center">{footer}</View>}
     </ScreenFooter>
   );
 }
