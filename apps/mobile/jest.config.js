@@ -61,5 +61,5 @@ module.exports = {
   // A worker retains the modules of each file that it has run.
   workerIdleMemoryLimit: "1GB",
   // With an empty cache, the first test of a file also transforms every module that it imports.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
