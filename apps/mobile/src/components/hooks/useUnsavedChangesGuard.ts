@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from "expo-router/react-navig
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-interface UnsavedChangesGuard {
+export interface UnsavedChangesGuard {
   isConfirmationOpen: boolean;
   confirmNavigation: () => void;
   cancelNavigation: () => void;

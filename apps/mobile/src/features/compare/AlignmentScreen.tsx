@@ -17,6 +17,7 @@ import { navigateBack } from "../../components/layout/navigateBack";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { DiscardDialog } from "../../components/ui/DiscardDialog";
 import { IconButton } from "../../components/ui/IconButton";
 import { useStorage } from "../../storage";
 import { BottomPanel } from "../editor/BottomPanel";
@@ -109,16 +110,7 @@ export function AlignmentScreen({ pair, preopView }: AlignmentScreenProps): Reac
         onConfirm={() => saving.run(removeRegistration(preop, postop))}
         onCancel={() => setIsRemoveDialogOpen(false)}
       />
-      <ConfirmDialog
-        isOpen={guard.isConfirmationOpen}
-        title={t("compare.alignment.discard.title")}
-        message={t("compare.alignment.discard.message")}
-        confirmLabel={t("compare.alignment.discard.confirm")}
-        cancelLabel={t("compare.alignment.discard.cancel")}
-        isDestructive
-        onConfirm={guard.confirmNavigation}
-        onCancel={guard.cancelNavigation}
-      />
+      <DiscardDialog guard={guard} keyPrefix="compare.alignment" />
     </Screen>
   );
 }

@@ -2,11 +2,10 @@ import type { PerspectiveCorrection, Point } from "@kerf/planning";
 import type { SkImage } from "@shopify/react-native-skia";
 import { Redirect } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useHardwareBackPress } from "../../components/hooks/useHardwareBackPress";
 import { useUnsavedChangesGuard } from "../../components/hooks/useUnsavedChangesGuard";
-import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { DiscardDialog } from "../../components/ui/DiscardDialog";
 import type { Project } from "../../storage";
 import { CornerStep } from "../perspective/CornerStep";
 import { CropStep } from "./CropStep";
@@ -23,7 +22,6 @@ interface ImportEditorProps {
 
 /** Leads through the corner step and the crop step, then continues to the calibration. */
 export function ImportEditor({ project, request, original }: ImportEditorProps): ReactElement {
-  const { t } = useTranslation();
   const { camera } = request.pickedImage;
   const isPhoto = request.origin === "camera" || camera !== null;
   const [step, setStep] = useState<"initialCorners" | "crop" | "reopenedCorners">(
@@ -78,15 +76,7 @@ export function ImportEditor({ project, request, original }: ImportEditorProps):
           onBack={step === "reopenedCorners" ? () => setStep("crop") : undefined}
         />
       )}
-      <ConfirmDialog
-        isOpen={guard.isConfirmationOpen}
-        title={t("imageImport.discard.title")}
-        message={t("imageImport.discard.message")}
-        confirmLabel={t("imageImport.discard.confirm")}
-        isDestructive
-        onConfirm={guard.confirmNavigation}
-        onCancel={guard.cancelNavigation}
-      />
+      <DiscardDialog guard={guard} keyPrefix="imageImport" />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Button } from "../../components/ui/Button";
-import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { DiscardDialog } from "../../components/ui/DiscardDialog";
 import { Notice } from "../../components/ui/Notice";
 import { useStorage, type Project, type ProjectFields } from "../../storage";
 import { ProjectFormFields } from "./ProjectFormFields";
@@ -65,16 +65,7 @@ export function ProjectFormScreen({ project }: { project: Project | null }): Rea
           onPress={submission.run}
         />
       </ScreenFooter>
-      <ConfirmDialog
-        isOpen={guard.isConfirmationOpen}
-        title={t("projects.form.discard.title")}
-        message={t("projects.form.discard.message")}
-        confirmLabel={t("projects.form.discard.confirm")}
-        cancelLabel={t("projects.form.discard.cancel")}
-        isDestructive
-        onConfirm={guard.confirmNavigation}
-        onCancel={guard.cancelNavigation}
-      />
+      <DiscardDialog guard={guard} keyPrefix="projects.form" />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Button } from "../../components/ui/Button";
-import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { DiscardDialog } from "../../components/ui/DiscardDialog";
 import { Notice } from "../../components/ui/Notice";
 import { Text } from "../../components/ui/Text";
 import { useServices } from "../../services/ServicesContext";
@@ -134,16 +134,7 @@ export function ComposeScreen(parameters: ComposeParameters): ReactElement {
           onPress={() => submission.run("upload")}
         />
       </ScreenFooter>
-      <ConfirmDialog
-        isOpen={guard.isConfirmationOpen}
-        title={t("support.form.discard.title")}
-        message={t("support.form.discard.message")}
-        confirmLabel={t("support.form.discard.confirm")}
-        cancelLabel={t("support.form.discard.cancel")}
-        isDestructive
-        onConfirm={guard.confirmNavigation}
-        onCancel={guard.cancelNavigation}
-      />
+      <DiscardDialog guard={guard} keyPrefix="support.form" />
     </Screen>
   );
 }
