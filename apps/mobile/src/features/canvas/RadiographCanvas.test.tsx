@@ -118,6 +118,18 @@ describe("fitting", () => {
     expect(viewport.getScale()).toBe(0.25);
   });
 
+  it("leaves the viewport unchanged until it is measured", async () => {
+    const { viewport } = await renderCanvas({ bottomInset: null });
+    expect(viewport.sharedViewport.get()).toEqual({ scale: 1, offsetX: 0, offsetY: 0 });
+  });
+
+  it("draws its first frame fitted when the image is decoded before it is measured", async () => {
+    const { updateProps } = await renderCanvas({ bottomInset: null });
+    await updateProps({ bottomInset: 0 });
+    // `d` is the value at mount. Later values bypass React.
+    expect(screen.getByTestId("radiograph-frame").props.d).toMatch(/^M16 66L416 66/);
+  });
+
   it("does not move the image when the bottom inset changes", async () => {
     const { viewport, updateProps } = await renderCanvas();
     await updateProps({ bottomInset: 350 });

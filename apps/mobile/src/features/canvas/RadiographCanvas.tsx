@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
@@ -7,6 +7,7 @@ import { CanvasScene, type SceneContent } from "./CanvasScene";
 import { CanvasFailure, CanvasLoading, OverlayStatus } from "./CanvasStatus";
 import type { PointerEventHandler } from "./pointerDispatcher";
 import { useCanvasGesture } from "./useCanvasGesture";
+import { useImageFit } from "./useImageFit";
 import { type Radiograph, useRadiograph } from "./useRadiograph";
 import type { ViewportController } from "./useViewport";
 import type { Size } from "./viewport";
@@ -67,15 +68,12 @@ function CanvasBody({
     [imageWidth, imageHeight, visibleWidth, visibleHeight],
   );
   const gesture = useCanvasGesture({ viewport, layout, canDoubleTapFit, onPointerEvent });
-
-  useLayoutEffect(() => viewport.setLayout(layout), [viewport, layout]);
-  // visibleHeight is not a dependency: a panel that changes height must not move the image.
-  useLayoutEffect(() => viewport.fitImage(), [viewport, imageWidth, imageHeight, visibleWidth]);
+  const isFitted = useImageFit(viewport, layout);
 
   if (radiograph.status === "failed") {
     return <CanvasFailure bottomInset={bottomInset ?? 0} onRetry={radiograph.retry} />;
   }
-  if (radiograph.status === "loading" || !isMeasured) {
+  if (radiograph.status === "loading" || !isMeasured || !isFitted) {
     return <CanvasLoading bottomInset={bottomInset ?? 0} />;
   }
   return (
