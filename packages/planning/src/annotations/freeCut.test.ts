@@ -71,6 +71,12 @@ describe("fragment", () => {
     expect(editor.getValues()).toEqual({ rotation: "0.0°", displacement: "5.0 mm" });
   });
 
+  it("moves on a drag from its pivot while it is small on screen", () => {
+    const editor = tapOutline(...SQUARE);
+    editor.scale = 0.25;
+    expect(editor.drag([200, 200], [260, 280]).getValues().displacement).toBe("10.0 mm");
+  });
+
   it("rotates about a pivot that was moved", () => {
     const editor = tapOutline(...SQUARE)
       .dragHandle("pivot", [300, 300])

@@ -1,12 +1,13 @@
 import { getDefinition } from "../annotations/registry";
 import { buildHandles } from "../display/displayList";
+import type { Handle } from "../display/displayTypes";
 import {
   findAnnotationIdsAtPoint,
   findCutIdAtPoint,
   findHandleAtPoint,
   findHoleIndexAtPoint,
 } from "../display/hitTest";
-import { addPoints, subtractPoints, type Point } from "../geometry/point";
+import { addPoints, computeDistance, subtractPoints, type Point } from "../geometry/point";
 import {
   cancelGesture,
   commitPlan,
@@ -18,6 +19,9 @@ import {
 } from "./editorState";
 import { computeEditedPlan, type CreateEdit } from "./selectionEdits";
 
+/** Leaves half a touch target between the targets of the pivot and of the rotation handle. */
+const SMALL_FRAGMENT_RADIUS_PT = 66;
+
 /** Only the selected annotation can be dragged, so that panning never alters the plan. */
 export function startSelectGesture(state: EditorState, point: Point, scale: number): EditorState {
   const progress = { startPoint: point, currentPoint: point, isDragging: false };
@@ -27,18 +31,26 @@ export function startSelectGesture(state: EditorState, point: Point, scale: numb
   if (selected === undefined || selection === null)
     return { ...state, gesture: { ...progress, kind: "pan" } };
 
-  const handle = findHandleAtPoint(
-    buildHandles(plan, selected, selection.handleMode),
-    point,
-    scale,
-  );
-  if (handle !== null) return { ...state, gesture: { ...progress, kind: "dragHandle", handle } };
+  const handles = buildHandles(plan, selected, selection.handleMode);
+  const handle = findHandleAtPoint(handles, point, scale);
+  const isOnFragment =
+    selection.handleMode === "fragment" && findCutIdAtPoint(plan, point) === selected.id;
+  if (handle !== null && !(isOnFragment && isPivotOfSmallFragment(handle, handles, scale))) {
+    return { ...state, gesture: { ...progress, kind: "dragHandle", handle } };
+  }
 
   const isOnSelection =
+    isOnFragment ||
     (selection.handleMode !== "outline" &&
-      findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id)) ||
-    (selection.handleMode === "fragment" && findCutIdAtPoint(plan, point) === selected.id);
+      findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id));
   return { ...state, gesture: { ...progress, kind: isOnSelection ? "dragBody" : "pan" } };
+}
+
+/** Such a pivot's touch target covers the fragment, which could then not be dragged. */
+function isPivotOfSmallFragment(handle: Handle, handles: Handle[], scale: number): boolean {
+  const rotationHandle = handles.find(({ role }) => role === "rotation");
+  if (handle.role !== "pivot" || rotationHandle === undefined) return false;
+  return computeDistance(handle.point, rotationHandle.point) * scale < SMALL_FRAGMENT_RADIUS_PT;
 }
 
 export function updateSelectGesture(
