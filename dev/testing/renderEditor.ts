@@ -2,6 +2,7 @@ import type { Plan, Point } from "@kerf/planning";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { computeFitViewport } from "../../apps/mobile/src/features/canvas/viewport";
+import { DOUBLE_TAP_TIMEOUT_MS } from "../../apps/mobile/src/features/guides/shell/DoubleTapGuard";
 import { openStorage, type NewImage } from "../../apps/mobile/src/storage";
 import { createServicesWithAcceptedDisclaimer } from "./acceptDisclaimer";
 import { fireCanvasTouch, flushCanvasFrames, layoutCanvas } from "./canvasTouch";
@@ -63,6 +64,12 @@ export async function dragOnImage(start: Point, end: Point): Promise<void> {
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole("button", { name }));
   await flushCanvasFrames();
+}
+
+/** Presses a guide's pinned action, which ignores touches just after it changes. */
+export async function pressGuideAction(name: string): Promise<void> {
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+  await pressButton(name);
 }
 
 export async function advanceTime(durationMs: number): Promise<void> {

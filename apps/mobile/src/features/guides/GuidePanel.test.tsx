@@ -5,6 +5,7 @@ import {
   CALIBRATED_IMAGE,
   dragOnImage,
   pressButton,
+  pressGuideAction,
   renderEditor,
 } from "../../../../../dev/testing/renderEditor";
 
@@ -36,7 +37,7 @@ async function openBladeStep() {
 
 async function openRotationStep() {
   await openBladeStep();
-  await pressButton("Mark exits");
+  await pressGuideAction("Mark exits");
   await tapPoints({ x: 158, y: 76 }, { x: 222, y: 116 });
 }
 
@@ -94,6 +95,13 @@ describe("TPLO", () => {
     expect(screen.getByText(/tuberosity is under 10 mm wide/)).toBeOnTheScreen();
   });
 
+  it("advances one step on a double tap", async () => {
+    await openBladeStep();
+    await pressGuideAction("Mark exits");
+    await pressButton("Skip exits");
+    expect(screen.getByText("Cranial exit of the cut")).toBeOnTheScreen();
+  });
+
   it("solves again for a new target", async () => {
     await openRotationStep();
     await pressButton("Increase Target TPA");
@@ -109,7 +117,7 @@ describe("TPLO", () => {
 
   it("undoes the plate and its step together", async () => {
     await openRotationStep();
-    await pressButton("Place plate");
+    await pressGuideAction("Place plate");
     await pressButton("Undo");
     expect(screen.getByRole("button", { name: "Place plate" })).toBeOnTheScreen();
   });
@@ -123,7 +131,7 @@ describe("CTWO", () => {
 
   it("keeps the target with caudal alignment", async () => {
     await openCtwoCutStep({ x: 160, y: 175 });
-    await pressButton("Close wedge");
+    await pressGuideAction("Close wedge");
     fireEvent.press(screen.getByRole("radio", { name: "Align caudally" }));
     expect(screen.getByRole("radio", { name: "Align caudally" })).toBeChecked();
     expect(screen.getByLabelText("Planned TPA: 5.0°")).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import {
   CALIBRATED_IMAGE,
   dragOnImage,
   pressButton,
+  pressGuideAction,
   renderEditor,
 } from "../../../../../../dev/testing/renderEditor";
 
@@ -42,21 +43,21 @@ async function openGuide() {
 async function placeShaftAxes({ distalShaft = DISTAL_SHAFT, view = "Craniocaudal" } = {}) {
   await openGuide();
   pressRadio(view);
-  await pressButton("Next");
-  await pressButton("Next");
-  await pressButton("Next");
+  await pressGuideAction("Next");
+  await pressGuideAction("Next");
+  await pressGuideAction("Next");
   await tapPoints(...PROXIMAL_SHAFT, ...distalShaft, LATERAL_POINT);
 }
 
 async function placeCut(...cortexPoints) {
   await placeShaftAxes();
-  await pressButton("Place the cut");
+  await pressGuideAction("Place the cut");
   await tapPoints(...cortexPoints);
 }
 
 it("names the correction in the review", async () => {
   await placeCut(...CORTEX_POINTS);
-  await pressButton("Close the wedge");
+  await pressGuideAction("Close the wedge");
   expect(screen.getByText("36.9° varus, lateral closing wedge")).toBeOnTheScreen();
 });
 
@@ -73,11 +74,11 @@ it("names the bend in a mediolateral view", async () => {
 
 it("measures a joint line against the chosen preset", async () => {
   await openGuide();
-  await pressButton("Next");
-  await pressButton("Next");
+  await pressGuideAction("Next");
+  await pressGuideAction("Next");
   pressRadio("Joint line");
   pressRadio("aLDFA 97.0° · Labrador, Golden");
-  await pressButton("Next");
+  await pressGuideAction("Next");
   await tapPoints(...PROXIMAL_SHAFT, [180, 470], [300, 420], [240, 445], LATERAL_POINT);
   expect(screen.getByLabelText("Distal joint angle, lateral: 112.6°")).toBeOnTheScreen();
   expect(screen.getByText("15.6° varus")).toBeOnTheScreen();

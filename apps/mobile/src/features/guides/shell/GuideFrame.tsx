@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { Button } from "../../../components/ui/Button";
 import type { PlannerStore } from "../../editor/editorStore";
 import { getGuideStage } from "../guideStages";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { StepBars } from "./StepBars";
 
 /** The content scrolls beyond this, so that the bone and the buttons stay visible. */
@@ -78,13 +79,15 @@ export function GuideFrame({ store, action, children }: GuideFrameProps): ReactE
             )
           }
         />
-        <Button
-          label={label}
-          isCompact
-          isDisabled={isDisabled}
-          className="flex-[3]"
-          onPress={onPress}
-        />
+        <DoubleTapGuard actionKey={`${guide.stepName}:${label}`} className="flex-[3] flex-row">
+          <Button
+            label={label}
+            isCompact
+            isDisabled={isDisabled}
+            className="flex-1"
+            onPress={onPress}
+          />
+        </DoubleTapGuard>
       </View>
     </>
   );
