@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
 import { flushCanvasFrames, layoutCanvas } from "../../../../../dev/testing/canvasTouch";
 import { addPostopTpa, addTplo, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
+import { mockHardwareBack } from "../../../../../dev/testing/mockHardwareBack";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import {
   CALIBRATED_IMAGE,
@@ -115,6 +116,16 @@ it("asks before discarding landmarks", async () => {
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });
 
+it("returns to the preop landmarks on Android's back button", async () => {
+  const pressHardwareBack = mockHardwareBack();
+  await renderCompare();
+  await placeAllLandmarks();
+
+  await pressHardwareBack();
+
+  expect(screen.getByRole("button", { name: "Next: postop" })).toBeEnabled();
+});
+
 it("removes a registration after confirmation", async () => {
   const { readPostop } = await renderCompare();
   await placeAllLandmarks();
@@ -125,6 +136,17 @@ it("removes a registration after confirmation", async () => {
   await pressButton("Remove");
 
   expect((await readPostop()).registrations).toEqual([]);
+});
+
+it("marks an uncorrected photo", async () => {
+  const services = await createServicesWithAcceptedDisclaimer();
+  const project = await seedProject(services);
+  await seedImage(services, project.id, IMAGE);
+  await seedImage(services, project.id, { ...IMAGE, phase: "postop", isUncorrectedPhoto: true });
+
+  renderApp({ services, initialUrl: `/projects/${project.id}/compare` });
+
+  expect(await screen.findByText("Uncorrected photo")).toBeOnTheScreen();
 });
 
 it("shows the achieved TPA", async () => {

@@ -7,6 +7,7 @@ import {
   pressButton,
   renderAddImageSheet,
 } from "../../../../../dev/testing/importFixture";
+import { mockHardwareBack } from "../../../../../dev/testing/mockHardwareBack";
 import type { PickedImage } from "../../services/imagePicker";
 import { openStorage } from "../../storage";
 
@@ -94,6 +95,16 @@ it("corrects the original again when the corners are reopened", async () => {
   await pressButton("Straighten");
 
   expect(await confirmImage(app)).toMatchObject({ sourceWidthPx: 200, sourceHeightPx: 120 });
+});
+
+it("returns from reopened corners to the crop on Android's back button", async () => {
+  const pressHardwareBack = mockHardwareBack();
+  await importLibraryImage(null);
+  await pressButton("Perspective");
+
+  await pressHardwareBack();
+
+  expect(screen.getByRole("button", { name: "Use image" })).toBeOnTheScreen();
 });
 
 it("keeps the corners for a retry when writing fails", async () => {
