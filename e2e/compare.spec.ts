@@ -28,6 +28,7 @@ async function addQuadrantImage(page: Page, greyLevels: number[]): Promise<void>
   }
   await importImage(page, { name: "a.png", mimeType: "image/png", buffer: PNG.sync.write(png) });
   await tapButton(page, "Back");
+  await page.waitForURL(/\/projects\/[\w-]+$/);
 }
 
 async function openCompare(page: Page): Promise<void> {
@@ -40,7 +41,7 @@ async function openCompare(page: Page): Promise<void> {
     .last()
     .tap();
   await page.getByRole("radio", { name: "Postop" }).tap();
-  await page.reload();
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).tap();
   await tapButton(page, "Compare");
 }
 
@@ -83,6 +84,7 @@ async function alignMirrored(page: Page): Promise<void> {
   await page.getByRole("switch", { name: "Postop is mirrored" }).tap();
   await tapButton(page, "Align images");
   await expect(page.getByText("Aligned", { exact: true })).toBeVisible();
+  await page.waitForURL(/\/compare$/);
 }
 
 test("acceptance 11: Compare at 50% opacity shows both images overlaid", async ({ page }) => {
