@@ -84,6 +84,12 @@ describe("layoutLabels", () => {
     expect(layoutLabels(labels, viewport, area)).not.toContain(null);
   });
 
+  it("shows a label with room around it after many others have found none", () => {
+    const crowdedLabels = Array.from({ length: 60 }, () => createLabel(0, 0));
+    const rectangles = layoutLabels([...crowdedLabels, createLabel(100, 500)], viewport, area);
+    expect(rectangles.at(-1)).toMatchObject({ x: 112, y: 488 });
+  });
+
   it("keeps every label inside the area and out of the right inset", () => {
     fc.assert(
       fc.property(labelsArbitrary, (labels) => {

@@ -32,6 +32,10 @@ const CANDIDATE_POSITIONS = [
   ),
 );
 
+/** A failed search tries every position. After this many, only `NEAR_POSITIONS` are tried. */
+const MAX_FAILED_SEARCH_COUNT = 16;
+const NEAR_POSITIONS = CANDIDATE_POSITIONS.slice(0, 5);
+
 const NARROW_CHARACTERS = " .,:°·'()Iijl";
 const WIDE_CHARACTERS = "MWmw%";
 
@@ -54,13 +58,14 @@ export function createSquare(centre: Point, sidePt: number): Rectangle {
 
 function overlapsAny(rectangle: Rectangle, others: readonly Rectangle[]): boolean {
   "worklet";
-  return others.some(
-    (other) =>
-      rectangle.x < other.x + other.width + LABEL_GAP_PT &&
-      other.x < rectangle.x + rectangle.width + LABEL_GAP_PT &&
-      rectangle.y < other.y + other.height + LABEL_GAP_PT &&
-      other.y < rectangle.y + rectangle.height + LABEL_GAP_PT,
-  );
+  const left = rectangle.x - LABEL_GAP_PT;
+  const right = rectangle.x + rectangle.width + LABEL_GAP_PT;
+  const top = rectangle.y - LABEL_GAP_PT;
+  const bottom = rectangle.y + rectangle.height + LABEL_GAP_PT;
+  for (const { x, y, width, height } of others) {
+    if (x < right && left < x + width && y < bottom && top < y + height) return true;
+  }
+  return false;
 }
 
 /** Returns a rectangle whose near side is `distancePt` from `anchor`. */
@@ -88,9 +93,10 @@ function clampRectangle(rectangle: Rectangle, area: LabelArea): Rectangle {
   const maxX = area.size.width - area.rightInset - EDGE_MARGIN_PT - rectangle.width;
   const maxY = area.size.height - EDGE_MARGIN_PT - rectangle.height;
   return {
-    ...rectangle,
     x: clampValue(rectangle.x, EDGE_MARGIN_PT, maxX),
     y: clampValue(rectangle.y, EDGE_MARGIN_PT, maxY),
+    width: rectangle.width,
+    height: rectangle.height,
   };
 }
 
@@ -110,7 +116,7 @@ function chooseDirectionDeg(label: Label, anchor: Point, width: number, area: La
   return fittingDeg ?? label.directionDeg;
 }
 
-/** Placed labels by the row of their top edge. A label can overlap only adjacent rows. */
+/** By row number, the placed labels that a label whose top edge is in that row can overlap. */
 type RowIndex = Record<number, Rectangle[]>;
 
 function computeRowNumber(rectangle: Rectangle): number {
@@ -118,27 +124,34 @@ function computeRowNumber(rectangle: Rectangle): number {
   return Math.floor(rectangle.y / ROW_HEIGHT_PT);
 }
 
+function addToRowIndex(rows: RowIndex, rectangle: Rectangle): void {
+  "worklet";
+  const topRowNumber = computeRowNumber(rectangle);
+  for (let rowNumber = topRowNumber - 1; rowNumber <= topRowNumber + 1; rowNumber++) {
+    (rows[rowNumber] ??= []).push(rectangle);
+  }
+}
+
 function findFreeRectangle(
   label: Label,
   anchor: Point,
   area: LabelArea,
   rows: RowIndex,
+  positions: typeof CANDIDATE_POSITIONS,
 ): Rectangle | null {
   "worklet";
   const width = estimateLabelWidth(label.text);
   const obstacles = [createSquare(anchor, 0), ...area.obstacles];
   const preferredDeg = chooseDirectionDeg(label, anchor, width, area);
-  for (const { distancePt, offsetDeg } of CANDIDATE_POSITIONS) {
+  for (const { distancePt, offsetDeg } of positions) {
     const directionDeg = preferredDeg + offsetDeg;
     const candidate = clampRectangle(
       createCandidate(anchor, width, directionDeg, distancePt),
       area,
     );
-    const rowNumber = computeRowNumber(candidate);
-    const overlapsLabel = [rowNumber - 1, rowNumber, rowNumber + 1].some((adjacentNumber) =>
-      overlapsAny(candidate, rows[adjacentNumber] ?? []),
-    );
-    if (!overlapsLabel && !overlapsAny(candidate, obstacles)) return candidate;
+    const nearbyLabels = rows[computeRowNumber(candidate)] ?? [];
+    if (!overlapsAny(candidate, nearbyLabels) && !overlapsAny(candidate, obstacles))
+      return candidate;
   }
   return null;
 }
@@ -155,15 +168,17 @@ export function layoutLabels(
   "worklet";
   const { width, height } = area.size;
   const rows: RowIndex = {};
+  let failedSearchCount = 0;
   return labels.map((label) => {
     const anchor = convertImageToScreen(label.anchor, viewport);
     const isAnchorVisible =
       anchor.x >= 0 && anchor.x <= width && anchor.y >= 0 && anchor.y <= height;
-    const rectangle = isAnchorVisible ? findFreeRectangle(label, anchor, area, rows) : null;
-    if (rectangle !== null) {
-      const rowNumber = computeRowNumber(rectangle);
-      rows[rowNumber] = [...(rows[rowNumber] ?? []), rectangle];
-    }
+    if (!isAnchorVisible) return null;
+    const isCrowded = failedSearchCount >= MAX_FAILED_SEARCH_COUNT;
+    const positions = isCrowded ? NEAR_POSITIONS : CANDIDATE_POSITIONS;
+    const rectangle = findFreeRectangle(label, anchor, area, rows, positions);
+    if (rectangle === null) failedSearchCount += 1;
+    else addToRowIndex(rows, rectangle);
     return rectangle;
   });
 }
