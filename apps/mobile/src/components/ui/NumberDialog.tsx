@@ -51,7 +51,6 @@ export function NumberDialog({
     >
       <TextField
         label={t("common.numberDialog.label")}
-        value={text}
         placeholder={placeholder}
         onChangeText={setText}
         onSubmitEditing={handleConfirm}

@@ -14,11 +14,10 @@ import { listTypesForProcedure, sortImplants } from "./implantOrder";
 import { ImplantRow } from "./ImplantRow";
 import { NoImplantsState } from "./NoImplantsState";
 import { useCatalogue } from "./useCatalogue";
-import type { ImplantFilterState } from "./useImplantFilter";
+import { useImplantFilter, type ImplantFilterOptions } from "./useImplantFilter";
 import { useRecentImplants } from "./useRecentImplants";
 
-interface ImplantBrowserProps {
-  filterState: ImplantFilterState;
+interface ImplantBrowserProps extends ImplantFilterOptions {
   /** Its procedure and body weight order the list. */
   project?: Project;
   /** Shown between the filters and the rows. */
@@ -29,13 +28,14 @@ interface ImplantBrowserProps {
 }
 
 export function ImplantBrowser({
-  filterState,
   project,
   notice,
   hasChevrons,
   onSelect,
+  ...filterOptions
 }: ImplantBrowserProps): ReactElement {
   const { t } = useTranslation();
+  const filterState = useImplantFilter(filterOptions);
   const listRef = useRef<FlashListRef<Implant>>(null);
   const { implants } = useCatalogue();
   const { recentImplantIds } = useRecentImplants();

@@ -1,13 +1,13 @@
 import type { Implant } from "@kerf/shared";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
 import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
 import { ImplantBrowser } from "./ImplantBrowser";
-import { useImplantFilter } from "./useImplantFilter";
+import type { FilterChoices } from "./useImplantFilter";
 
 function openImplant({ id }: Implant): void {
   Keyboard.dismiss();
@@ -16,12 +16,18 @@ function openImplant({ id }: Implant): void {
 
 export function ImplantCatalogueScreen(): ReactElement {
   const { t } = useTranslation();
-  const filterState = useImplantFilter("all");
+  const [choices, setChoices] = useState<FilterChoices>({});
   return (
     <Screen>
       <TabHeader title={t("implants.title")} />
       <View className="flex-1 pt-4">
-        <ImplantBrowser filterState={filterState} hasChevrons onSelect={openImplant} />
+        <ImplantBrowser
+          defaultType="all"
+          choices={choices}
+          onChoicesChange={setChoices}
+          hasChevrons
+          onSelect={openImplant}
+        />
       </View>
     </Screen>
   );

@@ -8,7 +8,7 @@ import type { Project } from "../../storage";
 import { ImplantBrowser } from "./ImplantBrowser";
 import { getDefaultType } from "./implantOrder";
 import { PickerNotices } from "./PickerNotices";
-import { useImplantFilter } from "./useImplantFilter";
+import type { FilterChoices } from "./useImplantFilter";
 
 interface ImplantPickerProps {
   isOpen: boolean;
@@ -29,13 +29,7 @@ export function ImplantPicker({
 }: ImplantPickerProps): ReactElement {
   const { t } = useTranslation();
   // Held above the sheet's content, which unmounts, so that reopening keeps the size and type.
-  const filterState = useImplantFilter(getDefaultType(project?.procedure ?? "other"));
-  // The query is cleared on opening, because on closing the rows would change in view.
-  const [wasOpen, setWasOpen] = useState(isOpen);
-  if (isOpen !== wasOpen) {
-    setWasOpen(isOpen);
-    if (isOpen) filterState.updateFilter({ query: "" });
-  }
+  const [choices, setChoices] = useState<FilterChoices>({});
 
   function handleClose(): void {
     Keyboard.dismiss();
@@ -52,7 +46,9 @@ export function ImplantPicker({
   return (
     <BottomSheet isOpen={isOpen} onClose={handleClose} title={t("implants.title")} height="84%">
       <ImplantBrowser
-        filterState={filterState}
+        defaultType={getDefaultType(project?.procedure ?? "other")}
+        choices={choices}
+        onChoicesChange={setChoices}
         project={project}
         notice={<PickerNotices project={project} isCalibrated={isCalibrated} />}
         hasChevrons={false}

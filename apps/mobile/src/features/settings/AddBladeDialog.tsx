@@ -47,7 +47,6 @@ export function AddBladeDialog({
       <TextField
         label={t("settings.saws.radius")}
         unit={t("settings.saws.unit")}
-        value={text}
         onChangeText={handleTextChange}
         onSubmitEditing={handleConfirm}
         autoFocus
