@@ -1,6 +1,7 @@
 import type { Point } from "@kerf/planning";
 import { useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
 
 import {
   type CanvasLayout,
@@ -51,7 +52,11 @@ function createViewportController(sharedViewport: SharedValue<Viewport>): Viewpo
     panRowsIntoView(imageYs, panelHeightPt) {
       if (currentLayout === null) return;
       const panel = { topPt: currentLayout.visibleSize.height, heightPt: panelHeightPt };
-      sharedViewport.set(panRowsAbovePanel(sharedViewport.get(), imageYs, panel));
+      // On the JS thread, `get` would not yet return a fit that was set in the same commit.
+      scheduleOnUI(() => {
+        "worklet";
+        sharedViewport.set(panRowsAbovePanel(sharedViewport.get(), imageYs, panel));
+      });
     },
     getScale: () => sharedViewport.get().scale,
   };

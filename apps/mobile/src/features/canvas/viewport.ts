@@ -54,6 +54,7 @@ export function panRowsAbovePanel(
   imageYs: readonly number[],
   panel: { topPt: number; heightPt: number },
 ): Viewport {
+  "worklet";
   const overlapsPt = imageYs
     .map((y) => convertImageToScreen({ x: 0, y }, viewport).y - panel.topPt)
     .filter((overlapPt) => overlapPt > 0 && overlapPt <= panel.heightPt);
