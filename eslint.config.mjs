@@ -66,6 +66,13 @@ const WEB_BRANCH_RESTRICTION = {
   message: "The app has no web branch. Put the stand-in in dev/preview.",
 };
 
+const ARIA_PROP_RESTRICTION = {
+  selector:
+    "JSXOpeningElement[name.name=/^(ActivityIndicator|CommunitySlider|ScrollView|Switch)$/]" +
+    " > JSXAttribute[name.name=/^aria-(label|valuetext)$/]",
+  message: "On a phone this component ignores aria-* props. Use the accessibility* props.",
+};
+
 export default defineConfig(
   globalIgnores([
     "**/{.expo,coverage,dist,playwright-report,test-results}/",
@@ -132,7 +139,12 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       "no-restricted-properties": ["error", ...MISSING_HERMES_PROPERTIES],
-      "no-restricted-syntax": ["error", ITERATOR_HELPER_RESTRICTION, WEB_BRANCH_RESTRICTION],
+      "no-restricted-syntax": [
+        "error",
+        ITERATOR_HELPER_RESTRICTION,
+        WEB_BRANCH_RESTRICTION,
+        ARIA_PROP_RESTRICTION,
+      ],
     },
   },
   {

@@ -8,14 +8,19 @@ interface CardProps {
   children: ReactNode;
   /** Lays out the content. */
   className?: string;
-  /** Positions and decorates the card itself. */
+  /** Sizes the card in its parent. */
+  layoutStyle?: Pick<ViewStyle, "flexBasis" | "flexGrow">;
+  /** Decorates the card itself. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, className = "p-4", style }: CardProps): ReactElement {
+export function Card({ children, className = "p-4", layoutStyle, style }: CardProps): ReactElement {
+  // On iOS, Paper would put `flexBasis` and the shadow on an inner view that does not stretch.
   return (
-    <PaperCard mode="contained" style={[{ borderRadius: radii.card }, shadows.card, style]}>
-      <View className={`overflow-hidden rounded-card ${className}`}>{children}</View>
-    </PaperCard>
+    <View style={[{ borderRadius: radii.card }, shadows.card, layoutStyle]}>
+      <PaperCard mode="contained" style={[{ borderRadius: radii.card, flexGrow: 1 }, style]}>
+        <View className={`overflow-hidden rounded-card ${className}`}>{children}</View>
+      </PaperCard>
+    </View>
   );
 }

@@ -1,14 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Dialog, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, useAppearance } from "../../theme";
 import { AppearanceProvider } from "../../theme/AppearanceProvider";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { Text } from "./Text";
+
+const MAX_WIDTH_PT = 420;
+const MARGIN_PT = 24;
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -22,8 +26,26 @@ interface ConfirmDialogProps {
   errorMessage?: string;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Extra content below the message, such as a text field. */
+  /**
+   * Extra content below the message. Give a text field no `value`: the portal passes props on one
+   * commit late, which would make the native field revert each keystroke.
+   */
   children?: ReactNode;
+}
+
+/**
+ * On iOS, Paper puts `maxWidth` and `maxHeight` on an inner view, where a percentage is relative to
+ * the dialog itself. The bounds are therefore in points.
+ */
+function useDialogBounds(): ViewStyle {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return {
+    width: Math.min(width - 2 * MARGIN_PT, MAX_WIDTH_PT),
+    maxHeight: height - insets.top - insets.bottom - keyboardHeight - MARGIN_PT,
+    marginBottom: keyboardHeight,
+  };
 }
 
 export function ConfirmDialog({
@@ -41,7 +63,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const appearance = useAppearance();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bounds = useDialogBounds();
 
   return (
     <Portal>
@@ -50,11 +72,11 @@ export function ConfirmDialog({
           visible={isOpen}
           dismissable={!isPending}
           onDismiss={onCancel}
-          style={[styles.dialog, { marginBottom: keyboardHeight }]}
+          style={[styles.dialog, bounds]}
         >
           <ScrollView
             role="alertdialog"
-            aria-label={title}
+            accessibilityLabel={title}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
           >
@@ -92,11 +114,9 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: "center",
-    width: "87%",
-    maxWidth: 420,
     marginHorizontal: 0,
+    marginVertical: 0,
     borderRadius: radii.card,
     flexShrink: 1,
-    maxHeight: "90%",
   },
 });

@@ -20,8 +20,8 @@ export function Slider({ label, value, valueText, min, max, onChange }: SliderPr
   // The library treats a value of 0 as unset, so its range starts at 0, where the two agree.
   return (
     <CommunitySlider
-      aria-label={label}
-      aria-valuetext={valueText}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       value={value - min}
       minimumValue={0}
       maximumValue={max - min}

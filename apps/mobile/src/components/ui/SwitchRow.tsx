@@ -32,7 +32,7 @@ export function SwitchRow({
       </View>
       <Switch
         accessible
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -17,7 +17,7 @@ export function CanvasLoading({ bottomInset }: { bottomInset: number }): ReactEl
   return (
     <View className="flex-1 items-center justify-center" style={{ marginBottom: bottomInset }}>
       <ActivityIndicator
-        aria-label={t("canvas.loading")}
+        accessibilityLabel={t("canvas.loading")}
         size="large"
         color={colors.dark.textSecondary}
       />
@@ -40,7 +40,10 @@ export function OverlayStatus({
   return (
     <View className="absolute inset-x-3" style={{ bottom: bottomInset + OVERLAY_STATUS_MARGIN_PT }}>
       {radiograph.status === "loading" ? (
-        <ActivityIndicator aria-label={t("canvas.loading")} color={colors.dark.textSecondary} />
+        <ActivityIndicator
+          accessibilityLabel={t("canvas.loading")}
+          color={colors.dark.textSecondary}
+        />
       ) : (
         <Notice
           tone="warning"

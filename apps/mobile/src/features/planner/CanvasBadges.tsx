@@ -56,7 +56,9 @@ export function CanvasBadges({
             role="button"
             aria-label={t("planner.notCalibratedAction")}
             onPress={onCalibratePress}
-            className="min-h-11 justify-center active:opacity-60"
+            // On Android, the canvas also gets the touches of a view that has no background drawable.
+            // A radius creates one.
+            className="min-h-11 justify-center rounded-full active:opacity-60"
           >
             <Badge label={t("planner.notCalibrated")} tone="warning" icon={TriangleAlert} />
           </Pressable>

@@ -58,7 +58,7 @@ export function CanvasButtons({
           {mirrorAction.isPending ? (
             <View className="size-11 items-center justify-center">
               <ActivityIndicator
-                aria-label={t("image.mirror.working")}
+                accessibilityLabel={t("image.mirror.working")}
                 color={colors.dark.accentText}
               />
             </View>

@@ -33,11 +33,8 @@ export function ActionTile({
   return (
     <Card
       className=""
-      style={{
-        flexGrow: 1,
-        flexBasis,
-        backgroundColor: isPrimary ? colors.primary : colors.surface,
-      }}
+      layoutStyle={{ flexGrow: 1, flexBasis }}
+      style={{ backgroundColor: isPrimary ? colors.primary : colors.surface }}
     >
       <Pressable
         role="button"

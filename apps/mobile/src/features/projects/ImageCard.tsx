@@ -26,7 +26,7 @@ export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactEleme
   const date = formatRelativeDate(image.createdAt);
 
   return (
-    <Card className="" style={{ flexGrow: 1 }}>
+    <Card className="" layoutStyle={{ flexGrow: 1 }}>
       <Pressable
         role="button"
         onPress={() => router.navigate(`/images/${image.id}`)}

@@ -26,7 +26,7 @@ export function ProjectFilterBar({ filter, onChange }: ProjectFilterBarProps): R
       <ScrollView
         horizontal
         role="radiogroup"
-        aria-label={t("projects.list.procedureFilter")}
+        accessibilityLabel={t("projects.list.procedureFilter")}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-5"

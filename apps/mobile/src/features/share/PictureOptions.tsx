@@ -18,7 +18,7 @@ export function SubjectChips({ subjects, selectedId, onSelect }: SubjectChipsPro
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={t("export.imageLabel")}
+      accessibilityLabel={t("export.imageLabel")}
       showsHorizontalScrollIndicator={false}
       className="-mx-5 shrink-0 grow-0"
       contentContainerClassName="gap-2 px-5"
