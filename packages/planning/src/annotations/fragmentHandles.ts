@@ -12,6 +12,8 @@ import type { Polygon } from "../geometry/polygon";
 import type { CutFragment } from "../plan/planSchema";
 import type { HandleGeometry, Measurement } from "./definition";
 
+export const PIVOT_HANDLE_ID = "pivot";
+
 /** An edge longer than this fraction of the perimeter gets a handle that inserts a vertex. */
 const MIN_SPLITTABLE_EDGE_FRACTION = 0.08;
 
@@ -38,7 +40,7 @@ export function getMotionHandles(
 ): HandleGeometry[] {
   const matrix = tree.getMatrix(fragment.id);
   return [
-    { id: "pivot", role: "pivot", point: transformPoint(matrix, fragment.pivot) },
+    { id: PIVOT_HANDLE_ID, role: "pivot", point: transformPoint(matrix, fragment.pivot) },
     { id: "rotation", role: "rotation", point: transformPoint(matrix, rotationHandlePoint) },
   ];
 }
@@ -51,7 +53,7 @@ export function moveMotionHandle(
   handleId: string,
   target: Point,
 ): CutFragment | null {
-  if (handleId === "pivot") return moveFragmentPivot(tree, fragment, target);
+  if (handleId === PIVOT_HANDLE_ID) return moveFragmentPivot(tree, fragment, target);
   if (handleId !== "rotation") return null;
   const start = transformPoint(tree.getMatrix(fragment.id), rotationHandlePoint);
   return rotateFragmentByDrag(tree, fragment, start, target);

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { reorientPlan } from "../plan/reorientPlan";
 import { EditorDriver } from "../testing/editorDriver";
 import { getMagnifierPoint } from "./editorGraphics";
 
@@ -56,6 +57,16 @@ it("keeps the placed points when a second finger cancels the drag", () => {
     draft: null,
     drawing: { placedPoints: [{ x: 100, y: 100 }] },
   });
+});
+
+it("mirrors the placed points with the image", () => {
+  const editor = startLine().tap([100, 100]);
+  const { image } = editor.plan;
+  editor.dispatch({
+    type: "replacePlan",
+    plan: reorientPlan(editor.plan, { ...image, mirrored: true }),
+  });
+  expect(editor.state.drawing.placedPoints).toEqual([{ x: image.widthPx - 100, y: 100 }]);
 });
 
 it("removes the last placed point on undo", () => {

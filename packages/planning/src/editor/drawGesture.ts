@@ -19,6 +19,7 @@ import { DRAWING_TOOLS, MIN_OUTLINE_POINT_COUNT } from "./tools";
 const MIN_POINT_SPACING_PT = 12;
 /** A touch within this distance of an outline's first point closes it. */
 const CLOSING_DISTANCE_PT = 22;
+const MAX_REFINEMENT_DISTANCE_PT = 44;
 
 export function updateDrawGesture(
   state: EditorState,
@@ -42,7 +43,11 @@ export function finishDrawGesture(
   const { scale } = gesture;
   if (isTracing(drawing, gesture)) {
     const points = smoothPath(gesture.path, traceTolerancePt / scale);
-    return finishDrawing(state, drawing, points, scale, environment);
+    const finishedState = finishDrawing(state, drawing, points, scale, environment);
+    // A short slide that encloses no area only refined the position of an outline's first point.
+    const isRefinement =
+      finishedState.drawing !== null && !exceedsDistance(gesture, MAX_REFINEMENT_DISTANCE_PT);
+    if (!isRefinement) return finishedState;
   }
   if (drawing.tool === "freeDraw") return cancelGesture(state);
   if (isClosingOutline(drawing, gesture)) {
@@ -69,12 +74,16 @@ export function finishDrawing(
 }
 
 /** A first touch that travels is a trace; once a point is placed, a drag only refines the next. */
-export function isTracing(drawing: Drawing, { path, startPoint, scale }: DrawGesture): boolean {
+export function isTracing(drawing: Drawing, gesture: DrawGesture): boolean {
   return (
     DRAWING_TOOLS[drawing.tool].traceTolerancePt !== undefined &&
     drawing.placedPoints.length === 0 &&
-    path.some((point) => computeDistance(startPoint, point) * scale >= MIN_POINT_SPACING_PT)
+    exceedsDistance(gesture, MIN_POINT_SPACING_PT)
   );
+}
+
+function exceedsDistance({ path, startPoint, scale }: DrawGesture, distancePt: number): boolean {
+  return path.some((point) => computeDistance(startPoint, point) * scale >= distancePt);
 }
 
 function isClosingOutline({ tool, placedPoints }: Drawing, gesture: DrawGesture): boolean {

@@ -2,9 +2,11 @@ import type { Implant } from "@kerf/shared";
 
 import type { HandleMode } from "../annotations/definition";
 import type { PointerEvent } from "../display/displayTypes";
+import { transformPoints } from "../geometry/matrix";
 import type { Point } from "../geometry/point";
 import { applyAnnotationEdit, deleteAnnotation, findAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
+import { computeReorientationMatrix } from "../plan/reorientPlan";
 import { finishDrawing } from "./drawGesture";
 import {
   cancelGesture,
@@ -73,7 +75,7 @@ export function reduceEditor(
         selection: state.selection && { ...state.selection, holeIndex: action.holeIndex },
       };
     case "replacePlan":
-      return discardStaleInput(commitPlan(state, action.plan));
+      return replacePlan(state, action.plan);
     case "amendPlan":
       return { ...state, history: { ...state.history, present: action.plan } };
     case "undo":
@@ -130,6 +132,16 @@ function undoPlacedPoint(state: EditorState): EditorState | null {
   if (drawing === null || drawing.placedPoints.length === 0) return null;
   const placedPoints = drawing.placedPoints.slice(0, -1);
   return { ...cancelGesture(state), drawing: { ...drawing, placedPoints, isRejected: false } };
+}
+
+/** The points of an unfinished drawing stay on their anatomy if `plan` is mirrored or cropped. */
+function replacePlan(state: EditorState, plan: Plan): EditorState {
+  const { drawing, history } = state;
+  const matrix = computeReorientationMatrix(history.present.image, plan.image);
+  return {
+    ...discardStaleInput(commitPlan(state, plan)),
+    drawing: drawing && { ...drawing, placedPoints: transformPoints(matrix, drawing.placedPoints) },
+  };
 }
 
 function restoreHistory(state: EditorState, history: History<Plan>): EditorState {

@@ -1,3 +1,4 @@
+import { PIVOT_HANDLE_ID } from "../annotations/fragmentHandles";
 import { getDefinition } from "../annotations/registry";
 import { buildHandles } from "../display/displayList";
 import type { Handle } from "../display/displayTypes";
@@ -7,7 +8,7 @@ import {
   findHandleAtPoint,
   findHoleIndexAtPoint,
 } from "../display/hitTest";
-import { addPoints, computeDistance, subtractPoints, type Point } from "../geometry/point";
+import { addPoints, subtractPoints, type Point } from "../geometry/point";
 import {
   cancelGesture,
   commitPlan,
@@ -19,9 +20,6 @@ import {
 } from "./editorState";
 import { computeEditedPlan, type CreateEdit } from "./selectionEdits";
 
-/** Leaves half a touch target between the targets of the pivot and of the rotation handle. */
-const SMALL_FRAGMENT_RADIUS_PT = 66;
-
 /** Only the selected annotation can be dragged, so that panning never alters the plan. */
 export function startSelectGesture(state: EditorState, point: Point, scale: number): EditorState {
   const progress = { startPoint: point, currentPoint: point, isDragging: false };
@@ -31,26 +29,25 @@ export function startSelectGesture(state: EditorState, point: Point, scale: numb
   if (selected === undefined || selection === null)
     return { ...state, gesture: { ...progress, kind: "pan" } };
 
-  const handles = buildHandles(plan, selected, selection.handleMode);
-  const handle = findHandleAtPoint(handles, point, scale);
-  const isOnFragment =
-    selection.handleMode === "fragment" && findCutIdAtPoint(plan, point) === selected.id;
-  if (handle !== null && !(isOnFragment && isPivotOfSmallFragment(handle, handles, scale))) {
-    return { ...state, gesture: { ...progress, kind: "dragHandle", handle } };
+  const handle = findSelectionHandle(state, point, scale);
+  // The pivot lies where a fragment is grabbed, so it is dragged only after a tap has selected it.
+  if (handle?.id === PIVOT_HANDLE_ID && selection.handleId !== PIVOT_HANDLE_ID) {
+    return { ...state, gesture: { ...progress, kind: "dragBody" } };
   }
+  if (handle !== null) return { ...state, gesture: { ...progress, kind: "dragHandle", handle } };
 
   const isOnSelection =
-    isOnFragment ||
     (selection.handleMode !== "outline" &&
-      findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id));
+      findAnnotationIdsAtPoint(plan, point, scale).includes(selected.id)) ||
+    (selection.handleMode === "fragment" && findCutIdAtPoint(plan, point) === selected.id);
   return { ...state, gesture: { ...progress, kind: isOnSelection ? "dragBody" : "pan" } };
 }
 
-/** Such a pivot's touch target covers the fragment, which could then not be dragged. */
-function isPivotOfSmallFragment(handle: Handle, handles: Handle[], scale: number): boolean {
-  const rotationHandle = handles.find(({ role }) => role === "rotation");
-  if (handle.role !== "pivot" || rotationHandle === undefined) return false;
-  return computeDistance(handle.point, rotationHandle.point) * scale < SMALL_FRAGMENT_RADIUS_PT;
+function findSelectionHandle(state: EditorState, point: Point, scale: number): Handle | null {
+  const selected = getSelectedAnnotation(state);
+  if (selected === undefined || state.selection === null) return null;
+  const handles = buildHandles(state.history.present, selected, state.selection.handleMode);
+  return findHandleAtPoint(handles, point, scale);
 }
 
 export function updateSelectGesture(
@@ -77,6 +74,11 @@ export function finishSelectGesture(
       ...(state.draft === null ? cancelGesture(state) : commitPlan(state, state.draft)),
       selection: state.selection && { ...state.selection, handleId },
     };
+  }
+
+  if (findSelectionHandle(state, gesture.startPoint, scale)?.id === PIVOT_HANDLE_ID) {
+    const selection = state.selection && { ...state.selection, handleId: PIVOT_HANDLE_ID };
+    return { ...cancelGesture(state), selection };
   }
 
   const plan = state.history.present;
