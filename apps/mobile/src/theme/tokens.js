@@ -71,6 +71,7 @@ const colors = {
   dark: darkPalette,
   canvas: {
     background: "#000000",
+    invertedBackground: "#FFFFFF",
     measurement: swatches.cyan,
     cut: swatches.amber,
     implant: swatches.teal,

@@ -133,9 +133,9 @@ describe("adjustments", () => {
     expect(getPixel(pixels, 17, 32)).toEqual([223, 233, 55, 255]);
   });
 
-  it("leave the gap of a fragment empty", async () => {
+  it("make the gap of a fragment white when inverted", async () => {
     const pixels = await drawLayers([baseLayer, rotatedLayer], { adjustments });
-    expect(getPixel(pixels, 32, 22)).toEqual([0, 0, 0, 0]);
+    expect(getPixel(pixels, 32, 22)).toEqual([255, 255, 255, 255]);
   });
 
   it("leave a transparent pixel transparent", async () => {

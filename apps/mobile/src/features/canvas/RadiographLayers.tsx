@@ -7,9 +7,11 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
+  type SkRect,
 } from "@shopify/react-native-skia";
 import { type ReactElement, useEffect, useMemo } from "react";
 
+import { colors } from "../../theme/tokens";
 import { createRadiographPaint } from "./radiographPaint";
 
 /** A frame that is already queued may still draw a replaced picture. */
@@ -23,26 +25,47 @@ function clipToPolygon(canvas: SkCanvas, polygon: readonly Point[], operation: C
   path.dispose();
 }
 
+/** Bone is dark in an inverted image, where a black gap would look like the fragment that left it. */
+function fillInvertedGaps(
+  canvas: SkCanvas,
+  gaps: PixelLayer["excludePolygons"],
+  bounds: SkRect,
+): void {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(colors.canvas.invertedBackground));
+  for (const gap of gaps) {
+    canvas.save();
+    clipToPolygon(canvas, gap, ClipOp.Intersect);
+    canvas.drawRect(bounds, paint);
+    canvas.restore();
+  }
+  paint.dispose();
+}
+
 interface LayerPictureProps {
   image: SkImage;
   adjustments: ImageAdjustments;
   layer: PixelLayer;
+  /** The bottom layer also fills the gaps that fragments leave. */
+  isBottom: boolean;
 }
 
-function LayerPicture({ image, adjustments, layer }: LayerPictureProps): ReactElement {
+function LayerPicture({ image, adjustments, layer, isBottom }: LayerPictureProps): ReactElement {
   const { includePolygons, excludePolygons } = layer;
   const { a, b, c, d, e, f } = layer.matrix;
   // Recorded without the matrix, because Skia may cull a picture's content at negative coordinates.
   const picture = useMemo(
     () =>
       createPicture((canvas) => {
+        const bounds = Skia.XYWHRect(0, 0, image.width(), image.height());
         for (const polygon of includePolygons) clipToPolygon(canvas, polygon, ClipOp.Intersect);
+        if (isBottom && adjustments.inverted) fillInvertedGaps(canvas, excludePolygons, bounds);
         for (const polygon of excludePolygons) clipToPolygon(canvas, polygon, ClipOp.Difference);
         const paint = createRadiographPaint(image, adjustments);
-        canvas.drawRect(Skia.XYWHRect(0, 0, image.width(), image.height()), paint);
+        canvas.drawRect(bounds, paint);
         paint.dispose();
       }),
-    [image, adjustments, includePolygons, excludePolygons],
+    [image, adjustments, includePolygons, excludePolygons, isBottom],
   );
   // A picture retains its image, whose size the garbage collector does not see.
   useEffect(() => () => void setTimeout(() => picture.dispose(), DISPOSAL_DELAY_MS), [picture]);
@@ -68,8 +91,14 @@ export function RadiographLayers({
 }: RadiographLayersProps): ReactElement {
   return (
     <>
-      {layers.map((layer) => (
-        <LayerPicture key={layer.id} image={image} adjustments={adjustments} layer={layer} />
+      {layers.map((layer, index) => (
+        <LayerPicture
+          key={layer.id}
+          image={image}
+          adjustments={adjustments}
+          layer={layer}
+          isBottom={index === 0}
+        />
       ))}
     </>
   );

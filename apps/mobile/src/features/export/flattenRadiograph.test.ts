@@ -60,7 +60,7 @@ it("applies the adjustments to a fragment", async () => {
   expect(readPixel(png, 96, 32)).toEqual([204, 204, 204, 255]);
 });
 
-it("keeps the gap black in an inverted image", async () => {
+it("makes the gap white in an inverted image", async () => {
   const png = await flattenCutImage({ ...DEFAULT_IMAGE_ADJUSTMENTS, inverted: true });
-  expect(readPixel(png, 224, 32)).toEqual([0, 0, 0, 255]);
+  expect(readPixel(png, 224, 32)).toEqual([255, 255, 255, 255]);
 });
