@@ -1,9 +1,9 @@
 import {
   computeRotatedSize,
   computeSourceToRotatedMatrix,
-  type ImageAdjustments,
   type ImageOrientation,
   type PixelLayer,
+  type Plan,
 } from "@kerf/planning";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,12 +17,14 @@ import { RadiographCanvas } from "../canvas/RadiographCanvas";
 import { useViewport } from "../canvas/useViewport";
 import { CropControls } from "./CropControls";
 import { buildCropHandles, buildCropItem } from "./cropGraphics";
+import { buildPlanOutlines } from "./planOutlines";
 import { useCropEditor } from "./useCropEditor";
 import type { SourceImage } from "./writeSourceImage";
 
 interface CropEditorProps {
   source: SourceImage;
-  adjustments?: ImageAdjustments;
+  /** The plan of an image that is cropped again. Its shapes and adjustments are drawn. */
+  plan?: Plan;
   initialOrientation: ImageOrientation;
   confirmLabel: string;
   isSaving: boolean;
@@ -35,7 +37,7 @@ interface CropEditorProps {
 /** The canvas and controls that fill a dark `Screen` below its header. */
 export function CropEditor({
   source,
-  adjustments,
+  plan,
   initialOrientation,
   confirmLabel,
   isSaving,
@@ -53,6 +55,10 @@ export function CropEditor({
     const matrix = computeSourceToRotatedMatrix(source.size, { mirrored, rotationDeg });
     return [{ id: "source", matrix, includePolygons: [], excludePolygons: [] }];
   }, [source.size, mirrored, rotationDeg]);
+  const planOutlines = useMemo(
+    () => (plan ? buildPlanOutlines(plan, { mirrored, rotationDeg }) : []),
+    [plan, mirrored, rotationDeg],
+  );
 
   return (
     <View className="flex-1" style={{ pointerEvents: isSaving ? "none" : "auto" }}>
@@ -61,8 +67,8 @@ export function CropEditor({
         imagePath={source.path}
         imageSize={{ width: rotatedSize.widthPx, height: rotatedSize.heightPx }}
         layers={layers}
-        adjustments={adjustments}
-        items={[buildCropItem(cropRect, rotatedSize)]}
+        adjustments={plan?.image}
+        items={[...planOutlines, buildCropItem(cropRect, rotatedSize)]}
         handles={buildCropHandles(cropRect)}
         onPointerEvent={editor.handlePointerEvent}
         canDoubleTapFit

@@ -46,7 +46,7 @@ function PlanCropScreen({ plan }: { plan: Plan }): ReactElement {
       <ScreenHeader title={t("imageImport.crop.title")} subtitle={t("image.crop.hint")} />
       <CropEditor
         source={source}
-        adjustments={image}
+        plan={plan}
         initialOrientation={storedOrientation}
         confirmLabel={t("image.crop.confirm")}
         isSaving={saveAction.isPending}
