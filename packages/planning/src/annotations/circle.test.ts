@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { buildDisplayList } from "../display/displayList";
 import { EditorDriver } from "../testing/editorDriver";
 
 it("measures a circle from its centre", () => {
@@ -28,4 +29,17 @@ it("keeps its radius when a cut through it moves", () => {
   const editor = new EditorDriver().draw("circle", [500, 600], [500, 900]);
   editor.draw("circularCut", [500, 500], [500, 740]).drag([500, 680], [680, 500]);
   expect(editor.getValues(0).radius).toBe("30.0 mm");
+});
+
+it("shows a long text apart from its values", () => {
+  const editor = new EditorDriver().draw("circle", [500, 500], [600, 500]).dispatch({
+    type: "editSelection",
+    createEdit: (annotation) => ({
+      annotation: { ...annotation, label: "Femoral head, best fit" },
+    }),
+  });
+  expect(buildDisplayList(editor.plan)[0].labels).toMatchObject([
+    { text: "R 10.0 mm · Ø 20.0 mm" },
+    { text: "Femoral head, best fit" },
+  ]);
 });

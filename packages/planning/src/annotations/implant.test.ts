@@ -49,6 +49,16 @@ it("points at its rotation handle", () => {
   expect(editor.selected.transform).toEqual({ dx: 500, dy: 500, rotDeg: 90 });
 });
 
+it("points a screw's head at its rotation handle", () => {
+  const implant = { ...TEST_PLATE, isScrew: true };
+  const editor = new EditorDriver().dispatch({
+    type: "placeImplant",
+    implant,
+    centre: { x: 500, y: 500 },
+  });
+  expect(editor.dragHandle("rotation", [500, 100]).selected.transform.rotDeg).toBe(0);
+});
+
 it("reflects its holes when flipped", () => {
   const editor = placePlate().dispatch({ type: "editSelection", createEdit: flipImplant });
   expect(getPrimitives(editor.plan)[1].centre).toEqual({ x: 480, y: 350 });

@@ -27,6 +27,8 @@ const SCREW_HEAD_FRACTION = 0.75;
 const OUTLINE_WIDTH_PT = 1;
 /** The rotation handle's distance from the centre, as a fraction of the implant's length. */
 const ROTATION_HANDLE_FRACTION = 0.7;
+/** Keeps the handle's touch target off a short implant while a whole bone is on screen. */
+const MIN_ROTATION_HANDLE_GAP_MM = 14;
 
 export function createPlacedImplant(
   implant: Implant,
@@ -86,6 +88,15 @@ export function computeHoleRims(placed: PlacedImplant, context: PlanContext): Ar
   }));
 }
 
+/** Returns a position on the long axis. A screw's is beyond its head, so that its tip stays visible. */
+function computeRotationHandleYMm({ lengthMm, isScrew }: Implant): number {
+  const distanceMm = Math.max(
+    lengthMm * ROTATION_HANDLE_FRACTION,
+    lengthMm / 2 + MIN_ROTATION_HANDLE_GAP_MM,
+  );
+  return isScrew ? -distanceMm : distanceMm;
+}
+
 export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
   getFragmentIds: () => [],
 
@@ -103,22 +114,26 @@ export const implantDefinition: AnnotationDefinition<PlacedImplant> = {
       shapes.push(createShape(placed, screwHeads, { fillOpacity: SCREW_FILL_OPACITY }));
     const labels = holes.flatMap(({ centre }, index) => {
       const screw = placed.screws[index];
-      return screw
-        ? [createLabel(placed, String(screw.lengthMm), centre, placed.transform.rotDeg)]
-        : [];
+      if (!screw) return [];
+      const label = createLabel(placed, String(screw.lengthMm), centre, placed.transform.rotDeg);
+      return [{ ...label, isAligned: true }];
     });
     return { shapes, labels };
   },
 
   getHandles(placed, context) {
-    const handlePointMm = { x: 0, y: placed.implant.lengthMm * ROTATION_HANDLE_FRACTION };
+    const handlePointMm = { x: 0, y: computeRotationHandleYMm(placed.implant) };
     const point = transformPoint(computeImplantMatrix(placed, context), handlePointMm);
     return [{ id: "rotation", role: "rotation", point }];
   },
 
-  // The handle lies on the positive y axis, at 90°, when the rotation is 0.
-  moveHandle: (placed, _handleId, target) =>
-    rotateImplant(placed, computeDirectionDeg(getCentre(placed), target) - 90),
+  moveHandle(placed, _handleId, target) {
+    const unrotatedHandleDeg = 90 * Math.sign(computeRotationHandleYMm(placed.implant));
+    return rotateImplant(
+      placed,
+      computeDirectionDeg(getCentre(placed), target) - unrotatedHandleDeg,
+    );
+  },
 
   transform(placed, matrix) {
     const { x, y } = transformPoint(matrix, getCentre(placed));

@@ -87,7 +87,7 @@ function formatLabelText(wedge: WedgeCut, context: PlanContext): string {
   const formatValues = (values: Measurement[]) => values.map(formatQuantity).join(" · ");
   const wedgeText = formatValues(measureWedge(wedge, context));
   if (haveSamePosition(fragment, applyWedgeCorrection(wedge, fragment))) return wedgeText;
-  return `${wedgeText} (∆ ${formatValues(measureFragmentMotion(fragment, wedge.points[0], context.mmPerPx))})`;
+  return `${wedgeText} (total ${formatValues(measureFragmentMotion(fragment, wedge.points[0], context.mmPerPx))})`;
 }
 
 function createWedgeShapes(wedge: WedgeCut, context: PlanContext): Shape[] {

@@ -5,6 +5,8 @@ import type { Annotation } from "../plan/annotationSchema";
 import type { Plan } from "../plan/planSchema";
 import type { DisplayItem, Handle, Label } from "./displayTypes";
 
+const MAX_JOINED_TEXT_LENGTH = 30;
+
 const cacheDisplayItem = createDependencyCache<Annotation, DisplayItem>();
 
 /** Returns one item for each annotation that is not hidden, in drawing order. */
@@ -32,14 +34,21 @@ function buildDisplayItem(annotation: Annotation, context: PlanContext): Display
   });
 }
 
-/** Puts the surgeon's text before the first value, or beside the shape if it shows none. */
+/**
+ * Puts the surgeon's text before the first value, or beside the shape if it shows none. A long text
+ * is a label of its own, so that it cannot push the value off the screen.
+ */
 function addTextLabel(
   { label, color }: Annotation,
   { shapes, labels }: Graphics,
 ): readonly Label[] {
   if (label === null) return labels;
   const [first, ...others] = labels;
-  if (first !== undefined) return [{ ...first, text: `${label} · ${first.text}` }, ...others];
+  if (first !== undefined) {
+    const text = `${label} · ${first.text}`;
+    const isTooLong = text.length > MAX_JOINED_TEXT_LENGTH;
+    return isTooLong ? [...labels, { ...first, text: label }] : [{ ...first, text }, ...others];
+  }
   const primitive = shapes[0]?.primitives[0];
   const anchor = primitive?.kind === "polyline" ? primitive.points[0] : primitive?.centre;
   return anchor ? [{ text: label, color, anchor, directionDeg: -45 }] : [];

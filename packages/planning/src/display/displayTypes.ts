@@ -27,6 +27,8 @@ export interface Label {
   directionDeg: number;
   /** Set when the opposite direction would cover anatomy, such as the inside of a circular cut. */
   isOneSided?: boolean;
+  /** Keeps the label on the line through `anchor`, so that a row of labels keeps its anchors' order. */
+  isAligned?: boolean;
 }
 
 /** The graphics of one annotation. The object keeps its identity while they are unchanged. */

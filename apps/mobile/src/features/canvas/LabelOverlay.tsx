@@ -4,13 +4,14 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "../../components/ui/Text";
 import { colors } from "../../theme";
-import { estimateLabelWidth, LABEL_FONT_SIZE_PT, LABEL_HEIGHT_PT } from "./labelLayout";
+import { LABEL_FONT_SIZE_PT, LABEL_HEIGHT_PT } from "./labelLayout";
 import type { LabelLayout } from "./useLabelLayout";
 
 interface LabelViewProps {
   labelKey: string;
   text: string;
   color: string;
+  widthPt: number;
   rectangles: LabelLayout["rectangles"];
 }
 
@@ -18,6 +19,7 @@ const LabelView = memo(function LabelView({
   labelKey,
   text,
   color,
+  widthPt,
   rectangles,
 }: LabelViewProps): ReactElement {
   const positionStyle = useAnimatedStyle(() => {
@@ -28,7 +30,7 @@ const LabelView = memo(function LabelView({
     };
   });
   return (
-    <Animated.View style={[styles.label, { width: estimateLabelWidth(text) }, positionStyle]}>
+    <Animated.View style={[styles.label, { width: widthPt }, positionStyle]}>
       {/* The layout assumes this size. The panel shows the same values at the system's size. */}
       <Text
         variant="label"
@@ -49,8 +51,15 @@ export function LabelOverlay({
 }): ReactElement {
   return (
     <>
-      {labels.map(({ key, text, color }) => (
-        <LabelView key={key} labelKey={key} text={text} color={color} rectangles={rectangles} />
+      {labels.map(({ key, text, color, widthPt }) => (
+        <LabelView
+          key={key}
+          labelKey={key}
+          text={text}
+          color={color}
+          widthPt={widthPt}
+          rectangles={rectangles}
+        />
       ))}
     </>
   );

@@ -90,6 +90,20 @@ describe("layoutLabels", () => {
     expect(rectangles.at(-1)).toMatchObject({ x: 112, y: 488 });
   });
 
+  it("keeps each aligned label level with its anchor", () => {
+    const labels = [100, 110, 120].map((y) => ({
+      ...createLabel(200, y, 0, "18"),
+      isAligned: true,
+    }));
+    const centreYs = layoutLabels(labels, viewport, area).map((box) => box!.y + box!.height / 2);
+    expect(centreYs.map(Math.round)).toEqual([100, 110, 120]);
+  });
+
+  it("narrows a label that is wider than the area", () => {
+    const [rectangle] = layoutLabels([createLabel(100, 100, 90, "W".repeat(40))], viewport, area);
+    expect(rectangle).toMatchObject({ x: 4, width: 332 });
+  });
+
   it("keeps every label inside the area and out of the right inset", () => {
     fc.assert(
       fc.property(labelsArbitrary, (labels) => {

@@ -32,6 +32,10 @@ const CANDIDATE_POSITIONS = [
   ),
 );
 
+const ALIGNED_POSITIONS = ANCHOR_DISTANCES_PT.flatMap((distancePt) =>
+  [0, 180].map((offsetDeg) => ({ distancePt, offsetDeg })),
+);
+
 /** A failed search tries every position. After this many, only `NEAR_POSITIONS` are tried. */
 const MAX_FAILED_SEARCH_COUNT = 16;
 const NEAR_POSITIONS = CANDIDATE_POSITIONS.slice(0, 5);
@@ -49,6 +53,12 @@ export function estimateLabelWidth(text: string): number {
     else widthEm += 0.6;
   }
   return Math.ceil(widthEm * LABEL_FONT_SIZE_PT) + 2 * LABEL_PADDING_PT;
+}
+
+/** Returns the width of a label in `area`. A text that needs more is truncated. */
+export function computeLabelWidth(text: string, area: Omit<LabelArea, "obstacles">): number {
+  "worklet";
+  return Math.min(estimateLabelWidth(text), area.size.width - area.rightInset - 2 * EDGE_MARGIN_PT);
 }
 
 export function createSquare(centre: Point, sidePt: number): Rectangle {
@@ -140,7 +150,7 @@ function findFreeRectangle(
   positions: typeof CANDIDATE_POSITIONS,
 ): Rectangle | null {
   "worklet";
-  const width = estimateLabelWidth(label.text);
+  const width = computeLabelWidth(label.text, area);
   const obstacles = [createSquare(anchor, 0), ...area.obstacles];
   const preferredDeg = chooseDirectionDeg(label, anchor, width, area);
   for (const { distancePt, offsetDeg } of positions) {
@@ -158,7 +168,8 @@ function findFreeRectangle(
 
 /**
  * Returns each label's rectangle in screen points, or null when its anchor is outside `area` or
- * there is no free position near it. Earlier labels take precedence.
+ * there is no free position near it. Aligned labels, which have fewer positions, take precedence,
+ * and then earlier ones.
  */
 export function layoutLabels(
   labels: readonly Label[],
@@ -169,16 +180,23 @@ export function layoutLabels(
   const { width, height } = area.size;
   const rows: RowIndex = {};
   let failedSearchCount = 0;
-  return labels.map((label) => {
+
+  function placeLabel(label: Label): Rectangle | null {
     const anchor = convertImageToScreen(label.anchor, viewport);
     const isAnchorVisible =
       anchor.x >= 0 && anchor.x <= width && anchor.y >= 0 && anchor.y <= height;
     if (!isAnchorVisible) return null;
     const isCrowded = failedSearchCount >= MAX_FAILED_SEARCH_COUNT;
-    const positions = isCrowded ? NEAR_POSITIONS : CANDIDATE_POSITIONS;
+    const freePositions = isCrowded ? NEAR_POSITIONS : CANDIDATE_POSITIONS;
+    const positions = label.isAligned ? ALIGNED_POSITIONS : freePositions;
     const rectangle = findFreeRectangle(label, anchor, area, rows, positions);
-    if (rectangle === null) failedSearchCount += 1;
-    else addToRowIndex(rows, rectangle);
+    if (rectangle !== null) addToRowIndex(rows, rectangle);
+    else if (positions === CANDIDATE_POSITIONS) failedSearchCount += 1;
     return rectangle;
-  });
+  }
+
+  const alignedRectangles = labels.map((label) => (label.isAligned ? placeLabel(label) : null));
+  return labels.map((label, index) =>
+    label.isAligned ? (alignedRectangles[index] ?? null) : placeLabel(label),
+  );
 }

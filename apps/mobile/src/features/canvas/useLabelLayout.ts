@@ -2,13 +2,19 @@ import type { DisplayItem, Handle, Label } from "@kerf/planning";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 
 import { HANDLE_RADII_PT } from "./handlePath";
-import { createSquare, type LabelArea, layoutLabels, type Rectangle } from "./labelLayout";
+import {
+  computeLabelWidth,
+  createSquare,
+  type LabelArea,
+  layoutLabels,
+  type Rectangle,
+} from "./labelLayout";
 import { buildLeaderPath } from "./leaderPath";
 import { EMPTY_PATH } from "./pathData";
 import { convertImageToScreen, type Viewport } from "./viewport";
 
 export interface LabelLayout {
-  labels: (Label & { key: string })[];
+  labels: (Label & { key: string; widthPt: number })[];
   /** By label key, in screen points. A hidden label has none. */
   rectangles: DerivedValue<Record<string, Rectangle | null | undefined>>;
   /** The lines that join the labels to what they measure. */
@@ -23,7 +29,11 @@ export function useLabelLayout(
   viewport: DerivedValue<Viewport>,
 ): LabelLayout {
   const labels = items.flatMap((item) =>
-    item.labels.map((label, index) => ({ ...label, key: `${item.id}:${index}` })),
+    item.labels.map((label, index) => ({
+      ...label,
+      key: `${item.id}:${index}`,
+      widthPt: computeLabelWidth(label.text, area),
+    })),
   );
   const rectangles: LabelLayout["rectangles"] = useDerivedValue(() => {
     const currentViewport = viewport.get();
