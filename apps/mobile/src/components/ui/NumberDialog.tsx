@@ -8,7 +8,7 @@ import { TextField } from "./TextField";
 
 // Neither platform's decimal pad has a minus key.
 const SIGNED_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
-const UNIT_PATTERN = /°|mm|px/;
+const UNIT_PATTERN = /°|deg(?:rees?)?|mm|px/;
 
 interface NumberDialogProps {
   title: string;

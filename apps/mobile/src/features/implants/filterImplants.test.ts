@@ -27,6 +27,21 @@ describe("filterImplants", () => {
     expect(listMatchingIds({ query: "  " })).toHaveLength(implants.length);
   });
 
+  it("finds every plate as a locking plate", () => {
+    const plates = implants.filter(({ isScrew }) => !isScrew);
+    expect(listMatches({ query: "locking plate" })).toEqual(plates);
+  });
+
+  it.each([
+    ["femoral", "diaphysealFemur"],
+    ["acetabulum", "acetabular"],
+    ["mandible", "maxillofacial"],
+  ])("finds %s plates under the type %s", (query, expectedType) => {
+    expect(new Set(listMatches({ query }).map(({ type }) => type))).toEqual(
+      new Set([expectedType]),
+    );
+  });
+
   it("combines size and type", () => {
     expect(listMatchingIds({ size: "2.7", type: "tplo" })).toEqual(["tplo-2.7-standard"]);
   });

@@ -23,11 +23,27 @@ type SearchPredicate = (entry: SearchEntry) => boolean;
 /** A number with the word that follows it, if any, or a word alone: "3.5", "6 holes", "tplo". */
 const TERM_PATTERN = /(\d+(?:\.\d+)?)[\s-]*(holes?|hol?|h\b|mm?\b)?|\p{L}+/gu;
 
+/** Words that surgeons use for a type, and that its names lack. */
+const TYPE_KEYWORDS: Partial<Record<ImplantType, string>> = {
+  multiHole: "straight",
+  distalRadius: "radial",
+  diaphysealFemur: "femoral",
+  ilium: "ilial pelvis pelvic",
+  acetabular: "acetabulum pelvis pelvic",
+  dorsalPancarpal: "carpus",
+  medialPancarpal: "carpus",
+  pantarsal: "tarsus hock",
+  partialTarsal: "tarsus hock",
+  ctwo: "tibial",
+  tplo: "tibial",
+  maxillofacial: "mandible mandibular jaw",
+};
+
 export function createSearchIndex(implants: readonly Implant[]): SearchIndex {
   return implants.map((implant) => {
     const { name, type, size, lengthMm, isHanded } = implant;
-    // `type` adds the unspaced spellings, such as "multihole" and "tplate".
-    const words = `${name} ${type} ${isHanded ? "left right" : ""}`;
+    // `type` adds the unspaced spellings, such as "multihole" and "tplate". Every implant locks.
+    const words = `${name} ${type} ${TYPE_KEYWORDS[type] ?? ""} locking ${isHanded ? "left right" : ""}`;
     return {
       implant,
       text: ` ${words.toLowerCase().replace(/[-,]/g, " ")} `,

@@ -13,6 +13,7 @@ export function ImageBadges({ image }: { image: PlanImage }): ReactElement {
         label={t(`common.phase.${image.phase}`)}
       />
       {image.limbSide !== "none" && <Badge label={t(`common.limbSide.${image.limbSide}`)} />}
+      {image.mirrored && <Badge tone="warning" label={t("planner.mirrored")} />}
     </>
   );
 }
