@@ -1,8 +1,11 @@
 import type { Page } from "@playwright/test";
 
 const MIN_TARGET_SIZE_PT = 44;
-/** A switch is smaller than its target, which `hitSlop` extends. */
-const CONTROL_SELECTOR = "[role=button], [role=tab], [role=radio], [role=link], input[type=text]";
+/** A `SwitchRow` is the control, and the switch that it draws is hidden from screen readers. */
+const CONTROL_SELECTOR = [
+  "[role=button], [role=tab], [role=radio], [role=link], input[type=text]",
+  "[role=switch]:not([aria-hidden=true] *)",
+].join(", ");
 
 /** Describes each visible control that has no name or is smaller than a thumb. */
 export function listControlProblems(page: Page): Promise<string[]> {

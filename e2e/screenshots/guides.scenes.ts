@@ -3,6 +3,7 @@ import { PREOP_TIBIA } from "../../dev/radiographs/preopTibia";
 import { expect, test } from "../support/fixtures";
 import { tapButton } from "../support/flows";
 import { captureMainState, captureState } from "./capture";
+import { captureLargeText } from "./emulation";
 import { createPatientProject, importCalibratedRadiograph } from "./radiographFlows";
 import { expectText, tapRadio } from "./sceneSteps";
 
@@ -26,6 +27,7 @@ test("the CTWO and deformity guides, and the sound-limb template", async ({ page
   await tapButton(page, "Guides");
   await expectText(page, "The wedge for your target TPA");
   await captureState(page, "guides-list");
+  await captureLargeText(page, "guides-list-large-text");
 
   await tapButton(page, /^CTWO plan/);
   await canvas.tap(
@@ -40,6 +42,7 @@ test("the CTWO and deformity guides, and the sound-limb template", async ({ page
   );
   await expect(page.getByRole("button", { name: "Close wedge" })).toBeEnabled();
   await captureMainState(page, "ctwo-cut");
+  await captureLargeText(page, "ctwo-cut-large-text");
 
   await page.goBack();
   await importCalibratedRadiograph(page, FRACTURED_TIBIA);
@@ -48,6 +51,7 @@ test("the CTWO and deformity guides, and the sound-limb template", async ({ page
   await page.getByRole("dialog").getByText("Radiograph 1").tap();
   await expectText(page, "Mirror template");
   await captureMainState(page, "planner-template");
+  await captureLargeText(page, "planner-template-large-text");
 
   await tapButton(page, "Remove template");
   await tapButton(page, "Guides");
@@ -60,4 +64,5 @@ test("the CTWO and deformity guides, and the sound-limb template", async ({ page
   await canvas.tap(...PROXIMAL_SHAFT_POINTS, ...DISTAL_SHAFT_POINTS, CRANIAL_POINT);
   await expectText(page, /° (procurvatum|recurvatum)/);
   await captureMainState(page, "deformity-axes");
+  await captureLargeText(page, "deformity-axes-large-text");
 });

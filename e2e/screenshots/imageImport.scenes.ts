@@ -27,6 +27,7 @@ test("an unreadable file, corners and crop", async ({ page }) => {
   await tapButton(page, "Photo of a film, tilted 20°");
   await expectText(page, "Top left corner");
   await captureState(page, "corners-prompt");
+  await captureLargeText(page, "corners-prompt-large-text");
 
   const canvas = createCanvasDriver(page, TILTED_PHOTO.widthPx);
   await canvas.tap(...TILTED_PHOTO.corners.with(2, MISPLACED_CORNER));
@@ -54,6 +55,7 @@ test("calibration", async ({ page }) => {
   await createPatientProject(page);
   const canvas = await importRadiograph(page, PREOP_TIBIA);
   await captureState(page, "calibration-prompt");
+  await captureLargeText(page, "calibration-prompt-large-text");
 
   await canvas.tap(SOFT_TISSUE_POINT);
   await expectText(page, "No ball here");
@@ -67,6 +69,7 @@ test("calibration", async ({ page }) => {
   await page.getByRole("textbox", { name: "Real diameter of the ball" }).fill("250");
   await expectText(page, "No radiograph is this size");
   await captureState(page, "calibration-warning");
+  await captureLargeText(page, "calibration-warning-large-text");
   await captureWithKeyboard(page, "calibration-keyboard");
 
   await tapRadio(page, "25 mm");

@@ -41,15 +41,18 @@ test("the planner's tools and panels", async ({ page }) => {
   await canvas.tap(intercondylarEminence);
   await expectText(page, "Touch the other end");
   await captureState(page, "planner-drawing");
+  await captureLargeText(page, "planner-drawing-large-text");
 
   await canvas.tap(talusCentre);
   await expect(getCanvasLabel(page, /^18\d\.\d mm$/)).toBeVisible();
   await captureMainState(page, "planner-selection");
+  await captureLargeText(page, "planner-selection-large-text");
 
   await tapButton(page, "Done");
   await tapButton(page, "Adjust image");
   await expectText(page, "Brightness");
   await captureMainState(page, "planner-adjustments");
+  await captureLargeText(page, "planner-adjustments-large-text");
 
   await tapButton(page, "Show uncut image");
   await expectText(page, "Uncut image");
@@ -64,6 +67,7 @@ test("the planner's tools and panels", async ({ page }) => {
   const searchBox = page.getByRole("searchbox").filter({ visible: true });
   await expect(searchBox).toBeVisible();
   await captureMainState(page, "planner-implant-picker");
+  await captureLargeText(page, "planner-implant-picker-large-text");
 
   await searchBox.fill("hip stem");
   await expectText(page, "No matching implants");
@@ -78,6 +82,7 @@ test("the planner's tools and panels", async ({ page }) => {
     .tap();
   await expectText(page, "Screws");
   await captureMainState(page, "planner-implant");
+  await captureLargeText(page, "planner-implant-large-text");
 
   await tapButton(page, "Items");
   await expect(page.getByRole("button", { name: /^Hide / })).toHaveCount(2);

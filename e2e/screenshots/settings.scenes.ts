@@ -1,6 +1,7 @@
 import { test } from "../support/fixtures";
 import { acceptDisclaimer, createProject, tapButton } from "../support/flows";
 import { connectToServer } from "../support/serverFixture";
+import { suspendCalls } from "./callSuspension";
 import { captureMainState } from "./capture";
 import { captureLargeText, captureWithKeyboard } from "./emulation";
 import {
@@ -79,6 +80,14 @@ test("backing up and restoring", async ({ page, context }) => {
   await tapButton(page, "Check the code");
   await fillField(page, "Recovery code", recoveryCode);
   await tapButton(page, "Find backups");
+  const resumeDownload = await suspendCalls(page, "downloadClient", "downloadBackup");
+  await tapButton(page, "Restore all");
+  await captureText(page, "restore-working", "Restoring 1 of 2.");
+  await setWriteFailure(page, true);
+  await resumeDownload();
+  await captureText(page, "restore-error", "2 backups could not be restored.");
+  await captureLargeText(page, "restore-error-large-text");
+  await setWriteFailure(page, false);
   await tapButton(page, "Restore all");
   await captureText(page, "restore-finished", "Show projects");
 });

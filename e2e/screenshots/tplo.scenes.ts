@@ -38,6 +38,7 @@ async function captureLandmarks(page: Page, canvas: CanvasDriver): Promise<void>
   const touch = await startTouch(page, [await canvas.convertToScreen(landmarks.caudalPlateau)]);
   await captureState(page, "tplo-landmark");
   await touch.release();
+  await captureLargeText(page, "tplo-landmark-large-text");
 
   await canvas.tap(landmarks.intercondylarEminence);
   await tapButton(page, "Fit image");
@@ -50,11 +51,13 @@ async function captureCutAndPlate(page: Page, canvas: CanvasDriver): Promise<voi
   await expectText(page, "21.0 mm");
   await zoomToStifle(page, canvas);
   await captureState(page, "tplo-blade");
+  await captureLargeText(page, "tplo-blade-large-text");
 
   await tapButton(page, "Mark exits");
   await canvas.tap(CRANIAL_EXIT, CAUDAL_EXIT);
   await expectText(page, "Step 3 of 4 · Rotation");
   await captureState(page, "tplo-rotation");
+  await captureLargeText(page, "tplo-rotation-large-text");
 
   await tapButton(page, "Place plate");
   await expect(getImplantOutlines(page)).toHaveCount(1);
@@ -64,6 +67,7 @@ async function captureCutAndPlate(page: Page, canvas: CanvasDriver): Promise<voi
     scale: 0.54,
   });
   await captureState(page, "tplo-plate");
+  await captureLargeText(page, "tplo-plate-large-text");
 
   await tapButton(page, "Review plan");
   await zoomToStifle(page, canvas);
@@ -82,6 +86,7 @@ async function captureShare(page: Page): Promise<void> {
   await tapRadio(page, "PDF");
   await expectText(page, "PDF report");
   await captureState(page, "share-pdf");
+  await captureLargeText(page, "share-pdf-large-text");
 
   await tapRadio(page, "Bundle");
   await expectText(page, "Project bundle");
@@ -112,10 +117,12 @@ async function captureCompare(page: Page, canvas: CanvasDriver): Promise<void> {
   await canvas.tap(landmarks.patellarTendonInsertion, landmarks.talusCentre);
   await expectText(page, "Check the landmarks");
   await captureMainState(page, "alignment-placed");
+  await captureLargeText(page, "alignment-placed-large-text");
 
   await tapButton(page, "Align images");
   await expectText(page, /^Aligned$/);
   await captureMainState(page, "compare-aligned");
+  await captureLargeText(page, "compare-aligned-large-text");
   await zoomToStifle(page, canvas);
   await captureState(page, "compare-overlay");
 

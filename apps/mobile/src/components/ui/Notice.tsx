@@ -3,7 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { usePalette } from "../../theme";
 import { Icon, type IconComponent } from "../icons/Icon";
@@ -22,10 +22,18 @@ interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;
+  /** Replaces the icon with a spinner. */
+  isLoading?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ message, title, tone = "accent", action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = "accent",
+  isLoading = false,
+  action,
+}: NoticeProps): ReactElement {
   const palette = usePalette();
   const { background, foreground } = TONE_COLORS[tone];
   const isAlert = tone === "warning" || tone === "danger";
@@ -37,7 +45,11 @@ export function Notice({ message, title, tone = "accent", action }: NoticeProps)
       className="flex-row items-center gap-2.5 rounded-control px-3"
       style={{ backgroundColor: palette[background] }}
     >
-      <Icon icon={TONE_ICONS[tone]} size={18} color={palette[foreground]} />
+      {isLoading ? (
+        <ActivityIndicator color={palette[foreground]} />
+      ) : (
+        <Icon icon={TONE_ICONS[tone]} size={18} color={palette[foreground]} />
+      )}
       <View className="flex-1 py-2.5">
         {title !== undefined && (
           <Text variant="label" color={foreground}>

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { usePalette } from "../../theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -30,9 +31,13 @@ export function StepperFrame({
 }: StepperFrameProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  // With large text, a label that does not fit beside the control goes above it.
+  const flexBasis = useIsLargeText() ? "auto" : 0;
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">{leading ?? <Text variant="button">{label}</Text>}</View>
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+      <View className="shrink grow" style={{ flexBasis }}>
+        {leading ?? <Text variant="button">{label}</Text>}
+      </View>
       <View
         className="flex-row items-center rounded-full"
         style={{ backgroundColor: palette.surfaceMuted }}
@@ -48,8 +53,8 @@ export function StepperFrame({
             aria-label={`${label}: ${children}`}
             variant="header"
             numberOfLines={1}
-            adjustsFontSizeToFit
-            className="w-[88px] text-center"
+            maxFontSizeMultiplier={1.4}
+            className="min-w-[88px] text-center"
           >
             {children}
           </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Switch } from "react-native-paper";
 
 import { usePalette } from "../../theme";
@@ -14,6 +14,7 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The whole row is the control, because a native switch is under 44 pt tall. */
 export function SwitchRow({
   label,
   description,
@@ -23,27 +24,31 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   return (
-    <View className="min-h-11 flex-row items-center gap-3">
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      className="min-h-11 flex-row items-center gap-3 active:opacity-70"
+    >
       <View className="flex-1">
         <Text variant="button" color={isDisabled ? "textSecondary" : "heading"}>
           {label}
         </Text>
         {description !== undefined && <Text variant="secondary">{description}</Text>}
       </View>
-      <Switch
-        accessible
-        accessibilityLabel={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={isDisabled}
-        aria-disabled={isDisabled}
-        aria-checked={value}
-        hitSlop={12}
-        style={isDisabled && { opacity: 0.4 }}
-        color={palette.accent}
-        thumbColor={palette.onPrimary}
-        trackColor={{ false: palette.borderStrong, true: palette.accent }}
-      />
-    </View>
+      <View aria-hidden style={{ pointerEvents: "none" }}>
+        <Switch
+          value={value}
+          disabled={isDisabled}
+          style={isDisabled && { opacity: 0.4 }}
+          color={palette.accent}
+          thumbColor={palette.onPrimary}
+          trackColor={{ false: palette.borderStrong, true: palette.accent }}
+        />
+      </View>
+    </Pressable>
   );
 }

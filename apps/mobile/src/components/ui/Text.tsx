@@ -1,5 +1,9 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from "react-native";
 
 import {
   computeBaselineOffset,
@@ -33,12 +37,14 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color, style, ...textProps }: TextProps): ReactElement {
   const palette = usePalette();
+  // On iOS the text size changes while the app runs.
+  const { fontScale } = useWindowDimensions();
   const font = typography[variant];
   const maxFontScale = textProps.allowFontScaling === false ? 1 : textProps.maxFontSizeMultiplier;
   const variantStyle = {
     ...font,
     color: palette[color ?? DEFAULT_COLOR_ROLES[variant]],
-    top: computeBaselineOffset(font.fontSize, maxFontScale ?? undefined),
+    top: computeBaselineOffset(font.fontSize, maxFontScale ?? fontScale),
   };
   return <NativeText {...textProps} style={[variantStyle, style]} />;
 }

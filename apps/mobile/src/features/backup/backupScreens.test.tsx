@@ -31,7 +31,7 @@ async function pressButton(name: string) {
 }
 
 async function turnOnSwitch(name: string) {
-  fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+  fireEvent.press(await screen.findByRole("switch", { name }));
 }
 
 async function openProjectDeletion() {

@@ -16,7 +16,7 @@ export function BundleImportNotice({
   return (
     <View className="px-5 pt-4">
       {errorMessage === null ? (
-        <Notice message={t("bundle.importing")} />
+        <Notice isLoading message={t("bundle.importing")} />
       ) : (
         <Notice
           tone="danger"

@@ -80,7 +80,7 @@ it("shares the chosen pair as it is shown", async () => {
 it("stores the registration on the postop image", async () => {
   const { preopId, readPostop } = await renderCompare();
   await placeAllLandmarks();
-  fireEvent(screen.getByLabelText("Postop is mirrored"), "valueChange", true);
+  fireEvent.press(screen.getByLabelText("Postop is mirrored"));
 
   await pressButton("Align images");
 

@@ -104,7 +104,7 @@ describe("circular cut", () => {
     await drawCircularCut();
 
     pressRadio("Blade");
-    fireEvent(screen.getByLabelText("Snap to saw sizes"), "valueChange", true);
+    fireEvent.press(screen.getByLabelText("Snap to saw sizes"));
     await advanceTime(0);
 
     expect(screen.getByLabelText("Radius: 18.0 mm")).toBeOnTheScreen();
@@ -156,7 +156,7 @@ describe("wedge cut", () => {
     await renderEditor("", CALIBRATED_IMAGE);
     await drawWedgeCut();
     await pressButton("Close wedge");
-    fireEvent(screen.getByLabelText("Slide until ends meet"), "valueChange", true);
+    fireEvent.press(screen.getByLabelText("Slide until ends meet"));
     pressRadio("Move");
     expect(screen.getByLabelText("Displacement: 5.0 mm")).toBeOnTheScreen();
   });

@@ -66,7 +66,7 @@ export function ProjectList({
     <>
       {duplication.isPending && (
         <View className="px-5 py-1.5">
-          <Notice message={t("projects.actions.duplicating")} />
+          <Notice isLoading message={t("projects.actions.duplicating")} />
         </View>
       )}
       {duplication.hasFailed && (

@@ -55,7 +55,7 @@ it("reports a line colour that was not saved", async () => {
 it("enables saw snapping", async () => {
   const { readEnvironment } = await renderSettings();
 
-  fireEvent(screen.getByLabelText("Snap to saw sizes"), "valueChange", true);
+  fireEvent.press(screen.getByLabelText("Snap to saw sizes"));
 
   await screen.findByRole("switch", { checked: true });
   expect((await readEnvironment()).isSawSnappingEnabled).toBe(true);

@@ -142,7 +142,7 @@ const chooseOption = (name: string) => fireEvent.press(screen.getByRole("radio",
 const getAnonymitySwitch = () => screen.getByLabelText("Hide patient details");
 
 async function hidePatientDetails() {
-  fireEvent(getAnonymitySwitch(), "valueChange", true);
+  fireEvent.press(getAnonymitySwitch());
   fireEvent(await screen.findByTestId("export-radiograph"), "display");
 }
 

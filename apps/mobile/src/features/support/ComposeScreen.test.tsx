@@ -26,7 +26,7 @@ async function composeMessage(message = MESSAGE) {
 }
 
 function attachSnapshot() {
-  fireEvent(screen.getByLabelText("Attach a picture of the plan"), "valueChange", true);
+  fireEvent.press(screen.getByLabelText("Attach a picture of the plan"));
   return screen.findByTestId("export-radiograph");
 }
 

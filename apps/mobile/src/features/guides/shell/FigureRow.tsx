@@ -19,19 +19,15 @@ export interface GuideFigure {
 export function FigureRow({ figures }: { figures: readonly GuideFigure[] }): ReactElement {
   const isCrowded = figures.length > MAX_EQUAL_COLUMN_COUNT;
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row flex-wrap gap-1.5">
       {figures.map(({ caption, quantity, color }) => (
-        <View
+        <Figure
           key={caption}
-          className="flex-row"
-          style={{ flex: isCrowded && quantity?.unit === "deg" ? ANGLE_WIDTH_FRACTION : 1 }}
-        >
-          <Figure
-            caption={caption}
-            value={quantity ? formatQuantity(quantity) : "–"}
-            valueColor={color && colors.canvas[color]}
-          />
-        </View>
+          caption={caption}
+          value={quantity ? formatQuantity(quantity) : "–"}
+          valueColor={color && colors.canvas[color]}
+          widthFraction={isCrowded && quantity?.unit === "deg" ? ANGLE_WIDTH_FRACTION : 1}
+        />
       ))}
     </View>
   );

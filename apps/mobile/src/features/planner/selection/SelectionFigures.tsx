@@ -30,7 +30,7 @@ export function SelectionFigures({
   );
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {measurements.map((measurement) => (
         <Figure
           key={measurement.name}
