@@ -7,10 +7,8 @@ import { listControlProblems } from "./controlAudit";
 
 const OUTPUT_DIRECTORY =
   process.env.SCREENSHOTS_DIRECTORY ?? path.join(ROOT_DIRECTORY, "screenshots");
-const OTHER_VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 820, height: 1180 },
-];
+export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
+const OTHER_VIEWPORTS = [SMALL_PHONE_VIEWPORT, { width: 820, height: 1180 }];
 /** Longer than a sheet's or a dialog's transition. */
 const TRANSITION_DURATION_MS = 450;
 

@@ -4,7 +4,7 @@ import { createCanvasDriver } from "../support/canvas";
 import { expect, test } from "../support/fixtures";
 import { tapButton } from "../support/flows";
 import { captureMainState, captureState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./emulation";
+import { captureLargeText, captureLargeTextOnBothPhones, captureWithKeyboard } from "./emulation";
 import { createPatientProject, importRadiograph } from "./radiographFlows";
 import { captureText, expectText, tapRadio, setWriteFailure } from "./sceneSteps";
 
@@ -36,7 +36,7 @@ test("an unreadable file, corners and crop", async ({ page }) => {
   await canvas.tap(...TILTED_PHOTO.corners);
   await expectText(page, "Check the preview");
   await captureMainState(page, "corners-placed");
-  await captureLargeText(page, "corners-large-text");
+  await captureLargeTextOnBothPhones(page, "corners-large-text");
 
   await tapButton(page, "Straighten");
   await expect(page.getByRole("button", { name: "Use image" })).toBeVisible();
@@ -44,7 +44,7 @@ test("an unreadable file, corners and crop", async ({ page }) => {
 
   await tapButton(page, "Mirror");
   await expectText(page, "Mirrored");
-  await captureLargeText(page, "crop-large-text");
+  await captureLargeTextOnBothPhones(page, "crop-large-text");
 
   await setWriteFailure(page, true);
   await tapButton(page, "Use image");
@@ -69,7 +69,7 @@ test("calibration", async ({ page }) => {
   await page.getByRole("textbox", { name: "Real diameter of the ball" }).fill("250");
   await expectText(page, "No radiograph is this size");
   await captureState(page, "calibration-warning");
-  await captureLargeText(page, "calibration-warning-large-text");
+  await captureLargeTextOnBothPhones(page, "calibration-warning-large-text");
   await captureWithKeyboard(page, "calibration-keyboard");
 
   await tapRadio(page, "25 mm");

@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 import { tapButton } from "../support/flows";
 import { chooseImplant, getCanvasLabel } from "../support/planner";
 import { captureMainState, captureState } from "./capture";
-import { captureLargeText, captureWithKeyboard } from "./emulation";
+import { captureLargeText, captureLargeTextOnBothPhones, captureWithKeyboard } from "./emulation";
 import {
   createPatientProject,
   importCalibratedRadiograph,
@@ -52,7 +52,7 @@ test("the planner's tools and panels", async ({ page }) => {
   await tapButton(page, "Adjust image");
   await expectText(page, "Brightness");
   await captureMainState(page, "planner-adjustments");
-  await captureLargeText(page, "planner-adjustments-large-text");
+  await captureLargeTextOnBothPhones(page, "planner-adjustments-large-text");
 
   await tapButton(page, "Show uncut image");
   await expectText(page, "Uncut image");
@@ -82,7 +82,7 @@ test("the planner's tools and panels", async ({ page }) => {
     .tap();
   await expectText(page, "Screws");
   await captureMainState(page, "planner-implant");
-  await captureLargeText(page, "planner-implant-large-text");
+  await captureLargeTextOnBothPhones(page, "planner-implant-large-text");
 
   await tapButton(page, "Items");
   await expect(page.getByRole("button", { name: /^Hide / })).toHaveCount(2);

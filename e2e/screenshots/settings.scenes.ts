@@ -83,11 +83,11 @@ test("backing up and restoring", async ({ page, context }) => {
   const resumeDownload = await suspendCalls(page, "downloadClient", "downloadBackup");
   await tapButton(page, "Restore all");
   await captureText(page, "restore-working", "Restoring 1 of 2.");
-  await setWriteFailure(page, true);
+  await context.setOffline(true);
   await resumeDownload();
   await captureText(page, "restore-error", "2 backups could not be restored.");
   await captureLargeText(page, "restore-error-large-text");
-  await setWriteFailure(page, false);
+  await context.setOffline(false);
   await tapButton(page, "Restore all");
   await captureText(page, "restore-finished", "Show projects");
 });

@@ -8,7 +8,7 @@ import { tapButton } from "../support/flows";
 import { getImplantOutlines } from "../support/planner";
 import { startTouch } from "../support/touch";
 import { captureMainState, captureState } from "./capture";
-import { captureLargeText } from "./emulation";
+import { captureLargeText, captureLargeTextOnBothPhones } from "./emulation";
 import { createPatientProject, importCalibratedRadiograph, zoomCanvas } from "./radiographFlows";
 import { expectText, tapRadio } from "./sceneSteps";
 
@@ -73,7 +73,7 @@ async function captureCutAndPlate(page: Page, canvas: CanvasDriver): Promise<voi
   await zoomToStifle(page, canvas);
   await expect(page.getByRole("button", { name: "Finish" })).toBeVisible();
   await captureMainState(page, "tplo-review");
-  await captureLargeText(page, "tplo-large-text");
+  await captureLargeTextOnBothPhones(page, "tplo-large-text");
   await tapButton(page, "Finish");
 }
 
@@ -81,7 +81,7 @@ async function captureShare(page: Page): Promise<void> {
   await tapButton(page, "Share");
   await expect(page.getByRole("button", { name: "Share PNG" })).toBeEnabled();
   await captureMainState(page, "share-png");
-  await captureLargeText(page, "share-large-text");
+  await captureLargeTextOnBothPhones(page, "share-large-text");
 
   await tapRadio(page, "PDF");
   await expectText(page, "PDF report");

@@ -113,7 +113,7 @@ test("uploading a backup and a message", async ({ page }) => {
   const resumeBackup = await suspendCalls(page, "uploader", "uploadBackup");
   await page.getByRole("switch", { name: "Cloud backup" }).tap();
   await tapDialogButton(page, "Turn on");
-  await captureText(page, "settings-backup-uploading", "0 of 1 project");
+  await captureBusyButton(page, "settings-backup-uploading", "Backing up");
   await tapTab(page, "Projects");
   await captureText(page, "projects-backup-uploading", "Backing up");
   await captureLargeText(page, "projects-backup-uploading-large-text");

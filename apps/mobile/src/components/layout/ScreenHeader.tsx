@@ -12,6 +12,8 @@ import { navigateBack } from "./navigateBack";
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Keep 1 for a subtitle that changes, because a second line moves the content below. */
+  maxSubtitleLineCount?: number;
   onBack?: () => void;
   /** Trailing `IconButton`s. */
   actions?: ReactNode;
@@ -20,6 +22,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  maxSubtitleLineCount = 1,
   onBack = navigateBack,
   actions,
 }: ScreenHeaderProps): ReactElement {
@@ -43,7 +46,7 @@ export function ScreenHeader({
         {subtitle !== undefined && (
           <Text
             variant="secondary"
-            numberOfLines={1}
+            numberOfLines={maxSubtitleLineCount}
             maxFontSizeMultiplier={1.4}
             className={alignmentClassName}
           >

@@ -17,11 +17,11 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactEleme
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-[3px]"
+      className="max-w-full flex-row items-center gap-1 self-start rounded-control px-2.5 py-[3px]"
       style={{ backgroundColor: palette[background] }}
     >
       {icon && <Icon icon={icon} size={14} color={palette[foreground]} />}
-      <Text variant="badge" color={foreground} className="shrink">
+      <Text variant="badge" color={foreground} maxFontSizeMultiplier={1.5} className="shrink">
         {label}
       </Text>
     </View>

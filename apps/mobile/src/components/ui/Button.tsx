@@ -56,6 +56,7 @@ export function Button({
       <Text
         variant={isCompact ? "label" : "button"}
         color={foreground}
+        maxFontSizeMultiplier={1.7}
         className="shrink text-center"
       >
         {label}

@@ -22,13 +22,18 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
       className="py-1 active:opacity-70"
     >
       <View
-        className="min-h-9 min-w-11 items-center justify-center rounded-full border px-4 py-1"
+        className="min-h-9 min-w-11 max-w-[240px] items-center justify-center rounded-full border px-4 py-1"
         style={{
           backgroundColor: isSelected ? palette.primary : palette.surface,
           borderColor: isSelected ? palette.primary : palette.border,
         }}
       >
-        <Text variant="label" color={isSelected ? "onPrimary" : "heading"}>
+        <Text
+          variant="label"
+          color={isSelected ? "onPrimary" : "heading"}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {label}
         </Text>
       </View>

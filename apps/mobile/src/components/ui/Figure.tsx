@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Text } from "./Text";
 
-interface FigureProps {
+export interface FigureProps {
   value: string;
   caption: string;
   /** A canvas colour that ties the value to its shape. */
@@ -18,11 +18,14 @@ export function Figure({ value, caption, valueColor }: FigureProps): ReactElemen
         variant="figure"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
         style={valueColor !== undefined && { color: valueColor }}
       >
         {value}
       </Text>
-      <Text variant="caption">{caption}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {caption}
+      </Text>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { usePalette } from "../../theme";
 import { Icon, type IconComponent } from "../icons/Icon";
 import { Text } from "./Text";
@@ -36,7 +37,19 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const palette = usePalette();
   const { background, foreground } = TONE_COLORS[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === "warning" || tone === "danger";
+  const actionButton = action && (
+    <Pressable
+      role="button"
+      onPress={() => action.onPress()}
+      className={`min-h-11 min-w-11 items-center justify-center active:opacity-60 ${isLargeText ? "self-start" : "max-w-[40%]"}`}
+    >
+      <Text variant="label" color={foreground} className="underline">
+        {action.label}
+      </Text>
+    </Pressable>
+  );
 
   return (
     <View
@@ -59,18 +72,9 @@ export function Notice({
         <Text variant="secondary" color={foreground}>
           {message}
         </Text>
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center active:opacity-60"
-        >
-          <Text variant="label" color={foreground} className="underline">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      {!isLargeText && actionButton}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { usePalette } from "../../theme";
 import { Text } from "./Text";
 
@@ -19,11 +20,13 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
+  // With large text, equal widths would break the longest label.
+  const flexBasis = useIsLargeText() ? "auto" : 0;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-segment"
+      className="flex-row flex-wrap rounded-segment"
       style={{ backgroundColor: palette.surfaceMuted }}
     >
       {options.map((option) => {
@@ -35,7 +38,8 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            className="flex-1 p-1 active:opacity-70"
+            className="shrink grow p-1 active:opacity-70"
+            style={{ flexBasis }}
           >
             <View
               className="min-h-9 grow items-center justify-center rounded-[9px] p-1"
@@ -44,6 +48,7 @@ export function SegmentedControl<Value>({
               <Text
                 variant="label"
                 color={isSelected ? "onPrimary" : "heading"}
+                maxFontSizeMultiplier={1.5}
                 className="text-center"
               >
                 {option.label}

@@ -31,15 +31,19 @@ export function StepperFrame({
 }: StepperFrameProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  // With large text, a label that does not fit beside the control goes above it.
-  const flexBasis = useIsLargeText() ? "auto" : 0;
+  // With large text, `leading` has no room beside the control.
+  const isStacked = useIsLargeText() && leading !== undefined;
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-      <View className="shrink grow" style={{ flexBasis }}>
-        {leading ?? <Text variant="button">{label}</Text>}
+    <View className={isStacked ? "gap-2" : "flex-row items-center gap-3"}>
+      <View className={isStacked ? "" : "flex-1"}>
+        {leading ?? (
+          <Text variant="button" maxFontSizeMultiplier={1.7}>
+            {label}
+          </Text>
+        )}
       </View>
       <View
-        className="flex-row items-center rounded-full"
+        className="flex-row items-center justify-between rounded-full"
         style={{ backgroundColor: palette.surfaceMuted }}
       >
         <IconButton

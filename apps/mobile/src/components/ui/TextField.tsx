@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from "react";
-import type { TextInput as NativeTextInput } from "react-native";
+import { useWindowDimensions, type TextInput as NativeTextInput } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
 import { computeBaselineOffset, radii, typography, useAppearance, usePalette } from "../../theme";
@@ -29,7 +29,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const appearance = useAppearance();
   const palette = usePalette();
-  const unitStyle = { top: computeBaselineOffset(typography.input.fontSize) };
+  const { fontScale } = useWindowDimensions();
+  const unitStyle = { top: computeBaselineOffset(typography.input.fontSize, fontScale) };
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage}>

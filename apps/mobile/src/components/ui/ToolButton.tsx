@@ -28,11 +28,11 @@ export function ToolButton({
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-[54px] flex-1 items-center justify-center gap-1 rounded-control py-1.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
+      className={`min-h-[54px] flex-1 items-center gap-1 rounded-control py-1.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
       style={isSelected && { backgroundColor: palette.primary }}
     >
       <Icon icon={icon} size={22} color={palette.heading} />
-      <Text variant="tab" maxFontSizeMultiplier={1.4} className="text-center">
+      <Text variant="tab" maxFontSizeMultiplier={1.3} className="text-center">
         {label}
       </Text>
     </Pressable>

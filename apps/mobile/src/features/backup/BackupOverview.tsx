@@ -20,6 +20,7 @@ export function BackupOverview(): ReactElement {
   const manager = useBackupManager();
   const okCount = useBackupRecords((records) => records.countByStatus("ok"));
   const totalCount = useBackupRecords((records) => records.countAll());
+  const isUploading = useBackupRecords((records) => records.countByStatus("uploading") > 0);
   const problemProjectId = useBackupRecords(
     (records) => records.findProjectId("failed") ?? records.findProjectId("queued"),
   );
@@ -41,7 +42,8 @@ export function BackupOverview(): ReactElement {
         <Button
           variant="secondary"
           isCompact
-          label={t("backup.settings.backUpNow")}
+          label={t(isUploading ? "backup.status.uploading" : "backup.settings.backUpNow")}
+          isLoading={isUploading}
           onPress={backUpAction.run}
         />
       )}

@@ -2,14 +2,11 @@ import type { BackupSummary } from "@kerf/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ProgressBar } from "react-native-paper";
 
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
-import { Text } from "../../components/ui/Text";
-import { colors } from "../../theme";
+import { ProgressBar } from "../../components/ui/ProgressBar";
 import type { Restore } from "./useRestore";
 
 interface RestoreFooterProps {
@@ -25,12 +22,10 @@ export function RestoreFooter({ backups, restore }: RestoreFooterProps): ReactEl
     const { completedCount, totalCount } = progress;
     return (
       <ScreenFooter>
-        <Text variant="label" aria-live="polite">
-          {t("backup.restore.progress", { position: completedCount + 1, totalCount })}
-        </Text>
-        <View className="h-1">
-          <ProgressBar progress={completedCount / totalCount} color={colors.accent} />
-        </View>
+        <ProgressBar
+          label={t("backup.restore.progress", { position: completedCount + 1, totalCount })}
+          fraction={completedCount / totalCount}
+        />
         <Button variant="secondary" label={t("backup.restore.stop")} onPress={restore.stop} />
       </ScreenFooter>
     );

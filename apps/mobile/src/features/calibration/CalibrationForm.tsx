@@ -12,6 +12,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
+import { useIsLargeText } from "../../components/hooks/useIsLargeText";
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
@@ -59,6 +60,7 @@ export function CalibrationForm({
   children,
 }: CalibrationFormProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const saveAction = useAsyncAction(onSave);
   const input = parseCalibrationInput(line, lengthText);
@@ -72,14 +74,17 @@ export function CalibrationForm({
     saveAction.run(input.calibration);
   }
 
+  const assessment =
+    input.status === "valid" ? assessCalibration(input.calibration, plan.image) : null;
+  // With large text the summary scrolls, so that the panel leaves some of the image in view.
+  const summary = <CalibrationSummary assessment={assessment} />;
   // A warning about the size must be in view whenever the button that accepts it is.
   const footer = (
     <>
-      <CalibrationSummary
-        assessment={
-          input.status === "valid" ? assessCalibration(input.calibration, plan.image) : null
-        }
-      />
+      {!isLargeText && summary}
+      {assessment?.isPlausible === false && (
+        <Notice tone="warning" message={t("calibration.implausible")} />
+      )}
       {saveAction.hasFailed && <Notice tone="danger" message={t("calibration.saveFailed")} />}
       <View className="flex-row gap-2.5">
         <Button
@@ -120,6 +125,7 @@ export function CalibrationForm({
         value={parseDecimal(lengthText, /mm/)}
         onChange={(lengthMm) => onLengthTextChange(String(lengthMm))}
       />
+      {isLargeText && summary}
       {plan.annotations.length > 0 && <Notice message={t("calibration.rescales")} />}
     </BottomPanel>
   );

@@ -64,7 +64,9 @@ export function CalibrationPanel({
           ))}
           <View className="min-w-[100px] flex-1">
             <Text variant="title">{t(`calibration.fit.${method}.title`)}</Text>
-            <Text variant="secondary">{t(`calibration.fit.${method}.message`)}</Text>
+            <Text variant="secondary" maxFontSizeMultiplier={1.5}>
+              {t(`calibration.fit.${method}.message`)}
+            </Text>
           </View>
         </View>
       )}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Figure } from "../../components/ui/Figure";
-import { Notice } from "../../components/ui/Notice";
 import { colors } from "../../theme";
 
 const NO_VALUE = "–";
@@ -18,19 +17,16 @@ export function CalibrationSummary({
   const { t } = useTranslation();
   const isImplausible = assessment?.isPlausible === false;
   return (
-    <>
-      <View className="flex-row gap-2">
-        <Figure
-          value={assessment ? `${formatDecimal(assessment.imageHeightCm)} cm` : NO_VALUE}
-          caption={t("calibration.imageHeight")}
-          valueColor={isImplausible ? colors.dark.warning : undefined}
-        />
-        <Figure
-          value={assessment ? `±${formatDecimal(assessment.onePixelErrorPercent, 2)}%` : NO_VALUE}
-          caption={t("calibration.onePixelError")}
-        />
-      </View>
-      {isImplausible && <Notice tone="warning" message={t("calibration.implausible")} />}
-    </>
+    <View className="flex-row gap-2">
+      <Figure
+        value={assessment ? `${formatDecimal(assessment.imageHeightCm)} cm` : NO_VALUE}
+        caption={t("calibration.imageHeight")}
+        valueColor={isImplausible ? colors.dark.warning : undefined}
+      />
+      <Figure
+        value={assessment ? `±${formatDecimal(assessment.onePixelErrorPercent, 2)}%` : NO_VALUE}
+        caption={t("calibration.onePixelError")}
+      />
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsLargeText } from "../../components/hooks/useIsLargeText";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
@@ -28,7 +29,7 @@ function OpacitySlider({ percent, onChange }: OpacitySliderProps): ReactElement 
   const valueText = t("compare.opacity.value", { percent });
   return (
     <View className="flex-row items-center gap-2">
-      <Text aria-hidden variant="label" className="max-w-[35%]">
+      <Text aria-hidden variant="label" maxFontSizeMultiplier={1.5} className="max-w-[35%]">
         {label}
       </Text>
       <View className="flex-1">
@@ -41,7 +42,13 @@ function OpacitySlider({ percent, onChange }: OpacitySliderProps): ReactElement 
           onChange={onChange}
         />
       </View>
-      <Text aria-hidden variant="label" color="accentText" className="min-w-10 text-right">
+      <Text
+        aria-hidden
+        variant="label"
+        color="accentText"
+        maxFontSizeMultiplier={1.5}
+        className="min-w-10 text-right"
+      >
         {valueText}
       </Text>
     </View>
@@ -62,6 +69,7 @@ export function ComparePanel({
   onAlignPress,
 }: ComparePanelProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isAligned = findRegistration(preop.image, postop.image) !== null;
   const mismatchPercent = findScaleMismatchPercent(preop.image, postop.image);
   const tpaFigures = listTpaOutcomeFigures(preop, postop);
@@ -112,7 +120,7 @@ export function ComparePanel({
           <Button
             label={t(isAligned ? "compare.editAlignment" : "compare.align")}
             variant={isAligned ? "secondary" : "primary"}
-            icon={Crosshair}
+            icon={isLargeText ? undefined : Crosshair}
             isCompact
             onPress={onAlignPress}
           />

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { useIsLargeText } from "../../components/hooks/useIsLargeText";
 import { Slider } from "../../components/ui/Slider";
 import { Text } from "../../components/ui/Text";
 import type { EditorStore } from "./editorStore";
@@ -29,6 +30,7 @@ export function PlanSlider({
   applyPosition,
 }: PlanSliderProps): ReactElement {
   const currentPosition = useStore(store, (state) => getPosition(state.history.present));
+  const isLargeText = useIsLargeText();
   const dragResultRef = useRef<Plan | null>(null);
 
   // The first change of a drag adds an undo step, and the others replace that step's plan.
@@ -47,7 +49,12 @@ export function PlanSlider({
 
   return (
     <View className="flex-row items-center gap-2" onTouchStart={handleTouchStart}>
-      <Text aria-hidden variant="label" className="w-1/4">
+      <Text
+        aria-hidden
+        variant="label"
+        maxFontSizeMultiplier={1.5}
+        className={isLargeText ? "w-1/3" : "w-1/4"}
+      >
         {label}
       </Text>
       <View className="flex-1">
@@ -66,7 +73,8 @@ export function PlanSlider({
         color="accentText"
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="w-11 text-right"
+        maxFontSizeMultiplier={1.5}
+        className={`text-right ${isLargeText ? "w-14" : "w-11"}`}
       >
         {valueText}
       </Text>

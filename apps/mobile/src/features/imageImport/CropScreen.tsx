@@ -43,7 +43,11 @@ function PlanCropScreen({ plan }: { plan: Plan }): ReactElement {
   return (
     <Screen appearance="dark">
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <ScreenHeader title={t("imageImport.crop.title")} subtitle={t("image.crop.hint")} />
+      <ScreenHeader
+        title={t("imageImport.crop.title")}
+        subtitle={t("image.crop.hint")}
+        maxSubtitleLineCount={2}
+      />
       <CropEditor
         source={source}
         plan={plan}

@@ -57,6 +57,7 @@ export function CropStep({
       <ScreenHeader
         title={t("imageImport.crop.title")}
         subtitle={t("imageImport.crop.hint")}
+        maxSubtitleLineCount={2}
         actions={
           <Button
             label={t("perspective.open")}

@@ -109,11 +109,31 @@ export function CornerStep({
     return isPan ? "pan" : "edit";
   }
 
+  const footer = (
+    <View className="flex-row gap-2.5">
+      <Button
+        label={getSkipLabel()}
+        variant="secondary"
+        className="flex-1"
+        isDisabled={isPending}
+        onPress={onSkip}
+      />
+      <Button
+        label={t("perspective.confirm")}
+        className="flex-[2]"
+        isDisabled={image === null || correction === null}
+        isLoading={isPending}
+        onPress={straightenAction.run}
+      />
+    </View>
+  );
+
   return (
     <View className="flex-1" style={{ pointerEvents: isPending ? "none" : "auto" }}>
       <ScreenHeader
         title={t("perspective.title")}
         subtitle={t("perspective.subtitle")}
+        maxSubtitleLineCount={2}
         onBack={onBack}
       />
       <DecodedRadiographCanvas
@@ -130,7 +150,7 @@ export function CornerStep({
         onPointerEvent={handlePointerEvent}
         canDoubleTapFit={isComplete}
       />
-      <BottomPanel onHeightChange={setPanelHeight}>
+      <BottomPanel onHeightChange={setPanelHeight} footer={footer}>
         {straightenAction.hasFailed && (
           <Notice
             tone="danger"
@@ -165,22 +185,6 @@ export function CornerStep({
           {selectedIndex !== null && (
             <NudgePad onNudge={(offset) => dispatch({ type: "nudge", offset })} />
           )}
-        </View>
-        <View className="flex-row gap-2.5">
-          <Button
-            label={getSkipLabel()}
-            variant="secondary"
-            className="flex-1"
-            isDisabled={isPending}
-            onPress={onSkip}
-          />
-          <Button
-            label={t("perspective.confirm")}
-            className="flex-[2]"
-            isDisabled={image === null || correction === null}
-            isLoading={isPending}
-            onPress={straightenAction.run}
-          />
         </View>
       </BottomPanel>
     </View>

@@ -1,41 +1,14 @@
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { ScreenFooter } from "../../components/layout/ScreenFooter";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
-import { Text } from "../../components/ui/Text";
+import { ProgressBar } from "../../components/ui/ProgressBar";
 import { BundleError, describeBundleError } from "../bundle/bundleError";
 import type { ShareFormat } from "./shareParameters";
 import type { FileSharing } from "./useFileSharing";
-
-function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
-  const { t } = useTranslation();
-  const percent = Math.round(100 * fraction);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="gap-1.5"
-    >
-      <View className="flex-row justify-between gap-3">
-        <Text variant="label" className="shrink">
-          {label}
-        </Text>
-        <Text variant="secondary">{t("export.progress", { percent })}</Text>
-      </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-dark-surfaceMuted">
-        <View className="h-full rounded-full bg-dark-accent" style={{ width: `${percent}%` }} />
-      </View>
-    </View>
-  );
-}
 
 interface ShareFooterProps {
   format: ShareFormat;

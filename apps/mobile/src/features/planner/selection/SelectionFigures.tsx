@@ -6,9 +6,8 @@ import {
 } from "@kerf/planning";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Figure } from "../../../components/ui/Figure";
+import { FigureGroup } from "../../../components/ui/FigureGroup";
 import type { SelectionProps } from "./selectionTypes";
 
 const MOTION_NAMES: readonly MeasurementName[] = ["rotation", "displacement"];
@@ -30,15 +29,12 @@ export function SelectionFigures({
   );
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {measurements.map((measurement) => (
-        <Figure
-          key={measurement.name}
-          value={formatQuantity(measurement)}
-          caption={t(`planner.measurement.${measurement.name}`)}
-          valueColor={annotation.color}
-        />
-      ))}
-    </View>
+    <FigureGroup
+      figures={measurements.map((measurement) => ({
+        value: formatQuantity(measurement),
+        caption: t(`planner.measurement.${measurement.name}`),
+        valueColor: annotation.color,
+      }))}
+    />
   );
 }

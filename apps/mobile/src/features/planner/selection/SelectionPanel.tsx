@@ -45,7 +45,13 @@ export function SelectionPanel({ store }: { store: PlannerStore }): ReactElement
   return (
     <>
       <View className="-mb-1.5 flex-row items-center gap-1">
-        <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1"
+        >
           {getAnnotationTitle(annotation, plan.image.limbSide, t)}
         </Text>
         <IconButton
