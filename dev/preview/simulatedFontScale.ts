@@ -36,7 +36,7 @@ function scaleText(fontScale: number): Animation[] {
   // All styles are read before the first changes, because nested text inherits its size.
   return [...document.querySelectorAll(TEXT_SELECTOR)]
     .map((element) => ({ element, keyframe: buildKeyframe(element, fontScale) }))
-    .map(({ element, keyframe }) => element.animate(keyframe, { fill: "forwards" }));
+    .map(({ element, keyframe }) => element.animate([keyframe], { fill: "forwards" }));
 }
 
 /** Call before the app mounts, so that its `Dimensions` listeners run after this one. */

@@ -18,7 +18,7 @@ export function Figure({ value, caption, valueColor }: FigureProps): ReactElemen
         variant="figure"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         style={valueColor !== undefined && { color: valueColor }}
       >
         {value}

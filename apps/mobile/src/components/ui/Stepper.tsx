@@ -61,7 +61,7 @@ export function Stepper({
           role="button"
           aria-label={t("common.stepper.edit", { label, value: formatValue(value) })}
           onPress={() => setIsDialogOpen(true)}
-          className="h-11 min-w-[88px] items-center justify-center active:opacity-50"
+          className="h-11 items-center justify-center active:opacity-50"
         >
           <Text variant="header" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {formatValue(value)}

@@ -31,8 +31,9 @@ export function StepperFrame({
 }: StepperFrameProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   // With large text, `leading` has no room beside the control.
-  const isStacked = useIsLargeText() && leading !== undefined;
+  const isStacked = isLargeText && leading !== undefined;
   return (
     <View className={isStacked ? "gap-2" : "flex-row items-center gap-3"}>
       <View className={isStacked ? "" : "flex-1"}>
@@ -52,19 +53,21 @@ export function StepperFrame({
           isDisabled={!canDecrease}
           onPress={() => onStep(-1)}
         />
-        {typeof children === "string" ? (
-          <Text
-            aria-label={`${label}: ${children}`}
-            variant="header"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            className="min-w-[88px] text-center"
-          >
-            {children}
-          </Text>
-        ) : (
-          children
-        )}
+        <View className={isLargeText ? "min-w-[108px]" : "min-w-[88px]"}>
+          {typeof children === "string" ? (
+            <Text
+              aria-label={`${label}: ${children}`}
+              variant="header"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              className="text-center"
+            >
+              {children}
+            </Text>
+          ) : (
+            children
+          )}
+        </View>
         <IconButton
           icon={Plus}
           label={t("common.stepper.increase", { label })}

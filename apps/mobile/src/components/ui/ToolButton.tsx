@@ -32,7 +32,7 @@ export function ToolButton({
       style={isSelected && { backgroundColor: palette.primary }}
     >
       <Icon icon={icon} size={22} color={palette.heading} />
-      <Text variant="tab" maxFontSizeMultiplier={1.3} className="text-center">
+      <Text variant="tab" maxFontSizeMultiplier={1.2} className="text-center">
         {label}
       </Text>
     </Pressable>

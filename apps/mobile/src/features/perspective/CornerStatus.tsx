@@ -32,8 +32,12 @@ function StatusRow({
         {children}
       </View>
       <View aria-live="polite" className="flex-1">
-        <Text variant="title">{title}</Text>
-        <Text variant="secondary">{message}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        <Text variant="secondary" maxFontSizeMultiplier={1.5}>
+          {message}
+        </Text>
       </View>
     </View>
   );

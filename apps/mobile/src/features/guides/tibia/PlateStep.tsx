@@ -25,10 +25,14 @@ export function PlateStep({
     <GuideFrame store={store} action={{ label: t("guides.plate.reviewAction") }}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="title">
+          <Text variant="title" maxFontSizeMultiplier={1.5}>
             {plate ? formatImplantName(plate.implant, plan.image.limbSide) : t("guides.plate.none")}
           </Text>
-          {plate && <Text variant="caption">{t("guides.plate.hint")}</Text>}
+          {plate && (
+            <Text variant="caption" maxFontSizeMultiplier={1.5}>
+              {t("guides.plate.hint")}
+            </Text>
+          )}
         </View>
         <Button
           label={t(plate ? "guides.plate.change" : "guides.plate.choose")}
