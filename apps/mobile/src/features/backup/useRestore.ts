@@ -8,7 +8,7 @@ import { BundleError } from "../bundle/bundleError";
 import { BackupRequestError } from "./backupRequests";
 import { restoreBackup, type RestoreOutcome } from "./restoreBackup";
 
-type RestoreFailure = BackupRequestError["reason"] | "newer" | "damaged" | "storage";
+type RestoreFailure = "offline" | "timeout" | "downloadFailed" | "newer" | "damaged" | "storage";
 
 export type RestoreResult =
   { status: RestoreOutcome } | { status: "failed"; failure: RestoreFailure };
@@ -29,7 +29,10 @@ export interface Restore {
 }
 
 function getRestoreFailure(error: unknown): RestoreFailure {
-  if (error instanceof BackupRequestError) return error.reason;
+  if (error instanceof BackupRequestError) {
+    // A download rejects in the same way for a server error and for a full disk.
+    return error.reason === "unavailable" ? "downloadFailed" : error.reason;
+  }
   if (error instanceof BundleError) return error.reason === "newer" ? "newer" : "damaged";
   return "storage";
 }
