@@ -5,37 +5,23 @@ import { openStorage } from "../../apps/mobile/src/storage/openStorage";
 import type { NewImage } from "../../apps/mobile/src/storage/storageTypes";
 import { EditorDriver, type Coordinates } from "../../packages/planning/src/testing/editorDriver";
 import { createTestPlan } from "../../packages/planning/src/testing/fixtures";
+import {
+  EXITS,
+  FINISH,
+  NEXT,
+  PLATEAU,
+  TIBIA_MM_PER_PX,
+  TUBEROSITY,
+  WEDGE,
+} from "../../packages/planning/src/testing/tibialPlans";
 import { seedImage } from "./seedProject";
 
-const TIBIA_MM_PER_PX = 0.139;
-
-/** A TPA of 24.9°. */
-const PLATEAU: Coordinates[] = [
-  [450, 614],
-  [580, 686],
-  [515, 630],
-  [412, 2092],
-];
 /** A TPA of 5.7°. */
 const LEVELLED_PLATEAU: Coordinates[] = [
   [400, 600],
   [600, 620],
   [500, 600],
   [500, 2000],
-];
-const TUBEROSITY: Coordinates[] = [
-  [317, 708],
-  [322, 880],
-];
-const EXITS: Coordinates[] = [
-  [386, 625],
-  [530, 759],
-];
-const WEDGE: Coordinates[] = [
-  [317, 708],
-  [505, 900],
-  [325, 900],
-  [345, 1000],
 ];
 /** Two shaft axes that cross at 14.0°, then a point on the convex side. */
 const DEFORMITY_AXES: Coordinates[] = [
@@ -50,8 +36,6 @@ const DEFORMITY_CORTICES: Coordinates[] = [
   [500, 1294],
 ];
 
-const NEXT_STEP = { type: "stepGuide", direction: 1 } as const;
-const FINISH = { type: "finishGuide" } as const;
 const EMPTY_PLAN = createTestPlan({ mmPerPx: TIBIA_MM_PER_PX });
 
 function openGuide(plan: Plan, name: GuideName): EditorDriver {
@@ -77,7 +61,7 @@ export function startTplo(plan = EMPTY_PLAN): Plan {
 
 export function addTplo(plan = EMPTY_PLAN): Plan {
   return openGuide(startTplo(plan), "tplo")
-    .dispatch(NEXT_STEP)
+    .dispatch(NEXT)
     .tap(...EXITS)
     .dispatch(FINISH).plan;
 }
@@ -85,7 +69,7 @@ export function addTplo(plan = EMPTY_PLAN): Plan {
 export function addCtwo(plan = EMPTY_PLAN): Plan {
   return openGuide(plan, "ctwo")
     .tap(...PLATEAU, ...WEDGE)
-    .dispatch(NEXT_STEP)
+    .dispatch(NEXT)
     .dispatch(FINISH).plan;
 }
 
@@ -93,14 +77,14 @@ export function addDeformity(plan = EMPTY_PLAN): Plan {
   const driver = openGuide(plan, "deformity");
   // The first three steps choose the view and the axes' methods, and keep their defaults.
   driver
-    .dispatch(NEXT_STEP)
-    .dispatch(NEXT_STEP)
-    .dispatch(NEXT_STEP)
+    .dispatch(NEXT)
+    .dispatch(NEXT)
+    .dispatch(NEXT)
     .tap(...DEFORMITY_AXES);
   return driver
-    .dispatch(NEXT_STEP)
+    .dispatch(NEXT)
     .tap(...DEFORMITY_CORTICES)
-    .dispatch(NEXT_STEP)
+    .dispatch(NEXT)
     .dispatch(FINISH).plan;
 }
 

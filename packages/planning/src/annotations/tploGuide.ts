@@ -108,6 +108,7 @@ export const tploGuideDefinition: AnnotationDefinition<TploGuide> = {
       id: String(index),
       role: "point",
       point: transformPoint(matrix, point),
+      isGuideOnly: index >= guide.points.length,
     }));
   },
 

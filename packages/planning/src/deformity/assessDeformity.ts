@@ -9,7 +9,7 @@ import { measureLength, type Quantity } from "../format/quantity";
 import { getFragmentOfCut, getFragmentTree, type FragmentTree } from "../fragments/fragmentTree";
 import { computeSignedDistanceToLine } from "../geometry/line";
 import { transformPoint } from "../geometry/matrix";
-import { subtractPoints, computeDotProduct } from "../geometry/point";
+import { computeDistance, computeDotProduct, subtractPoints, type Point } from "../geometry/point";
 import type { Plan } from "../plan/planSchema";
 import { convertAxisToLine, getSideSign, type BoneAxes } from "./boneAxes";
 import {
@@ -40,6 +40,10 @@ export interface DeformityWedgeAssessment {
   angleDeg: number;
   /** The base or the gap, between the two cuts' exits. */
   size: Quantity;
+  /** From the hinge to the exit of the first cut. */
+  cutLength: Quantity;
+  /** On the uncut bone, from the centre of each joint that defines an axis to the hinge. */
+  jointToHinge: Record<BoneEnd, Quantity | null>;
   /** The distance that remains between the axes, at the level of the hinge. */
   offset: Quantity;
   hasOffset: boolean;
@@ -127,11 +131,20 @@ function assessWedge(
   const isExitLateral = exitDistancePx * getSideSign("lateral", deformity.isLateralClockwise) > 0;
   const offsetPx = measureAxisOffsetPx(axes, hinge);
   const residualDeg = Math.abs(computeDeviationDeg(axes));
+  const measureToHinge = (uncutPoint: Point) =>
+    measureLength(computeDistance(uncutPoint, wedge.points[0]), context.mmPerPx);
+  const [, , proximalJointCentre] = deformity.axisPoints.proximal;
+  const [, , distalJointCentre] = deformity.axisPoints.distal;
   return {
     type: wedge.correction === "opening" ? "opening" : "closing",
     side: isExitLateral ? "lateral" : "medial",
     angleDeg: computeWedgeAngleDeg(wedge.points),
     size: { value: size.value, unit: size.unit },
+    cutLength: measureToHinge(wedge.points[1]),
+    jointToHinge: {
+      proximal: proximalJointCentre ? measureToHinge(proximalJointCentre) : null,
+      distal: distalJointCentre ? measureToHinge(distalJointCentre) : null,
+    },
     offset: measureLength(offsetPx, context.mmPerPx),
     hasOffset: offsetPx >= OFFSET_TOLERANCE_PX,
     residualDeg,

@@ -20,6 +20,10 @@ describe("the wedge for 20° of varus in a bone 20 mm wide", () => {
     });
   });
 
+  it("is cut across the bone's width", () => {
+    expect(assessPlan(placeVarusCut()).wedge.cutLength.value).toBeCloseTo(19.696);
+  });
+
   it("opens medially, with a gap of 40 × sin 10°", () => {
     expect(
       assessPlan(editDeformity(placeVarusCut(), setDeformityWedgeType, "opening")).wedge,

@@ -60,3 +60,12 @@ export function buildHandles(plan: Plan, annotation: Annotation, handleMode: Han
     .getHandles(annotation, createPlanContext(plan), handleMode)
     .map((handle) => ({ ...handle, color: annotation.color }));
 }
+
+/** Returns the handles that a selection offers outside a guide. */
+export function buildSelectionHandles(
+  plan: Plan,
+  annotation: Annotation,
+  handleMode: HandleMode,
+): Handle[] {
+  return buildHandles(plan, annotation, handleMode).filter(({ isGuideOnly }) => !isGuideOnly);
+}

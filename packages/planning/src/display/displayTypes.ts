@@ -44,6 +44,8 @@ export interface Handle {
   role: "point" | "midpoint" | "rotation" | "pivot";
   point: Point;
   color: string;
+  /** Left out of an ordinary selection, because only a guide's step shows the bone that it is on. */
+  isGuideOnly?: boolean;
 }
 
 /**

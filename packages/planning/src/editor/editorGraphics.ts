@@ -1,7 +1,7 @@
 import { createDashedShape, createPolyline } from "../annotations/graphics";
 import { computeHoleRims } from "../annotations/implant";
 import { createPlanContext } from "../annotations/registry";
-import { buildHandles } from "../display/displayList";
+import { buildHandles, buildSelectionHandles } from "../display/displayList";
 import type { DisplayItem, Handle } from "../display/displayTypes";
 import { addPoints, subtractPoints, type Point } from "../geometry/point";
 import { findAnnotation } from "../plan/editPlan";
@@ -36,7 +36,7 @@ export function buildEditorHandles(
   }
   const selected = selection && findAnnotation(plan, selection.annotationId);
   if (!selected) return [];
-  const handles = buildHandles(plan, selected, selection.handleMode);
+  const handles = buildSelectionHandles(plan, selected, selection.handleMode);
   if (selected.kind !== "implant" || selection.holeIndex === null) return handles;
   // The ring only marks the chosen hole: a drag that starts on it moves the plate.
   const rim = computeHoleRims(selected, createPlanContext(plan))[selection.holeIndex];

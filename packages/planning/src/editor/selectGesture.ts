@@ -1,6 +1,6 @@
 import { PIVOT_HANDLE_ID } from "../annotations/fragmentHandles";
 import { getDefinition } from "../annotations/registry";
-import { buildHandles } from "../display/displayList";
+import { buildSelectionHandles } from "../display/displayList";
 import type { Handle } from "../display/displayTypes";
 import {
   findAnnotationIdsAtPoint,
@@ -46,7 +46,11 @@ export function startSelectGesture(state: EditorState, point: Point, scale: numb
 function findSelectionHandle(state: EditorState, point: Point, scale: number): Handle | null {
   const selected = getSelectedAnnotation(state);
   if (selected === undefined || state.selection === null) return null;
-  const handles = buildHandles(state.history.present, selected, state.selection.handleMode);
+  const handles = buildSelectionHandles(
+    state.history.present,
+    selected,
+    state.selection.handleMode,
+  );
   return findHandleAtPoint(handles, point, scale);
 }
 

@@ -18,7 +18,12 @@ import type { Plan } from "../plan/planSchema";
 import { solveCtwoWedge } from "../procedures/ctwo";
 import { measureTibialPlateauAngle } from "../procedures/tibialPlateauAngle";
 import { getCtwoInput } from "./solveGuides";
-import { EXCESSIVE_TPA_DEG, OVERRIDE_TOLERANCE_DEG } from "./tibia";
+import {
+  EXCESSIVE_TPA_DEG,
+  listLaterCutIds,
+  OVERRIDE_TOLERANCE_DEG,
+  resetCutMotions,
+} from "./tibia";
 
 export type CtwoWarning =
   | "excessiveTpa"
@@ -64,6 +69,8 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
   const { tree } = createPlanContext(closedPlan);
   const tpa = getAnnotationOfKind(closedPlan, guide.tpaId, "tpa");
   const { tpaDeg, plannedTpaDeg } = measureTpa(tpa, tree);
+  const planAfterWedge = resetCutMotions(closedPlan, listLaterCutIds(plan, guide));
+  const tpaAfterWedgeDeg = measureTpa(tpa, createPlanContext(planAfterWedge).tree).plannedTpaDeg;
   const [, , plannedEminence, plannedTalus] = resolvePoints(tree, tpa.points);
   const lengthChangePx =
     computeDistance(plannedEminence, plannedTalus) - computeDistance(tpa.points[2], tpa.points[3]);
@@ -107,7 +114,7 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
           ),
     noSolutionReason: solution ? null : isBelowTarget ? "tpaBelowTarget" : "targetUnreachable",
     isOverridden:
-      solution !== null && Math.abs(plannedTpaDeg - guide.targetTpaDeg) > OVERRIDE_TOLERANCE_DEG,
+      solution !== null && Math.abs(tpaAfterWedgeDeg - guide.targetTpaDeg) > OVERRIDE_TOLERANCE_DEG,
     warnings,
   };
 }

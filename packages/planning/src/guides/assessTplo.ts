@@ -27,6 +27,8 @@ export type TploWarning =
   | "d1MissesCut"
   /** A margin of the plateau lies outside the saw's circle. */
   | "cutCrossesPlateau"
+  /** The cranial edge moves proximally, which steepens the plateau. */
+  | "reverseRotation"
   | "pastSafePoint";
 
 export interface TploAssessment {
@@ -104,6 +106,7 @@ export function assessTplo(
     ["cutCrossesPlateau", !tpa.points.slice(0, 3).every(isInsideSaw)],
     ["narrowTuberosity", d1?.unit === "mm" && d1.value < minTuberosityWidthMm],
     ["d1MissesCut", d1 === null && !isInsideSaw(guide.points[0])],
+    ["reverseRotation", rotationDeg < -OVERRIDE_TOLERANCE_DEG],
     ["pastSafePoint", safeDeg !== null && rotationDeg > safeDeg],
     ["excessiveTpa", tpaDeg >= EXCESSIVE_TPA_DEG],
   ];

@@ -9,6 +9,7 @@ import { computeSignedDistanceToLine } from "../geometry/line";
 import { resolvePoint } from "../fragments/anchoring";
 import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
+import { findUnownedPlateId } from "./guidePlate";
 import type { GuideProgress } from "./guideSchema";
 import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
 import { getCtwoInput, solveCtwo } from "./solveGuides";
@@ -50,7 +51,7 @@ function createCtwo(
     kind: "ctwoGuide",
     tpaId: tpa.id,
     cutId,
-    plateId: null,
+    plateId: findUnownedPlateId(plan, "ctwo"),
     targetTpaDeg: environment.defaultTargetTpaDeg,
     points: mapPoints([tendonInsertion, cortexPoint] as const, (point) =>
       convertToCutPoint(context, cutId, point),

@@ -31,7 +31,7 @@ import { applyAnnotationEdit, deleteAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { getCranialSign, type TibialLandmarks } from "../procedures/tibialPlateauAngle";
 import { createGuideContext } from "./guideStep";
-import type { TibialGuide } from "./tibia";
+import { listTibialGuides, type TibialGuide } from "./tibia";
 
 export type PlateWarning = "holeOnCut" | "holeNearJoint" | "fewHolesInSegment";
 
@@ -120,6 +120,18 @@ export function placeGuidePlate(
 
 export function findGuidePlate(plan: Plan, { plateId }: TibialGuide): PlacedImplant | undefined {
   return findAnnotationOfKind(plan, plateId, "implant");
+}
+
+/** Returns the latest plate of `type` that no guide owns. A new guide takes it over. */
+export function findUnownedPlateId(plan: Plan, type: "tplo" | "ctwo"): string | null {
+  const ownedIds = listTibialGuides(plan).map(({ plateId }) => plateId);
+  const plate = plan.annotations.findLast(
+    (annotation) =>
+      annotation.kind === "implant" &&
+      annotation.implant.type === type &&
+      !ownedIds.includes(annotation.id),
+  );
+  return plate?.id ?? null;
 }
 
 export function listTploPlateWarnings(plan: Plan, guide: TploGuide): PlateWarning[] {

@@ -27,6 +27,11 @@ export function getGuideStep({ guide }: Plan): GuideStep | undefined {
   return guide && GUIDE_STEPS[guide.name].find(({ name }) => name === guide.stepName);
 }
 
+/** Returns the plan as the canvas draws it in the current step. */
+export function buildGuideShownPlan(plan: Plan): Plan {
+  return getGuideStep(plan)?.buildShownPlan?.(plan) ?? plan;
+}
+
 /** Returns null when the current step asks for no point. */
 export function getGuidePrompt(plan: Plan): GuidePrompt | null {
   const { guide } = plan;

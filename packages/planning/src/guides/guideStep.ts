@@ -30,6 +30,8 @@ export interface GuideStep {
     plan: Plan,
     progress: GuideProgress,
   ): { annotationId: string; handleIds?: readonly string[] }[];
+  /** Returns what the canvas draws in this step. It must not move the step's handles. */
+  buildShownPlan?(plan: Plan): Plan;
   /** Prepares the plan when the step is entered, from either side. */
   enter?(plan: Plan, progress: GuideProgress): Plan;
 }

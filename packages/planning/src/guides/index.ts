@@ -9,7 +9,12 @@ export * from "./assessCtwo";
 export * from "./assessTplo";
 export { confirmCtwoCortexPoint } from "./ctwoSteps";
 export { findGuidePlate, placeGuidePlate, type PlateWarning } from "./guidePlate";
-export { buildGuideHandles, getGuidePrompt, type GuidePrompt } from "./guideRegistry";
+export {
+  buildGuideHandles,
+  buildGuideShownPlan,
+  getGuidePrompt,
+  type GuidePrompt,
+} from "./guideRegistry";
 export type { GuideName, GuideProgress } from "./guideSchema";
 export * from "./reducePlanner";
 export { solveCtwo, solveTplo } from "./solveGuides";

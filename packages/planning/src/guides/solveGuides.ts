@@ -7,7 +7,7 @@ import { createPlanContext } from "../annotations/registry";
 import { convertToLandmarks } from "../annotations/tpa";
 import type { TploGuide } from "../annotations/tploGuide";
 import { updateWedge } from "../annotations/wedgeEdits";
-import { applyWedgeCorrection } from "../annotations/wedgeGeometry";
+import { applyWedgeCorrection, computeWedgeAngleDeg } from "../annotations/wedgeGeometry";
 import { solveEditedDeformities } from "../deformity/solveDeformity";
 import { getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
 import { convertRadiansToDegrees } from "../geometry/angle";
@@ -16,10 +16,10 @@ import { computeDirectionDeg, type Point } from "../geometry/point";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
 import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
-import { solveCtwoWedge, type CtwoInput } from "../procedures/ctwo";
+import { findDistalCutEnd, solveCtwoWedge, type CtwoInput } from "../procedures/ctwo";
 import { getCranialSign, type TibialLandmarks } from "../procedures/tibialPlateauAngle";
 import { solveTploRotation } from "../procedures/tplo";
-import { getLandmarksBeforeCut, type TibialGuide } from "./tibia";
+import { getLandmarksBeforeCut, listTibialGuides, type TibialGuide } from "./tibia";
 
 type CircularCut = AnnotationOfKind<"circularCut">;
 
@@ -100,29 +100,63 @@ export function solveCtwo(plan: Plan, guide: CtwoGuide): Plan {
   });
 }
 
+/** After the wedge's angle is set by hand, ends the distal cut on the cortex, where the base is marked. */
+function extendDistalCutToCortex(previousPlan: Plan, plan: Plan, guide: CtwoGuide): Plan {
+  const wedge = getAnnotationOfKind(plan, guide.cutId, "wedgeCut");
+  const { points: previousPoints } = getAnnotationOfKind(previousPlan, guide.cutId, "wedgeCut");
+  if (dequal(wedge.points, previousPoints)) return plan;
+  const input = getCtwoInput(plan, guide);
+  const distalCutEnd = findDistalCutEnd(input, computeWedgeAngleDeg(wedge.points));
+  if (distalCutEnd === null) return plan;
+  return applyAnnotationEdit(
+    plan,
+    updateWedge(
+      wedge,
+      { points: [input.apex, input.proximalCutEnd, distalCutEnd] },
+      createPlanContext(plan),
+    ),
+  );
+}
+
+function listEarlierMotions(plan: Plan, { id }: TibialGuide): number[][] {
+  const guides = listTibialGuides(plan);
+  const tree = getFragmentTree(plan.fragments);
+  return guides
+    .slice(
+      0,
+      guides.findIndex((guide) => guide.id === id),
+    )
+    .map(({ cutId }) => {
+      const { rotDeg, dx, dy } = getFragmentOfCut(tree, cutId);
+      return [rotDeg, dx, dy];
+    });
+}
+
 /** Returns what the solution depends on. The rotation and the distal cut are left out: they are it. */
 function listSolverInputs(plan: Plan, guide: TibialGuide): unknown[] {
   const landmarks = getAnnotationOfKind(plan, guide.tpaId, "tpa").points.map(({ x, y }) => [x, y]);
+  const commonInputs = [landmarks, guide.targetTpaDeg, listEarlierMotions(plan, guide)];
   if (guide.kind === "tploGuide") {
     const { points, radiusPx } = getAnnotationOfKind(plan, guide.cutId, "circularCut");
-    return [landmarks, guide.targetTpaDeg, points, radiusPx];
+    return [...commonInputs, points, radiusPx];
   }
   const { points, areEndsAligned } = getAnnotationOfKind(plan, guide.cutId, "wedgeCut");
-  return [landmarks, guide.targetTpaDeg, points[0], points[1], guide.points[1], areEndsAligned];
+  return [...commonInputs, points[0], points[1], guide.points[1], areEndsAligned];
 }
 
 /** Solves again each guided cut whose inputs an edit has changed. Any other edit is an override. */
 export function solveGuides(previousPlan: Plan, editedPlan: Plan): Plan {
   let plan = solveEditedDeformities(previousPlan, editedPlan);
-  for (const guide of editedPlan.annotations) {
-    if (guide.kind !== "tploGuide" && guide.kind !== "ctwoGuide") continue;
+  for (const guide of listTibialGuides(editedPlan)) {
     const previousGuide = findAnnotationOfKind(previousPlan, guide.id, guide.kind);
-    if (
-      previousGuide &&
-      dequal(listSolverInputs(previousPlan, previousGuide), listSolverInputs(editedPlan, guide))
-    )
-      continue;
-    plan = guide.kind === "tploGuide" ? solveTplo(plan, guide) : solveCtwo(plan, guide);
+    const haveInputsChanged =
+      !previousGuide ||
+      !dequal(listSolverInputs(previousPlan, previousGuide), listSolverInputs(plan, guide));
+    if (haveInputsChanged) {
+      plan = guide.kind === "tploGuide" ? solveTplo(plan, guide) : solveCtwo(plan, guide);
+    } else if (guide.kind === "ctwoGuide") {
+      plan = extendDistalCutToCortex(previousPlan, plan, guide);
+    }
   }
   return plan;
 }

@@ -29,13 +29,30 @@ export function findCtwoGuide(plan: Plan): CtwoGuide | undefined {
   return plan.annotations.findLast((annotation) => annotation.kind === "ctwoGuide");
 }
 
-/** Returns the landmarks in the cut's own pixels, after every other cut but before this one moves. */
-export function getLandmarksBeforeCut(plan: Plan, { tpaId, cutId }: TibialGuide): TibialLandmarks {
-  const tree = getFragmentTree(
-    plan.fragments.map((fragment) =>
-      fragment.cutId === cutId ? resetFragmentMotion(fragment) : fragment,
-    ),
+/** In order of creation. Each is solved for the bone that the earlier ones leave. */
+export function listTibialGuides(plan: Plan): TibialGuide[] {
+  return plan.annotations.filter(
+    (annotation) => annotation.kind === "tploGuide" || annotation.kind === "ctwoGuide",
   );
+}
+
+export function listLaterCutIds(plan: Plan, { id }: TibialGuide): string[] {
+  const guides = listTibialGuides(plan);
+  return guides.slice(guides.findIndex((guide) => guide.id === id) + 1).map(({ cutId }) => cutId);
+}
+
+export function resetCutMotions(plan: Plan, cutIds: readonly string[]): Plan {
+  const fragments = plan.fragments.map((fragment) =>
+    cutIds.includes(fragment.cutId) ? resetFragmentMotion(fragment) : fragment,
+  );
+  return { ...plan, fragments };
+}
+
+/** Returns the landmarks in the cut's own pixels, before it and the cuts of later guides move. */
+export function getLandmarksBeforeCut(plan: Plan, guide: TibialGuide): TibialLandmarks {
+  const { tpaId, cutId } = guide;
+  const { fragments } = resetCutMotions(plan, [cutId, ...listLaterCutIds(plan, guide)]);
+  const tree = getFragmentTree(fragments);
   const { parentId } = getFragmentOfCut(tree, cutId);
   const points = resolvePoints(tree, getAnnotationOfKind(plan, tpaId, "tpa").points);
   return convertToLandmarks(

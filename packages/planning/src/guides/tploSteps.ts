@@ -1,7 +1,12 @@
 import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
 import { createCircularCut } from "../annotations/circularCutGeometry";
-import { convertToCutPoint, getAnnotationOfKind } from "../annotations/references";
+import {
+  convertToCutPoint,
+  findAnnotationOfKind,
+  getAnnotationOfKind,
+} from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";
+import type { Tpa } from "../annotations/tpa";
 import { getSaw, projectOntoSaw, type TploGuide } from "../annotations/tploGuide";
 import type { EditorEnvironment } from "../editor/editorState";
 import {
@@ -13,10 +18,11 @@ import {
 import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { findSafePoint } from "../procedures/tplo";
+import { findUnownedPlateId } from "./guidePlate";
 import type { GuideProgress } from "./guideSchema";
 import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
 import { solveTplo } from "./solveGuides";
-import { findTploGuide } from "./tibia";
+import { findTploGuide, resetCutMotions } from "./tibia";
 import { plateauStep } from "./tpaSteps";
 
 const TUBEROSITY_MARGIN_MM = 2;
@@ -39,6 +45,30 @@ function chooseBladeRadiusPx(
   return fittingRadiiPx.length > 0 ? Math.max(...fittingRadiiPx) : Math.min(...radiiPx);
 }
 
+/** Returns the circular cut whose segment holds the plateau, such as one whose guide was deleted. */
+function findPlateauCutId(plan: Plan, { points: [cranialPlateau] }: Tpa): string | undefined {
+  const segment = plan.fragments.find(({ id }) => id === cranialPlateau.fragmentId);
+  return findAnnotationOfKind(plan, segment?.cutId ?? null, "circularCut")?.id;
+}
+
+/** Centres a new saw on the eminence, unless a circular cut already holds the plateau. */
+function ensurePlateauCut(
+  plan: Plan,
+  tpa: Tpa,
+  crest: TploGuide["points"],
+  mmPerPx: number,
+  environment: EditorEnvironment,
+): { cutPlan: Plan; cutId: string } {
+  const existingCutId = findPlateauCutId(plan, tpa);
+  if (existingCutId !== undefined) return { cutPlan: plan, cutId: existingCutId };
+  const context = createGuideContext(plan, "cut", environment);
+  const [, , eminence, talus] = resolvePoints(context.tree, tpa.points);
+  const radiusPx = chooseBladeRadiusPx(eminence, crest, mmPerPx, environment);
+  const rimPoint = computePolarPoint(eminence, radiusPx, computeDirectionDeg(eminence, talus));
+  const cutPlan = applyAnnotationEdit(plan, createCircularCut(eminence, rimPoint, context));
+  return { cutPlan, cutId: context.base.id };
+}
+
 function createTplo(
   plan: Plan,
   progress: GuideProgress,
@@ -47,21 +77,16 @@ function createTplo(
   const { mmPerPx } = plan.image;
   if (mmPerPx === null) return null;
   const tpa = getAnnotationOfKind(plan, progress.annotationId, "tpa");
-  const cutContext = createGuideContext(plan, "cut", environment);
-  const [, , eminence, talus] = resolvePoints(cutContext.tree, tpa.points);
   const crest: TploGuide["points"] = [getPoint(progress, 0), getPoint(progress, 1)];
-  const radiusPx = chooseBladeRadiusPx(eminence, crest, mmPerPx, environment);
-  const rimPoint = computePolarPoint(eminence, radiusPx, computeDirectionDeg(eminence, talus));
-  const cutPlan = applyAnnotationEdit(plan, createCircularCut(eminence, rimPoint, cutContext));
+  const { cutPlan, cutId } = ensurePlateauCut(plan, tpa, crest, mmPerPx, environment);
 
   const context = createGuideContext(cutPlan, "measurement", environment);
-  const cutId = cutContext.base.id;
   const guide: TploGuide = {
     ...context.base,
     kind: "tploGuide",
     tpaId: tpa.id,
     cutId,
-    plateId: null,
+    plateId: findUnownedPlateId(plan, "tplo"),
     targetTpaDeg: environment.defaultTargetTpaDeg,
     points: mapPoints(crest, (point) => convertToCutPoint(context, cutId, point)),
     exits: null,
@@ -112,6 +137,14 @@ function createEditableLister(
   };
 }
 
+/** The cortex meets the cut twice on rotated bone, so the exits are placed before the rotation. */
+function buildUnrotatedPlan(plan: Plan): Plan {
+  const guide = findTploGuide(plan);
+  if (guide === undefined) return plan;
+  const annotations = plan.annotations.filter(({ kind }) => kind !== "implant");
+  return resetCutMotions({ ...plan, annotations }, [guide.cutId]);
+}
+
 export const TPLO_STEPS: readonly GuideStep[] = [
   plateauStep,
   {
@@ -140,6 +173,7 @@ export const TPLO_STEPS: readonly GuideStep[] = [
       shouldAdvance: () => true,
     },
     listEditables: createEditableLister(({ id }) => [{ annotationId: id, handleIds: ["2", "3"] }]),
+    buildShownPlan: buildUnrotatedPlan,
   },
   {
     name: "rotation",

@@ -2,7 +2,12 @@ import { describe, expect, it } from "vitest";
 
 import { EditorDriver } from "../testing/editorDriver";
 import { createTestPlan } from "../testing/fixtures";
-import { assessCalibration, calibratePlan, getCalibration } from "./calibration";
+import {
+  assessCalibration,
+  calibratePlan,
+  getCalibration,
+  hasImplausibleScale,
+} from "./calibration";
 
 const IMAGE_SIZE = { widthPx: 1000, heightPx: 2000 };
 
@@ -66,4 +71,12 @@ describe("calibratePlan", () => {
     const plan = calibratePlan(createTestPlan(), createCalibration(183.3, 25.4));
     expect(getCalibration(plan.image).lengthMm).toBe(25.4);
   });
+});
+
+it("finds the scale of a 90 cm image implausible", () => {
+  expect(hasImplausibleScale(createTestPlan({ mmPerPx: 0.9 }).image)).toBe(true);
+});
+
+it("accepts a 3 cm crop of a 10 cm image", () => {
+  expect(hasImplausibleScale(createTestPlan({ widthPx: 300, heightPx: 300 }).image)).toBe(false);
 });

@@ -2,7 +2,7 @@ import { createPlanContext, getDefinition } from "../annotations/registry";
 import { computeDistance, type Point } from "../geometry/point";
 import { applyAnnotationEdit } from "./editPlan";
 import type { PlanImage } from "./imageSchema";
-import type { ImageSize } from "./orientation";
+import { getSourceSize, type ImageSize } from "./orientation";
 import type { Plan } from "./planSchema";
 
 export const MIN_CALIBRATION_LINE_PX = 20;
@@ -35,6 +35,18 @@ export function isCalibrationLengthValid(lengthMm: number): boolean {
   return lengthMm >= MIN_CALIBRATION_LENGTH_MM && lengthMm <= MAX_CALIBRATION_LENGTH_MM;
 }
 
+function isSizePlausible({ widthPx, heightPx }: ImageSize, mmPerPx: number): boolean {
+  const longSideCm = (Math.max(widthPx, heightPx) * mmPerPx) / 10;
+  return longSideCm >= MIN_PLAUSIBLE_SIDE_CM && longSideCm <= MAX_PLAUSIBLE_SIDE_CM;
+}
+
+/** Whether neither the image nor its uncropped source has the size of a radiograph. */
+export function hasImplausibleScale(image: PlanImage): boolean {
+  const { mmPerPx } = image;
+  if (mmPerPx === null) return false;
+  return !isSizePlausible(image, mmPerPx) && !isSizePlausible(getSourceSize(image), mmPerPx);
+}
+
 export function assessCalibration(
   { start, end, lengthMm }: Calibration,
   { widthPx, heightPx }: ImageSize,
@@ -51,12 +63,11 @@ export function assessCalibration(
     );
   }
   const mmPerPx = lengthMm / lineLengthPx;
-  const longSideCm = (Math.max(widthPx, heightPx) * mmPerPx) / 10;
   return {
     mmPerPx,
     onePixelErrorPercent: 100 / lineLengthPx,
     imageHeightCm: (heightPx * mmPerPx) / 10,
-    isPlausible: longSideCm >= MIN_PLAUSIBLE_SIDE_CM && longSideCm <= MAX_PLAUSIBLE_SIDE_CM,
+    isPlausible: isSizePlausible({ widthPx, heightPx }, mmPerPx),
   };
 }
 

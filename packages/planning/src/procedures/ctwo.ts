@@ -22,7 +22,7 @@ function getWedgeSign({ apex, proximalCutEnd, cranialCortexPoint }: CtwoCut): nu
 }
 
 /** Returns where the distal cut meets the cranial cortex, or null if it runs away from it. */
-function findDistalCutEnd(cut: CtwoCut, wedgeAngleDeg: number): Point | null {
+export function findDistalCutEnd(cut: CtwoCut, wedgeAngleDeg: number): Point | null {
   const { apex, proximalCutEnd, cranialCortexPoint } = cut;
   const armPoint = transformPoint(
     createRotationMatrix(wedgeAngleDeg * getWedgeSign(cut), apex),

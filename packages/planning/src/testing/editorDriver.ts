@@ -59,6 +59,10 @@ export class EditorDriver {
     return this.sendPointer("up", path.at(-1) ?? start);
   }
 
+  editPlan(editPlan: (plan: Plan, environment: EditorEnvironment) => Plan): this {
+    return this.dispatch({ type: "editPlan", editPlan });
+  }
+
   selectTool(tool: DrawingTool): this {
     return this.dispatch({ type: "selectTool", tool });
   }

@@ -3,6 +3,7 @@ import {
   buildDrawingPreview,
   buildEditorHandles,
   buildGuideHandles,
+  buildGuideShownPlan,
   buildOutlinePreview,
   buildPixelLayers,
   createUncutPlan,
@@ -87,10 +88,10 @@ export function useEditorScene(
   // The zoom of the current edit. A render must not read the shared viewport.
   const [editScale, setEditScale] = useState(1);
   const { drawing, selection, gesture, isGuideOpen } = view;
-  const plan = useMemo(
-    () => (isUncut ? createUncutPlan(view.plan) : view.plan),
-    [isUncut, view.plan],
-  );
+  const plan = useMemo(() => {
+    if (isUncut) return createUncutPlan(view.plan);
+    return isGuideOpen ? buildGuideShownPlan(view.plan) : view.plan;
+  }, [isUncut, isGuideOpen, view.plan]);
   const lineColor = store.getEnvironment().colors.measurement;
   const drawingColors = useMemo(() => ({ ...colors.canvas, measurement: lineColor }), [lineColor]);
   const layers = useMemo(() => buildPixelLayers(plan), [plan]);

@@ -1,5 +1,6 @@
 import type { Annotation, PlanImage } from "@kerf/planning";
 
+import { addTplo, startTplo } from "../../../../../dev/testing/guidedPlans";
 import { createTestPlan, TEST_PLATE } from "../../../../../packages/planning/src/testing/fixtures";
 import { buildCaption, buildComparisonCaption } from "./caption";
 
@@ -9,6 +10,8 @@ const SOURCE = {
     patientName: "Bruno",
     species: "dog",
     procedure: "TPLO",
+    bodyWeightKg: 30,
+    limbSide: "left",
   } as const,
   isAnonymous: false,
   plan: createTestPlan(),
@@ -43,6 +46,22 @@ it("is headed by the project's title when the patient has no name", () => {
     heading: "Left stifle",
     subheading: "Mediolateral",
   });
+});
+
+it("gives the TPA before and as planned", () => {
+  expect(buildCaption({ ...SOURCE, plan: addTplo() }).notes[0]).toMatch(
+    /^TPA 24\.9° .* Planned TPA 5\.0°$/,
+  );
+});
+
+it("gives a guide's warnings", () => {
+  expect(buildCaption({ ...SOURCE, plan: startTplo() }).notes).toContain(
+    "Warning: This guide has not been finished.",
+  );
+});
+
+it("marks a scale that no radiograph has", () => {
+  expect(getBadgeLabels({ mmPerPx: 0.9 })).toContain("Check the scale");
 });
 
 it("shows the image's side and phase", () => {
@@ -87,25 +106,27 @@ describe("a comparison", () => {
   const comparison = { preop: SOURCE.plan, postop, mode: "overlay", opacity: 40 } as const;
 
   it("shows the side and the mirroring of each image", () => {
-    expect(buildComparisonCaption(comparison, SOURCE).badges.map(({ label }) => label)).toEqual([
-      "Preop · Left limb",
-      "Postop · Right limb",
-      "Postop · Mirrored",
-      "Not aligned",
-    ]);
+    expect(buildComparisonCaption(comparison, SOURCE, []).badges.map(({ label }) => label)).toEqual(
+      ["Preop · Left limb", "Postop · Right limb", "Postop · Mirrored", "Not aligned"],
+    );
   });
 
   it("says which image is an uncorrected photo", () => {
     const preop = createTestPlan({ isUncorrectedPhoto: true });
 
-    expect(buildComparisonCaption({ ...comparison, preop }, SOURCE).badges).toContainEqual({
+    expect(buildComparisonCaption({ ...comparison, preop }, SOURCE, []).badges).toContainEqual({
       label: "Preop · Uncorrected photo",
       isWarning: true,
     });
   });
 
+  it("gives the TPA figures", () => {
+    const figures = [{ caption: "Achieved TPA", quantity: { value: 7.1, unit: "deg" } }];
+    expect(buildComparisonCaption(comparison, SOURCE, figures).notes[0]).toBe("Achieved TPA 7.1°");
+  });
+
   it("states the opacity of an overlay", () => {
-    expect(buildComparisonCaption(comparison, SOURCE).notes).toEqual([
+    expect(buildComparisonCaption(comparison, SOURCE, []).notes).toEqual([
       "Postop laid over preop at 40%. Measurements and scale are the preop image’s.",
     ]);
   });

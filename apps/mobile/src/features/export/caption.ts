@@ -2,6 +2,8 @@ import {
   computeComparisonMatrix,
   findLandmarks,
   findScaleMismatchPercent,
+  formatQuantity,
+  hasImplausibleScale,
   isShownMirrored,
   type Plan,
   type PlanImage,
@@ -11,6 +13,8 @@ import { format } from "date-fns/format";
 import { i18n } from "../../i18n";
 import type { Project } from "../../storage";
 import { buildImplantRows } from "../implants/implantName";
+import type { KeyFigure } from "../keyFigures/keyFigureTypes";
+import { summarisePlan } from "../keyFigures/summarisePlan";
 import type { Comparison } from "./renderComparisonFigure";
 
 export interface CaptionBadge {
@@ -27,7 +31,10 @@ export interface Caption {
 }
 
 interface CaptionSource {
-  project: Pick<Project, "title" | "patientName" | "species" | "procedure">;
+  project: Pick<
+    Project,
+    "title" | "patientName" | "species" | "procedure" | "bodyWeightKg" | "limbSide"
+  >;
   /** Leaves out the patient's name, the title and the names of images. */
   isAnonymous: boolean;
   omittedLabels: readonly string[];
@@ -43,10 +50,29 @@ function buildBadges({ image }: Plan): CaptionBadge[] {
   if (image.mmPerPx === null) {
     badges.push({ label: i18n.t("export.caption.notCalibrated"), isWarning: true });
   }
+  if (hasImplausibleScale(image)) {
+    badges.push({ label: i18n.t("planner.implausibleScale"), isWarning: true });
+  }
   if (image.isUncorrectedPhoto) {
     badges.push({ label: i18n.t("imageImport.uncorrectedPhoto"), isWarning: true });
   }
   return badges;
+}
+
+function formatFigures(figures: readonly KeyFigure[]): string {
+  return figures
+    .map(({ caption, quantity }) => `${caption} ${formatQuantity(quantity)}`)
+    .join(LIST_SEPARATOR);
+}
+
+/** The picture labels only the planned TPA, so these give the TPA before, and any warnings. */
+function buildGuideNotes(plan: Plan, project: CaptionSource["project"]): string[] {
+  const summaries = summarisePlan(plan, project).filter(({ figures }) => figures.length > 0);
+  const warnings = new Set(summaries.flatMap((summary) => summary.warnings));
+  return [
+    ...summaries.map(({ figures }) => formatFigures(figures)),
+    ...[...warnings].map((warning) => i18n.t("export.caption.warning", { warning })),
+  ];
 }
 
 function buildImplantNotes(plan: Plan): string[] {
@@ -102,13 +128,14 @@ export function buildCaption({ plan, ...source }: CaptionSource & { plan: Plan }
   return {
     ...buildTitleBlock(source, plan.image.name),
     badges: buildBadges(plan),
-    notes: buildNotes(plan, source.omittedLabels),
+    notes: [...buildGuideNotes(plan, source.project), ...buildNotes(plan, source.omittedLabels)],
   };
 }
 
 export function buildComparisonCaption(
   { preop, postop, mode, opacity }: Comparison,
   source: CaptionSource,
+  tpaFigures: readonly KeyFigure[],
 ): Caption {
   // The alignment may mirror the postop image, or mirror it back.
   const matrix = computeComparisonMatrix(preop.image, postop.image);
@@ -129,6 +156,7 @@ export function buildComparisonCaption(
     ...buildTitleBlock(source, i18n.t("export.comparison")),
     badges,
     notes: [
+      ...(tpaFigures.length > 0 ? [formatFigures(tpaFigures)] : []),
       i18n.t(`export.caption.mode.${mode}`, { opacity }),
       ...buildNotes(preop, source.omittedLabels),
     ],

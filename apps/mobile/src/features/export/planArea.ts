@@ -1,4 +1,11 @@
-import { buildDisplayList, computeBounds, isCut, type Bounds, type Plan } from "@kerf/planning";
+import {
+  buildDisplayList,
+  computeBounds,
+  isCut,
+  type AnnotationKind,
+  type Bounds,
+  type Plan,
+} from "@kerf/planning";
 
 import { listItemPoints } from "./planExtent";
 
@@ -8,6 +15,8 @@ const PADDING_FRACTION = 0.25;
 const MIN_SIDE_FRACTION = 0.2;
 /** Above this fraction, a close-up would hardly differ from the whole image. */
 const MAX_SIDE_FRACTION = 0.7;
+/** Besides the cuts. A guide draws the distances that locate its cut. */
+const SURGICAL_KINDS: readonly AnnotationKind[] = ["implant", "tploGuide", "ctwoGuide"];
 
 /**
  * Returns a square around the cuts and implants, or around the measurements if there are none: an
@@ -16,7 +25,7 @@ const MAX_SIDE_FRACTION = 0.7;
 export function findPlanArea(plan: Plan): Bounds | null {
   const surgicalIds = new Set(
     plan.annotations
-      .filter((annotation) => isCut(annotation) || annotation.kind === "implant")
+      .filter((annotation) => isCut(annotation) || SURGICAL_KINDS.includes(annotation.kind))
       .map(({ id }) => id),
   );
   const items = buildDisplayList(plan);

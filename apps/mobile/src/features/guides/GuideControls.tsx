@@ -5,9 +5,12 @@ import { View } from "react-native";
 
 import { Button } from "../../components/ui/Button";
 import { Text } from "../../components/ui/Text";
+import { useProject } from "../../storage";
 import type { PlannerStore } from "../editor/editorStore";
+import { summarisePlan } from "../keyFigures/summarisePlan";
 import { findTibialGuide } from "./guideNames";
 import { TargetTpaStepper } from "./tibia/TargetTpaStepper";
+import { WarningList } from "./tibia/WarningList";
 
 interface GuideControlsProps {
   store: PlannerStore;
@@ -19,8 +22,12 @@ interface GuideControlsProps {
 export function GuideControls({ store, plan, name }: GuideControlsProps): ReactElement {
   const { t } = useTranslation();
   const guide = findTibialGuide(plan, name);
+  const project = useProject(plan.image.projectId);
+  const summaries = project.status === "ready" ? summarisePlan(plan, project.value) : [];
+  const warnings = summaries.find(({ kind }) => kind === name)?.warnings ?? [];
   return (
     <>
+      <WarningList messages={warnings} />
       {guide && <TargetTpaStepper store={store} guide={guide} />}
       <View className="flex-row items-center gap-3">
         <Text variant="secondary" className="flex-1">

@@ -115,6 +115,15 @@ describe("TPLO", () => {
     expect(screen.getByLabelText("Planned TPA: 5.0°")).toBeOnTheScreen();
   });
 
+  it("shows its warnings in the Guide tab of its cut", async () => {
+    await openRotationStep();
+    await pressButton("Increase Rotation");
+    fireEvent.press(screen.getAllByRole("button", { name: "Back" })[0]);
+    await tapPoints({ x: 215, y: 120 });
+    fireEvent.press(screen.getByRole("radio", { name: "Guide" }));
+    expect(screen.getByText(/This plan misses its target TPA of 5.0°/)).toBeOnTheScreen();
+  });
+
   it("undoes the plate and its step together", async () => {
     await openRotationStep();
     await pressGuideAction("Place plate");
@@ -127,6 +136,14 @@ describe("CTWO", () => {
   it("explains a cortex point that is proximal to the cut", async () => {
     await openCtwoCutStep({ x: 160, y: 120 });
     expect(screen.getByText(/cortex distal to the proximal cut/)).toBeOnTheScreen();
+  });
+
+  it("offers no swap of its wedge's sides", async () => {
+    await openCtwoCutStep({ x: 160, y: 175 });
+    fireEvent.press(screen.getAllByRole("button", { name: "Back" })[0]);
+    await tapPoints({ x: 185, y: 150 });
+    expect(screen.getByRole("button", { name: "Close wedge" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Swap side" })).toBeNull();
   });
 
   it("keeps the target with caudal alignment", async () => {

@@ -1,5 +1,6 @@
 import {
   findCtwoGuide,
+  findDeformity,
   findTploGuide,
   type Annotation,
   type GuideName,
@@ -22,6 +23,7 @@ export function findTibialGuide(plan: Plan, name: GuideName | undefined): Tibial
 /** Returns the guide that made `annotation`, or null. */
 export function findGuideName(plan: Plan, { id, kind }: Annotation): GuideName | null {
   if (kind === "tpa" || kind === "deformity") return kind;
+  if (findDeformity(plan)?.osteotomy?.cutId === id) return "deformity";
   const name = (["tplo", "ctwo"] as const).find((candidate) => {
     const guide = findTibialGuide(plan, candidate);
     return guide?.id === id || guide?.cutId === id;

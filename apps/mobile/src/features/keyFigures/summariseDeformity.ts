@@ -10,7 +10,7 @@ import {
 import { i18n } from "../../i18n";
 import { describeDeformity, describeJointAngle } from "../guides/deformity/describeDeformity";
 import type { ExplainedFigure, KeyFigure, PlanSummary } from "./keyFigureTypes";
-import { createFigure } from "./namedFigures";
+import { createFigure, listDetails } from "./namedFigures";
 
 function listFigures({ angulation, wedge }: DeformityAssessment): KeyFigure[] {
   if (angulation === null) return [];
@@ -22,6 +22,15 @@ function listFigures({ angulation, wedge }: DeformityAssessment): KeyFigure[] {
     createFigure(wedge.type === "opening" ? "gap" : "base", wedge.size),
     createFigure("offset", wedge.offset),
   ];
+}
+
+function listCutDistances({ wedge }: DeformityAssessment): ExplainedFigure[] {
+  if (wedge === null) return [];
+  return listDetails([
+    ["proximalJointToHinge", wedge.jointToHinge.proximal],
+    ["distalJointToHinge", wedge.jointToHinge.distal],
+    ["cutLength", wedge.cutLength],
+  ]);
 }
 
 function listJointAngles({ plane, jointAngles }: DeformityAssessment): ExplainedFigure[] {
@@ -55,7 +64,7 @@ export function summariseDeformity(plan: Plan, deformity: Deformity): PlanSummar
     hasGuidedCut: assessment.wedge !== null,
     description: describeDeformity(assessment),
     figures: listFigures(assessment),
-    details: listJointAngles(assessment),
+    details: [...listCutDistances(assessment), ...listJointAngles(assessment)],
     warnings: listWarnings(assessment),
   };
 }

@@ -1,3 +1,4 @@
+import { hasImplausibleScale, type PlanImage } from "@kerf/planning";
 import Eye from "lucide-react-native/icons/eye";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -18,6 +19,11 @@ interface CanvasBadgesProps {
   onBoundsChange: (bounds: Rectangle) => void;
 }
 
+function findScaleProblem(image: PlanImage): "notCalibrated" | "implausibleScale" | null {
+  if (image.mmPerPx === null) return "notCalibrated";
+  return hasImplausibleScale(image) ? "implausibleScale" : null;
+}
+
 /** The limb side and any warnings. They give way to the magnifier, which uses the same corner. */
 export function CanvasBadges({
   store,
@@ -26,10 +32,9 @@ export function CanvasBadges({
   onBoundsChange,
 }: CanvasBadgesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { limbSide, mirrored, mmPerPx, isUncorrectedPhoto } = useStore(
-    store,
-    (state) => state.history.present.image,
-  );
+  const image = useStore(store, (state) => state.history.present.image);
+  const { limbSide, mirrored, isUncorrectedPhoto } = image;
+  const scaleProblem = findScaleProblem(image);
   const isEditing = useStore(store, ({ gesture }) => gesture !== null && gesture.kind !== "pan");
   if (isEditing) return null;
 
@@ -51,16 +56,16 @@ export function CanvasBadges({
           {isUncorrectedPhoto && <Badge label={t("imageImport.uncorrectedPhoto")} tone="warning" />}
           <TemplateBadge store={store} />
         </View>
-        {mmPerPx === null && (
+        {scaleProblem !== null && (
           <Pressable
             role="button"
-            aria-label={t("planner.notCalibratedAction")}
+            aria-label={t(`planner.${scaleProblem}Action`)}
             onPress={onCalibratePress}
             // On Android, the canvas also gets the touches of a view that has no background drawable.
             // A radius creates one.
             className="min-h-11 justify-center rounded-full active:opacity-60"
           >
-            <Badge label={t("planner.notCalibrated")} tone="warning" icon={TriangleAlert} />
+            <Badge label={t(`planner.${scaleProblem}`)} tone="warning" icon={TriangleAlert} />
           </Pressable>
         )}
       </View>

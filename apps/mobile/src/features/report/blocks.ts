@@ -78,9 +78,10 @@ export function createImageHeading(
     isUncorrectedPhoto ? renderText("badge warning", i18n.t("imageImport.uncorrectedPhoto")) : "",
   ];
   const lines = wrapText(title, widthPt, TITLE_TEXT.fontSizePt);
-  return createBlock(
+  const block = createBlock(
     "image-heading",
     lines.length * TITLE_TEXT.lineHeightPt + IMAGE_HEADING_EXTRA_HEIGHT_PT,
     [renderText("title", lines.join("\n")), renderBox("badges", badges)],
   );
+  return { ...block, limbSide };
 }

@@ -1,3 +1,4 @@
+import type { LimbSide } from "@kerf/planning";
 import { format } from "date-fns/format";
 
 import { i18n } from "../../i18n";
@@ -40,7 +41,10 @@ function formatCaseDetails({ procedure, species, bodyWeightKg }: Report["project
 }
 
 /** Every page names the patient and the limb, because pages are pinned up separately. */
-export function buildHeader({ project, patientName, title, date, paperSize }: Report): Block {
+export function buildHeader(
+  { project, patientName, title, date, paperSize }: Report,
+  limbSide = project.limbSide,
+): Block {
   const widthPt = computeContentWidth(paperSize) - LIMB_SIDE_WIDTH_PT - HEADER_GAP_PT;
   const heading = patientName || title || i18n.t("report.title");
   const headingLines = wrapText(heading, widthPt, PATIENT_TEXT.fontSizePt);
@@ -59,8 +63,8 @@ export function buildHeader({ project, patientName, title, date, paperSize }: Re
       renderText("secondary", titleLines.join("\n")),
     ]),
     renderText(
-      project.limbSide === "none" ? "limb-side unset" : "limb-side",
-      i18n.t(`export.caption.limbSide.${project.limbSide}`),
+      limbSide === "none" ? "limb-side unset" : "limb-side",
+      i18n.t(`export.caption.limbSide.${limbSide}`),
     ),
   ]);
 }
@@ -73,12 +77,17 @@ export function computeContentSize(paperSize: PaperSize, header: Block): Content
   };
 }
 
+/** Returns the side of the first image on `page` that has one. */
+function findPageLimbSide(page: Page): LimbSide | undefined {
+  return page.find(({ limbSide }) => limbSide === "left" || limbSide === "right")?.limbSide;
+}
+
 /** Pages print their own numbers, since WebKit supports no CSS page counters. */
-export function renderPages(pages: readonly Page[], header: Block): string {
+export function renderPages(pages: readonly Page[], report: Report): string {
   const pageCount = pages.length;
   const renderPage = (page: Page, index: number): string =>
     renderBox("page", [
-      header.html,
+      buildHeader(report, findPageLimbSide(page)).html,
       ...page.map((block) => block.html),
       renderBox("footer", [
         renderText("caption", i18n.t("report.footer")),

@@ -54,6 +54,11 @@ it("names the patient, the procedure and the limb on every page", () => {
   expect(getPageTexts(createTestPlan())).toEqual([header, header]);
 });
 
+it("heads the theatre sheet with the side of its own image", () => {
+  const plan = addTplo(createTestPlan({ mmPerPx: 0.139, limbSide: "right" }));
+  expect(getPageTexts(plan)[0]).toContain("Stifle Right limb");
+});
+
 it("numbers the pages", () => {
   expect(getPageTexts(createTestPlan())).toEqual([
     expect.stringContaining("Page 1 of 2"),
@@ -64,6 +69,7 @@ it("numbers the pages", () => {
 it.each([
   [{ mirrored: true }, "Mirrored"],
   [{ mmPerPx: null }, "Not calibrated"],
+  [{ mmPerPx: 0.9 }, "Check the scale"],
   [{ isUncorrectedPhoto: true }, "Uncorrected photo"],
   [{ limbSide: "right" }, "Opposite limb"],
 ] as const)("marks an image with %j", (overrides, expectedMark) => {

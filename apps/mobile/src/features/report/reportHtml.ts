@@ -12,13 +12,12 @@ import { buildTheatrePages } from "./theatrePages";
 const PAGE_BUILDERS = [buildTheatrePages, buildImagePages, buildComparisonPages, buildClosingPages];
 
 export function buildReportHtml(report: Report): string {
-  const header = buildHeader(report);
-  const contentSize = computeContentSize(report.paperSize, header);
+  const contentSize = computeContentSize(report.paperSize, buildHeader(report));
   const pages = PAGE_BUILDERS.flatMap((buildPages) => buildPages(report, contentSize));
   return [
     `<!DOCTYPE html><html lang="${i18n.language}"><head><meta charset="utf-8">`,
     `<title>${escapeXmlText(i18n.t("report.title"))}</title>`,
     `<style>${buildStyleSheet(report.paperSize)}</style></head>`,
-    `<body>${renderPages(pages, header)}</body></html>`,
+    `<body>${renderPages(pages, report)}</body></html>`,
   ].join("");
 }

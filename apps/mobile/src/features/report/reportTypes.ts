@@ -1,4 +1,4 @@
-import type { Plan } from "@kerf/planning";
+import type { LimbSide, Plan } from "@kerf/planning";
 
 import type { PaperSize } from "../../services/pdfPrinter";
 import type { Project } from "../../storage";
@@ -47,6 +47,8 @@ export interface Report {
 export interface Block {
   html: string;
   heightPt: number;
+  /** The side of the image that the block is about. The header of its page shows it. */
+  limbSide?: LimbSide;
 }
 
 /** The blocks between a page's header and footer. */

@@ -1,11 +1,12 @@
-import type { PlanImage } from "@kerf/planning";
+import { hasImplausibleScale, type PlanImage } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 
 /** Returns the reasons why values measured on the image may not be true to the bone. */
-export function listScaleWarnings({ mmPerPx, isUncorrectedPhoto }: PlanImage): string[] {
+export function listScaleWarnings(image: PlanImage): string[] {
   const warnings: string[] = [];
-  if (mmPerPx === null) warnings.push(i18n.t("report.calibration.missing"));
-  if (isUncorrectedPhoto) warnings.push(i18n.t("report.calibration.uncorrectedPhoto"));
+  if (image.mmPerPx === null) warnings.push(i18n.t("report.calibration.missing"));
+  if (hasImplausibleScale(image)) warnings.push(i18n.t("report.calibration.implausible"));
+  if (image.isUncorrectedPhoto) warnings.push(i18n.t("report.calibration.uncorrectedPhoto"));
   return warnings;
 }

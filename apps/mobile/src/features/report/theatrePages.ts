@@ -125,7 +125,7 @@ function buildTheatreSheet(
   });
   return paginateSections({
     heightPt,
-    repeatedBlocks: [titleBlock],
+    repeatedBlocks: [{ ...titleBlock, limbSide }],
     leadingBlocks: [...summaryBlocks, imageHeading, columns],
     sections,
   });

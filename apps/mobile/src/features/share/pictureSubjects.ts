@@ -2,13 +2,16 @@ import { createUncutPlan, type Plan } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import type { Comparison } from "../export/renderComparisonFigure";
+import type { KeyFigure } from "../keyFigures/keyFigureTypes";
+import { listTpaOutcomeFigures } from "../keyFigures/tpaOutcome";
 import type { ShareParameters } from "./shareParameters";
 
 const COMPARISON_ID = "comparison";
 
 /** Something that can be shared as a PNG. */
 export type PictureSubject = { id: string; label: string } & (
-  { kind: "plan"; plan: Plan } | { kind: "comparison"; comparison: Comparison }
+  | { kind: "plan"; plan: Plan }
+  | { kind: "comparison"; comparison: Comparison; tpaFigures: KeyFigure[] }
 );
 
 function listComparisonSubjects(
@@ -21,7 +24,13 @@ function listComparisonSubjects(
   const shownPreop = preopView === "uncut" ? createUncutPlan(preop) : preop;
   const comparison = { preop: shownPreop, postop, mode, opacity };
   return [
-    { kind: "comparison", id: COMPARISON_ID, label: i18n.t("export.comparison"), comparison },
+    {
+      kind: "comparison",
+      id: COMPARISON_ID,
+      label: i18n.t("export.comparison"),
+      comparison,
+      tpaFigures: listTpaOutcomeFigures(preop, postop),
+    },
   ];
 }
 

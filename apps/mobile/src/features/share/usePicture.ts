@@ -41,6 +41,6 @@ export function usePicture(
   const caption =
     subject.kind === "plan"
       ? buildCaption({ ...captionSource, plan: subject.plan })
-      : buildComparisonCaption(subject.comparison, captionSource);
+      : buildComparisonCaption(subject.comparison, captionSource, subject.tpaFigures);
   return { ...result, caption };
 }

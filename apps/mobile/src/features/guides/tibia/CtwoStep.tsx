@@ -74,6 +74,7 @@ export function CtwoStep(props: TibialStepProps<CtwoGuide>): ReactElement {
     default:
       return (
         <GuideFrame store={store}>
+          {assessment.isOverridden && <OverrideNotice store={store} guide={guide} />}
           <WarningList messages={laterWarnings} />
           <FigureRow figures={[tpa, plannedTpa, lengthChange]} />
           <FigureRow figures={[wedge, subtractionRule, base]} />

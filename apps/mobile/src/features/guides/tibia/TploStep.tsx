@@ -92,6 +92,7 @@ export function TploStep(props: TibialStepProps<TploGuide>): ReactElement {
     default:
       return (
         <GuideFrame store={store}>
+          {assessment.isOverridden && <OverrideNotice store={store} guide={guide} />}
           <WarningList messages={[...warnings, ...listPlateWarnings(assessment, t)]} />
           <FigureRow figures={[tpa, plannedTpa, rotation]} />
           <FigureRow figures={[blade, chord, safeChord]} />

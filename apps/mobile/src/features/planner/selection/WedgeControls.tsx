@@ -16,6 +16,7 @@ import { View } from "react-native";
 import { Button } from "../../../components/ui/Button";
 import { Stepper } from "../../../components/ui/Stepper";
 import { SwitchRow } from "../../../components/ui/SwitchRow";
+import { findGuideName } from "../../guides/guideNames";
 import type { SelectionProps } from "./selectionTypes";
 
 type WedgeProps = SelectionProps<AnnotationOfKind<"wedgeCut">>;
@@ -24,7 +25,9 @@ const ANGLE_STEP_DEG = 0.5;
 
 export function WedgeControls(props: WedgeProps): ReactElement {
   const { t } = useTranslation();
-  const { store, annotation: wedge } = props;
+  const { store, plan, annotation: wedge } = props;
+  // A guide knows the distal side from its landmarks.
+  const canSwapSide = findGuideName(plan, wedge) === null;
   // Steps start from the displayed value, so that 20.0° never stands for 20.04°.
   const angleDeg = Number(computeWedgeAngleDeg(wedge.points).toFixed(1));
 
@@ -47,13 +50,15 @@ export function WedgeControls(props: WedgeProps): ReactElement {
       <Stepper
         label={t("planner.measurement.wedgeAngle")}
         leading={
-          <Button
-            label={t("planner.wedge.swapSide")}
-            icon={ArrowUpDown}
-            variant="secondary"
-            isCompact
-            onPress={handleSwapPress}
-          />
+          canSwapSide ? (
+            <Button
+              label={t("planner.wedge.swapSide")}
+              icon={ArrowUpDown}
+              variant="secondary"
+              isCompact
+              onPress={handleSwapPress}
+            />
+          ) : undefined
         }
         value={angleDeg}
         formatValue={formatAngle}

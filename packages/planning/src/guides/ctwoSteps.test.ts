@@ -1,0 +1,69 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+
+import { setWedgeAngle } from "../annotations/wedgeEdits";
+import { PROPERTY_TEST_PARAMETERS } from "../testing/fixtures";
+import {
+  FINISH,
+  measurePlannedTpaDeg,
+  NEXT,
+  PLATEAU,
+  runGuide,
+  similarityArbitrary,
+  WEDGE,
+} from "../testing/tibialPlans";
+import { assessCtwo } from "./assessCtwo";
+import { confirmCtwoCortexPoint } from "./ctwoSteps";
+import { findCtwoGuide } from "./tibia";
+
+const planCtwo = (transform) => runGuide("ctwo", [...PLATEAU, ...WEDGE], transform);
+const getCtwo = ({ plan }) => assessCtwo(plan, findCtwoGuide(plan));
+
+it("reaches the target through the fragment tree at any rotation, scale and mirroring", () => {
+  fc.assert(
+    fc.property(similarityArbitrary, (transform) => {
+      expect(measurePlannedTpaDeg(planCtwo(transform).dispatch(NEXT))).toBeCloseTo(5, 4);
+    }),
+    PROPERTY_TEST_PARAMETERS,
+  );
+});
+
+it("solves again when the alignment changes", () => {
+  const editor = planCtwo()
+    .dispatch(NEXT)
+    .selectAnnotation(1)
+    .dispatch({
+      type: "editSelection",
+      createEdit: (wedge) => ({ annotation: { ...wedge, areEndsAligned: false } }),
+    });
+  expect(measurePlannedTpaDeg(editor)).toBeCloseTo(5, 4);
+});
+
+it("asks for the cortex point to be confirmed at the distal exit", () => {
+  const editor = planCtwo();
+  const warningsBefore = getCtwo(editor).warnings;
+  editor.editPlan((plan) => confirmCtwoCortexPoint(plan, findCtwoGuide(plan)));
+  expect([warningsBefore, getCtwo(editor).warnings]).toEqual([["cortexPointUnconfirmed"], []]);
+});
+
+it("ends the distal cut on the cortex after a typed angle", () => {
+  const editor = planCtwo()
+    .dispatch(FINISH)
+    .selectAnnotation(1)
+    .dispatch({
+      type: "editSelection",
+      createEdit: (wedge, context) => setWedgeAngle(wedge, 15, context),
+    });
+  // By the law of sines: 180 px × sin 15° / sin 86.31°, at 0.139 mm per pixel.
+  expect(getCtwo(editor).base.value).toBeCloseTo(6.489, 2);
+});
+
+it("makes no wedge when the TPA is already below the target", () => {
+  const editor = runGuide("ctwo", [[450, 630], [580, 640], ...PLATEAU.slice(2), ...WEDGE]);
+  expect(editor.plan.fragments).toEqual([]);
+});
+
+it("rejects a cortex point that is proximal to the cut", () => {
+  const editor = runGuide("ctwo", [...PLATEAU, ...WEDGE.slice(0, 3), [320, 800]]);
+  expect(editor.state.openGuide.isRejected).toBe(true);
+});
