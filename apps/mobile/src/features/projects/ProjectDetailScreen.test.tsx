@@ -2,12 +2,9 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
 import { addTplo, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
+import { pressButton } from "../../../../../dev/testing/importFixture";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderProjectDetail(imageNames = ["Lateral"]) {
   const services = await createServicesWithAcceptedDisclaimer();
