@@ -7,8 +7,8 @@ import { EditorDriver, type Coordinates } from "../../packages/planning/src/test
 import { createTestPlan } from "../../packages/planning/src/testing/fixtures";
 import {
   EXITS,
-  FINISH,
-  NEXT,
+  FINISH_ACTION,
+  NEXT_STEP_ACTION,
   PLATEAU,
   TIBIA_MM_PER_PX,
   TUBEROSITY,
@@ -45,13 +45,13 @@ function openGuide(plan: Plan, name: GuideName): EditorDriver {
 export function addPreopTpa(plan = EMPTY_PLAN): Plan {
   return openGuide(plan, "tpa")
     .tap(...PLATEAU)
-    .dispatch(FINISH).plan;
+    .dispatch(FINISH_ACTION).plan;
 }
 
 export function addPostopTpa(plan = createTestPlan({ phase: "postop" })): Plan {
   return openGuide(plan, "tpa")
     .tap(...LEVELLED_PLATEAU)
-    .dispatch(FINISH).plan;
+    .dispatch(FINISH_ACTION).plan;
 }
 
 /** Stops at the blade step, before the exits. */
@@ -61,31 +61,31 @@ export function startTplo(plan = EMPTY_PLAN): Plan {
 
 export function addTplo(plan = EMPTY_PLAN): Plan {
   return openGuide(startTplo(plan), "tplo")
-    .dispatch(NEXT)
+    .dispatch(NEXT_STEP_ACTION)
     .tap(...EXITS)
-    .dispatch(FINISH).plan;
+    .dispatch(FINISH_ACTION).plan;
 }
 
 export function addCtwo(plan = EMPTY_PLAN): Plan {
   return openGuide(plan, "ctwo")
     .tap(...PLATEAU, ...WEDGE)
-    .dispatch(NEXT)
-    .dispatch(FINISH).plan;
+    .dispatch(NEXT_STEP_ACTION)
+    .dispatch(FINISH_ACTION).plan;
 }
 
 export function addDeformity(plan = EMPTY_PLAN): Plan {
   const driver = openGuide(plan, "deformity");
   // The first three steps choose the view and the axes' methods, and keep their defaults.
   driver
-    .dispatch(NEXT)
-    .dispatch(NEXT)
-    .dispatch(NEXT)
+    .dispatch(NEXT_STEP_ACTION)
+    .dispatch(NEXT_STEP_ACTION)
+    .dispatch(NEXT_STEP_ACTION)
     .tap(...DEFORMITY_AXES);
   return driver
-    .dispatch(NEXT)
+    .dispatch(NEXT_STEP_ACTION)
     .tap(...DEFORMITY_CORTICES)
-    .dispatch(NEXT)
-    .dispatch(FINISH).plan;
+    .dispatch(NEXT_STEP_ACTION)
+    .dispatch(FINISH_ACTION).plan;
 }
 
 /** Adds an image to the project, then stores what `addGuide` draws on it. */

@@ -121,4 +121,13 @@ describe("a joint line", () => {
       assessPlan(placeCut(placeFemur(ALDFA), createCortexPoints(13))).jointAngles,
     ).toMatchObject([{ measuredDeg: expect.closeTo(110), plannedDeg: expect.closeTo(97) }]);
   });
+
+  it("measures from the joint's centre to the hinge", () => {
+    const { wedge } = assessPlan(placeCut(placeFemur(ALDFA), createCortexPoints(13)));
+    // The centre is 40 mm from the CORA, and the hinge 10 mm along the bisector, at 83.5° to it.
+    expect(wedge.jointToHinge).toMatchObject({
+      proximal: null,
+      distal: { value: expect.closeTo(40.12) },
+    });
+  });
 });

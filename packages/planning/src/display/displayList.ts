@@ -47,7 +47,9 @@ function addTextLabel(
   if (first !== undefined) {
     const text = `${label} · ${first.text}`;
     const isTooLong = text.length > MAX_JOINED_TEXT_LENGTH;
-    return isTooLong ? [...labels, { ...first, text: label }] : [{ ...first, text }, ...others];
+    return isTooLong
+      ? [...labels, { ...first, text: label, isAligned: false }]
+      : [{ ...first, text }, ...others];
   }
   const primitive = shapes[0]?.primitives[0];
   const anchor = primitive?.kind === "polyline" ? primitive.points[0] : primitive?.centre;

@@ -4,6 +4,7 @@ import type { HandleMode } from "../annotations/definition";
 import type { PointerEvent } from "../display/displayTypes";
 import { transformPoints } from "../geometry/matrix";
 import type { Point } from "../geometry/point";
+import { solveGuides } from "../guides/solveGuides";
 import { applyAnnotationEdit, deleteAnnotation, findAnnotation } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { computeReorientationMatrix } from "../plan/reorientPlan";
@@ -123,7 +124,8 @@ function setHidden(state: EditorState, annotationId: string, isHidden: boolean):
 
 function deleteSelection(state: EditorState): EditorState {
   if (state.selection === null) return state;
-  const plan = deleteAnnotation(state.history.present, state.selection.annotationId);
+  const { present } = state.history;
+  const plan = solveGuides(present, deleteAnnotation(present, state.selection.annotationId));
   return selectAnnotation(commitPlan(state, plan), null);
 }
 

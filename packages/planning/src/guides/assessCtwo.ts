@@ -3,7 +3,6 @@ import type { CtwoGuide } from "../annotations/ctwoGuide";
 import { getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";
 import { measureTpa } from "../annotations/tpa";
-import { updateWedge } from "../annotations/wedgeEdits";
 import { computeWedgeAngleDeg } from "../annotations/wedgeGeometry";
 import { measureLength, type Quantity } from "../format/quantity";
 import {
@@ -13,14 +12,14 @@ import {
   computeVertexAngleDeg,
   type Point,
 } from "../geometry/point";
-import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { solveCtwoWedge } from "../procedures/ctwo";
 import { measureTibialPlateauAngle } from "../procedures/tibialPlateauAngle";
 import { getCtwoInput } from "./solveGuides";
 import {
   EXCESSIVE_TPA_DEG,
-  listLaterCutIds,
+  closeCtwoWedge,
+  listOtherCutIds,
   OVERRIDE_TOLERANCE_DEG,
   resetCutMotions,
 } from "./tibia";
@@ -59,17 +58,11 @@ const CORTEX_POINT_TOLERANCE_FRACTION = 0.15;
 export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
   const { mmPerPx } = plan.image;
   const wedge = getAnnotationOfKind(plan, guide.cutId, "wedgeCut");
-  const closedPlan =
-    wedge.correction === "closing"
-      ? plan
-      : applyAnnotationEdit(
-          plan,
-          updateWedge(wedge, { correction: "closing" }, createPlanContext(plan)),
-        );
+  const closedPlan = closeCtwoWedge(plan);
   const { tree } = createPlanContext(closedPlan);
   const tpa = getAnnotationOfKind(closedPlan, guide.tpaId, "tpa");
   const { tpaDeg, plannedTpaDeg } = measureTpa(tpa, tree);
-  const planAfterWedge = resetCutMotions(closedPlan, listLaterCutIds(plan, guide));
+  const planAfterWedge = resetCutMotions(closedPlan, listOtherCutIds(plan, guide).laterCutIds);
   const tpaAfterWedgeDeg = measureTpa(tpa, createPlanContext(planAfterWedge).tree).plannedTpaDeg;
   const [, , plannedEminence, plannedTalus] = resolvePoints(tree, tpa.points);
   const lengthChangePx =
@@ -82,7 +75,8 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
   const wedgeAngleDeg = computeWedgeAngleDeg(wedge.points);
   const input = getCtwoInput(plan, guide);
   const solution = solveCtwoWedge(input);
-  const isBelowTarget = measureTibialPlateauAngle(input.landmarks) < guide.targetTpaDeg;
+  const tpaBeforeWedgeDeg = measureTibialPlateauAngle(input.landmarks);
+  const isBelowTarget = tpaBeforeWedgeDeg < guide.targetTpaDeg;
 
   const warnings: CtwoWarning[] = [];
   if (
@@ -97,7 +91,7 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
     tpaDeg,
     plannedTpaDeg,
     wedgeAngleDeg,
-    subtractionRuleDeg: tpaDeg - SUBTRACTION_RULE_DEG,
+    subtractionRuleDeg: tpaBeforeWedgeDeg - SUBTRACTION_RULE_DEG,
     cortexAlignment: input.cortexAlignment,
     base: measureDistance(proximalEnd, distalEnd),
     insertionToCut: measureDistance(tendonInsertion, proximalEnd),

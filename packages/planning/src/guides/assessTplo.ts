@@ -3,7 +3,7 @@ import { createPlanContext, measureAnnotation } from "../annotations/registry";
 import { measureTpa } from "../annotations/tpa";
 import { getConfirmedExits, getSaw, type TploGuide } from "../annotations/tploGuide";
 import { measureLength, type Quantity } from "../format/quantity";
-import { getFragmentOfCut } from "../fragments/fragmentTree";
+import { getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
 import { computeChordLength } from "../geometry/arc";
 import { computeDistance } from "../geometry/point";
 import type { Plan } from "../plan/planSchema";
@@ -16,7 +16,12 @@ import {
 } from "../procedures/tplo";
 import { listTploPlateWarnings, type PlateWarning } from "./guidePlate";
 import { doesSegmentHoldPlateau } from "./solveGuides";
-import { EXCESSIVE_TPA_DEG, getLandmarksBeforeCut, OVERRIDE_TOLERANCE_DEG } from "./tibia";
+import {
+  closeCtwoWedge,
+  EXCESSIVE_TPA_DEG,
+  getLandmarksBeforeCut,
+  OVERRIDE_TOLERANCE_DEG,
+} from "./tibia";
 
 export type TploWarning =
   | "excessiveTpa"
@@ -75,7 +80,10 @@ export function assessTplo(
   const context = createPlanContext(plan);
   const { mmPerPx, tree } = context;
   const tpa = getAnnotationOfKind(plan, guide.tpaId, "tpa");
-  const { tpaDeg, plannedTpaDeg } = measureTpa(tpa, tree);
+  const { tpaDeg, plannedTpaDeg } = measureTpa(
+    tpa,
+    getFragmentTree(closeCtwoWedge(plan).fragments),
+  );
   const saw = getSaw(guide, context);
   const landmarks = getLandmarksBeforeCut(plan, guide);
   const cranialSign = getCranialSign(landmarks);

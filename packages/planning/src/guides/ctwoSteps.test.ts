@@ -4,9 +4,9 @@ import { expect, it } from "vitest";
 import { setWedgeAngle } from "../annotations/wedgeEdits";
 import { PROPERTY_TEST_PARAMETERS } from "../testing/fixtures";
 import {
-  FINISH,
+  FINISH_ACTION,
   measurePlannedTpaDeg,
-  NEXT,
+  NEXT_STEP_ACTION,
   PLATEAU,
   runGuide,
   similarityArbitrary,
@@ -17,12 +17,15 @@ import { confirmCtwoCortexPoint } from "./ctwoSteps";
 import { findCtwoGuide } from "./tibia";
 
 const planCtwo = (transform) => runGuide("ctwo", [...PLATEAU, ...WEDGE], transform);
-const getCtwo = ({ plan }) => assessCtwo(plan, findCtwoGuide(plan));
+const getCtwoAssessment = ({ plan }) => assessCtwo(plan, findCtwoGuide(plan));
 
 it("reaches the target through the fragment tree at any rotation, scale and mirroring", () => {
   fc.assert(
     fc.property(similarityArbitrary, (transform) => {
-      expect(measurePlannedTpaDeg(planCtwo(transform).dispatch(NEXT))).toBeCloseTo(5, 4);
+      expect(measurePlannedTpaDeg(planCtwo(transform).dispatch(NEXT_STEP_ACTION))).toBeCloseTo(
+        5,
+        4,
+      );
     }),
     PROPERTY_TEST_PARAMETERS,
   );
@@ -30,7 +33,7 @@ it("reaches the target through the fragment tree at any rotation, scale and mirr
 
 it("solves again when the alignment changes", () => {
   const editor = planCtwo()
-    .dispatch(NEXT)
+    .dispatch(NEXT_STEP_ACTION)
     .selectAnnotation(1)
     .dispatch({
       type: "editSelection",
@@ -41,21 +44,24 @@ it("solves again when the alignment changes", () => {
 
 it("asks for the cortex point to be confirmed at the distal exit", () => {
   const editor = planCtwo();
-  const warningsBefore = getCtwo(editor).warnings;
+  const warningsBefore = getCtwoAssessment(editor).warnings;
   editor.editPlan((plan) => confirmCtwoCortexPoint(plan, findCtwoGuide(plan)));
-  expect([warningsBefore, getCtwo(editor).warnings]).toEqual([["cortexPointUnconfirmed"], []]);
+  expect([warningsBefore, getCtwoAssessment(editor).warnings]).toEqual([
+    ["cortexPointUnconfirmed"],
+    [],
+  ]);
 });
 
 it("ends the distal cut on the cortex after a typed angle", () => {
   const editor = planCtwo()
-    .dispatch(FINISH)
+    .dispatch(FINISH_ACTION)
     .selectAnnotation(1)
     .dispatch({
       type: "editSelection",
       createEdit: (wedge, context) => setWedgeAngle(wedge, 15, context),
     });
   // By the law of sines: 180 px × sin 15° / sin 86.31°, at 0.139 mm per pixel.
-  expect(getCtwo(editor).base.value).toBeCloseTo(6.489, 2);
+  expect(getCtwoAssessment(editor).base.value).toBeCloseTo(6.489, 2);
 });
 
 it("makes no wedge when the TPA is already below the target", () => {

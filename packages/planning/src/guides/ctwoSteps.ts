@@ -9,7 +9,7 @@ import { computeSignedDistanceToLine } from "../geometry/line";
 import { resolvePoint } from "../fragments/anchoring";
 import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
-import { findUnownedPlateId } from "./guidePlate";
+import { adoptCrossingPlate } from "./guidePlate";
 import type { GuideProgress } from "./guideSchema";
 import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
 import { getCtwoInput, solveCtwo } from "./solveGuides";
@@ -51,14 +51,15 @@ function createCtwo(
     kind: "ctwoGuide",
     tpaId: tpa.id,
     cutId,
-    plateId: findUnownedPlateId(plan, "ctwo"),
+    plateId: null,
     targetTpaDeg: environment.defaultTargetTpaDeg,
     points: mapPoints([tendonInsertion, cortexPoint] as const, (point) =>
       convertToCutPoint(context, cutId, point),
     ),
   };
   const guidedPlan = applyAnnotationEdit(cutPlan, { annotation: guide });
-  return solveCtwoWedge(getCtwoInput(guidedPlan, guide)) && solveCtwo(guidedPlan, guide);
+  if (solveCtwoWedge(getCtwoInput(guidedPlan, guide)) === null) return null;
+  return adoptCrossingPlate(solveCtwo(guidedPlan, guide), guide);
 }
 
 /** Moves the cortex point to the distal exit: the surgeon has seen that the exit is on the cortex. */

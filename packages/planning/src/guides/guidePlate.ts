@@ -122,16 +122,22 @@ export function findGuidePlate(plan: Plan, { plateId }: TibialGuide): PlacedImpl
   return findAnnotationOfKind(plan, plateId, "implant");
 }
 
-/** Returns the latest plate of `type` that no guide owns. A new guide takes it over. */
-export function findUnownedPlateId(plan: Plan, type: "tplo" | "ctwo"): string | null {
+/** Gives a new guide the plate of its type that already lies across its cut, if there is one. */
+export function adoptCrossingPlate(plan: Plan, guide: TibialGuide): Plan {
+  const { mmPerPx } = plan.image;
+  if (mmPerPx === null) return plan;
+  const type = guide.kind === "tploGuide" ? "tplo" : "ctwo";
+  const crossing = findCrossingPoint(plan, guide, getPlannedLandmarks(plan, guide));
   const ownedIds = listTibialGuides(plan).map(({ plateId }) => plateId);
-  const plate = plan.annotations.findLast(
-    (annotation) =>
-      annotation.kind === "implant" &&
-      annotation.implant.type === type &&
-      !ownedIds.includes(annotation.id),
-  );
-  return plate?.id ?? null;
+  const plate = plan.annotations
+    .filter((annotation) => annotation.kind === "implant")
+    .findLast(
+      ({ id, implant, transform: { dx, dy } }) =>
+        implant.type === type &&
+        !ownedIds.includes(id) &&
+        computeDistance({ x: dx, y: dy }, crossing) * mmPerPx < implant.lengthMm / 2,
+    );
+  return plate ? applyAnnotationEdit(plan, { annotation: { ...guide, plateId: plate.id } }) : plan;
 }
 
 export function listTploPlateWarnings(plan: Plan, guide: TploGuide): PlateWarning[] {

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 
 import { EditorDriver } from "../testing/editorDriver";
-import { BACK, PLATEAU, runGuide } from "../testing/tibialPlans";
+import { PREVIOUS_STEP_ACTION, PLATEAU, runGuide } from "../testing/tibialPlans";
 import { getGuidePrompt } from "./guideRegistry";
 
 it("resumes at the next landmark after leaving", () => {
@@ -11,9 +11,10 @@ it("resumes at the next landmark after leaving", () => {
 });
 
 it("asks for the last landmark again on going back", () => {
-  expect(getGuidePrompt(runGuide("tpa", PLATEAU.slice(0, 2)).dispatch(BACK).plan).landmark).toBe(
-    "caudalPlateau",
-  );
+  expect(
+    getGuidePrompt(runGuide("tpa", PLATEAU.slice(0, 2)).dispatch(PREVIOUS_STEP_ACTION).plan)
+      .landmark,
+  ).toBe("caudalPlateau");
 });
 
 it("stays on reversed landmarks", () => {

@@ -19,6 +19,7 @@ export type { GuideName, GuideProgress } from "./guideSchema";
 export * from "./reducePlanner";
 export { solveCtwo, solveTplo } from "./solveGuides";
 export {
+  closeCtwoWedge,
   EXCESSIVE_TPA_DEG,
   findCtwoGuide,
   findTpa,

@@ -19,7 +19,13 @@ import type { Plan } from "../plan/planSchema";
 import { findDistalCutEnd, solveCtwoWedge, type CtwoInput } from "../procedures/ctwo";
 import { getCranialSign, type TibialLandmarks } from "../procedures/tibialPlateauAngle";
 import { solveTploRotation } from "../procedures/tplo";
-import { getLandmarksBeforeCut, listTibialGuides, type TibialGuide } from "./tibia";
+import {
+  closeCtwoWedge,
+  getLandmarksBeforeCut,
+  listOtherCutIds,
+  listTibialGuides,
+  type TibialGuide,
+} from "./tibia";
 
 type CircularCut = AnnotationOfKind<"circularCut">;
 
@@ -118,18 +124,12 @@ function extendDistalCutToCortex(previousPlan: Plan, plan: Plan, guide: CtwoGuid
   );
 }
 
-function listEarlierMotions(plan: Plan, { id }: TibialGuide): number[][] {
-  const guides = listTibialGuides(plan);
-  const tree = getFragmentTree(plan.fragments);
-  return guides
-    .slice(
-      0,
-      guides.findIndex((guide) => guide.id === id),
-    )
-    .map(({ cutId }) => {
-      const { rotDeg, dx, dy } = getFragmentOfCut(tree, cutId);
-      return [rotDeg, dx, dy];
-    });
+function listEarlierMotions(plan: Plan, guide: TibialGuide): number[][] {
+  return listOtherCutIds(plan, guide).earlierCutIds.map((cutId) => {
+    const tree = getFragmentTree(closeCtwoWedge(plan).fragments);
+    const { rotDeg, dx, dy } = getFragmentOfCut(tree, cutId);
+    return [rotDeg, dx, dy];
+  });
 }
 
 /** Returns what the solution depends on. The rotation and the distal cut are left out: they are it. */

@@ -1,10 +1,13 @@
 import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
 import type { CtwoGuide } from "../annotations/ctwoGuide";
 import { findAnnotationOfKind, getAnnotationOfKind } from "../annotations/references";
+import { createPlanContext } from "../annotations/registry";
 import { anchorTpaPoints, convertToLandmarks, type Tpa } from "../annotations/tpa";
 import type { TploGuide } from "../annotations/tploGuide";
+import { updateWedge } from "../annotations/wedgeEdits";
 import { resetFragmentMotion } from "../fragments/fragmentMotion";
 import { convertToUncutPoint, getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
+import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { correctReversedLandmarks, type TibialLandmarks } from "../procedures/tibialPlateauAngle";
 
@@ -29,16 +32,32 @@ export function findCtwoGuide(plan: Plan): CtwoGuide | undefined {
   return plan.annotations.findLast((annotation) => annotation.kind === "ctwoGuide");
 }
 
-/** In order of creation. Each is solved for the bone that the earlier ones leave. */
-export function listTibialGuides(plan: Plan): TibialGuide[] {
-  return plan.annotations.filter(
-    (annotation) => annotation.kind === "tploGuide" || annotation.kind === "ctwoGuide",
-  );
+/** In the order of their cuts. Each is solved for the bone that the earlier ones leave. */
+export function listTibialGuides({ annotations }: Plan): TibialGuide[] {
+  const getCutIndex = ({ cutId }: TibialGuide) => annotations.findIndex(({ id }) => id === cutId);
+  return annotations
+    .filter((annotation) => annotation.kind === "tploGuide" || annotation.kind === "ctwoGuide")
+    .sort((first, second) => getCutIndex(first) - getCutIndex(second));
 }
 
-export function listLaterCutIds(plan: Plan, { id }: TibialGuide): string[] {
-  const guides = listTibialGuides(plan);
-  return guides.slice(guides.findIndex((guide) => guide.id === id) + 1).map(({ cutId }) => cutId);
+/** Returns the cuts of the guides before and after `guide`. */
+export function listOtherCutIds(
+  plan: Plan,
+  guide: TibialGuide,
+): { earlierCutIds: string[]; laterCutIds: string[] } {
+  const cutIds = listTibialGuides(plan).map(({ cutId }) => cutId);
+  const index = cutIds.indexOf(guide.cutId);
+  return { earlierCutIds: cutIds.slice(0, index), laterCutIds: cutIds.slice(index + 1) };
+}
+
+/** A CTWO counts as closed in every solution and figure, also while its wedge is shown open. */
+export function closeCtwoWedge(plan: Plan): Plan {
+  const wedge = findAnnotationOfKind(plan, findCtwoGuide(plan)?.cutId ?? null, "wedgeCut");
+  if (wedge === undefined || wedge.correction === "closing") return plan;
+  return applyAnnotationEdit(
+    plan,
+    updateWedge(wedge, { correction: "closing" }, createPlanContext(plan)),
+  );
 }
 
 export function resetCutMotions(plan: Plan, cutIds: readonly string[]): Plan {
@@ -51,7 +70,8 @@ export function resetCutMotions(plan: Plan, cutIds: readonly string[]): Plan {
 /** Returns the landmarks in the cut's own pixels, before it and the cuts of later guides move. */
 export function getLandmarksBeforeCut(plan: Plan, guide: TibialGuide): TibialLandmarks {
   const { tpaId, cutId } = guide;
-  const { fragments } = resetCutMotions(plan, [cutId, ...listLaterCutIds(plan, guide)]);
+  const { laterCutIds } = listOtherCutIds(plan, guide);
+  const { fragments } = resetCutMotions(closeCtwoWedge(plan), [cutId, ...laterCutIds]);
   const tree = getFragmentTree(fragments);
   const { parentId } = getFragmentOfCut(tree, cutId);
   const points = resolvePoints(tree, getAnnotationOfKind(plan, tpaId, "tpa").points);

@@ -15,10 +15,11 @@ import {
   computePolarPoint,
   type Point,
 } from "../geometry/point";
+import type { AnnotationOfKind } from "../plan/annotationSchema";
 import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { findSafePoint } from "../procedures/tplo";
-import { findUnownedPlateId } from "./guidePlate";
+import { adoptCrossingPlate } from "./guidePlate";
 import type { GuideProgress } from "./guideSchema";
 import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
 import { solveTplo } from "./solveGuides";
@@ -46,9 +47,12 @@ function chooseBladeRadiusPx(
 }
 
 /** Returns the circular cut whose segment holds the plateau, such as one whose guide was deleted. */
-function findPlateauCutId(plan: Plan, { points: [cranialPlateau] }: Tpa): string | undefined {
+function findPlateauCut(
+  plan: Plan,
+  { points: [cranialPlateau] }: Tpa,
+): AnnotationOfKind<"circularCut"> | undefined {
   const segment = plan.fragments.find(({ id }) => id === cranialPlateau.fragmentId);
-  return findAnnotationOfKind(plan, segment?.cutId ?? null, "circularCut")?.id;
+  return findAnnotationOfKind(plan, segment?.cutId ?? null, "circularCut");
 }
 
 /** Centres a new saw on the eminence, unless a circular cut already holds the plateau. */
@@ -59,8 +63,11 @@ function ensurePlateauCut(
   mmPerPx: number,
   environment: EditorEnvironment,
 ): { cutPlan: Plan; cutId: string } {
-  const existingCutId = findPlateauCutId(plan, tpa);
-  if (existingCutId !== undefined) return { cutPlan: plan, cutId: existingCutId };
+  const existingCut = findPlateauCut(plan, tpa);
+  if (existingCut !== undefined) {
+    const annotation = { ...existingCut, isHidden: false };
+    return { cutPlan: applyAnnotationEdit(plan, { annotation }), cutId: annotation.id };
+  }
   const context = createGuideContext(plan, "cut", environment);
   const [, , eminence, talus] = resolvePoints(context.tree, tpa.points);
   const radiusPx = chooseBladeRadiusPx(eminence, crest, mmPerPx, environment);
@@ -86,12 +93,13 @@ function createTplo(
     kind: "tploGuide",
     tpaId: tpa.id,
     cutId,
-    plateId: findUnownedPlateId(plan, "tplo"),
+    plateId: null,
     targetTpaDeg: environment.defaultTargetTpaDeg,
     points: mapPoints(crest, (point) => convertToCutPoint(context, cutId, point)),
     exits: null,
   };
-  return solveTplo(applyAnnotationEdit(cutPlan, { annotation: guide }), guide);
+  const solvedPlan = solveTplo(applyAnnotationEdit(cutPlan, { annotation: guide }), guide);
+  return adoptCrossingPlate(solvedPlan, guide);
 }
 
 /** Puts `exits`, in uncut-image pixels, on the cut, which confirms them. */

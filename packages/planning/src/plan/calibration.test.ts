@@ -78,5 +78,8 @@ it("finds the scale of a 90 cm image implausible", () => {
 });
 
 it("accepts a 3 cm crop of a 10 cm image", () => {
-  expect(hasImplausibleScale(createTestPlan({ widthPx: 300, heightPx: 300 }).image)).toBe(false);
+  const cropRect = { x: 0, y: 0, w: 300, h: 300 };
+  expect(hasImplausibleScale(createTestPlan({ cropRect, widthPx: 300, heightPx: 300 }).image)).toBe(
+    false,
+  );
 });

@@ -9,7 +9,9 @@ import {
   transformPoint,
 } from "../geometry/matrix";
 import type { GuideName } from "../guides/guideSchema";
-import { findTpa } from "../guides/tibia";
+import { findTpa, listTibialGuides } from "../guides/tibia";
+import { applyAnnotationEdit } from "../plan/editPlan";
+import type { Plan } from "../plan/planSchema";
 import { EditorDriver, type Coordinates } from "./editorDriver";
 import { createTestPlan } from "./fixtures";
 
@@ -37,9 +39,10 @@ export const WEDGE: Coordinates[] = [
   [345, 1000],
 ];
 
-export const NEXT = { type: "stepGuide", direction: 1 } as const;
-export const BACK = { type: "stepGuide", direction: -1 } as const;
-export const FINISH = { type: "finishGuide" } as const;
+export const NEXT_STEP_ACTION = { type: "stepGuide", direction: 1 } as const;
+export const PREVIOUS_STEP_ACTION = { type: "stepGuide", direction: -1 } as const;
+export const DELETE_ACTION = { type: "deleteSelection" } as const;
+export const FINISH_ACTION = { type: "finishGuide" } as const;
 
 interface Similarity {
   rotationDeg: number;
@@ -77,4 +80,28 @@ export function measurePlannedTpaDeg({ plan }: EditorDriver): number {
   const tpa = findTpa(plan);
   if (tpa === undefined) throw new Error("plan must have a tpa annotation");
   return measureTpa(tpa, getFragmentTree(plan.fragments)).plannedTpaDeg;
+}
+
+function setTargets(plan: Plan, targetTpaDeg: number): Plan {
+  return listTibialGuides(plan).reduce(
+    (editedPlan, guide) =>
+      applyAnnotationEdit(editedPlan, { annotation: { ...guide, targetTpaDeg } }),
+    plan,
+  );
+}
+
+/** Plans the guide `firstName` to a TPA of 15°, and then `secondName` to 5°. */
+export function planTwoGuides(
+  firstName: "tplo" | "ctwo",
+  secondName: "tplo" | "ctwo",
+): EditorDriver {
+  const points = { tplo: TUBEROSITY, ctwo: WEDGE };
+  return runGuide(firstName, [...PLATEAU, ...points[firstName]])
+    .editPlan((plan) => setTargets(plan, 15))
+    .dispatch(NEXT_STEP_ACTION)
+    .dispatch(FINISH_ACTION)
+    .dispatch({ type: "openGuide", name: secondName })
+    .tap(...points[secondName])
+    .dispatch(NEXT_STEP_ACTION)
+    .dispatch(FINISH_ACTION);
 }

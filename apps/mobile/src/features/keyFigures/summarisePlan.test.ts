@@ -8,6 +8,7 @@ import {
   addTplo,
   startTplo,
 } from "../../../../../dev/testing/guidedPlans";
+import { planTwoGuides } from "../../../../../packages/planning/src/testing/tibialPlans";
 import { summarisePlan } from "./summarisePlan";
 
 const DOG = { species: "dog", bodyWeightKg: 22, limbSide: "left" } as const;
@@ -75,4 +76,15 @@ it.each([
   const [{ warnings }] = summarisePlan(changeScale(addTplo(), 0.08), { ...DOG, species });
 
   expect(warnings).toEqual(expectedWarnings);
+});
+
+it("says on both sheets that a TPLO and a CTWO go together", () => {
+  const { plan } = planTwoGuides("tplo", "ctwo");
+  const expectedWarnings = expect.arrayContaining([
+    "The planned TPA needs both cuts: the TPLO and the CTWO.",
+  ]);
+  expect(summarisePlan(plan, DOG).map(({ warnings }) => warnings)).toEqual([
+    expectedWarnings,
+    expectedWarnings,
+  ]);
 });

@@ -37,7 +37,9 @@ export function summarisePlan(plan: Plan, patient: Patient): PlanSummary[] {
     warnings: [
       ...(isOppositeLimb ? [i18n.t("keyFigures.warning.oppositeLimb")] : []),
       ...(plan.guide?.name === summary.kind ? [i18n.t("keyFigures.warning.unfinished")] : []),
-      ...(isCombined ? [i18n.t("keyFigures.warning.combinedCuts")] : []),
+      ...(isCombined && summary.kind !== "deformity"
+        ? [i18n.t("keyFigures.warning.combinedCuts")]
+        : []),
       ...summary.warnings,
     ],
   }));

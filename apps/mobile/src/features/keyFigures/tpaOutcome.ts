@@ -1,6 +1,5 @@
 import {
-  assessCtwo,
-  findCtwoGuide,
+  closeCtwoWedge,
   findTpa,
   getFragmentTree,
   measureAngle,
@@ -25,10 +24,8 @@ const MIN_CHANGE_DEG = 0.05;
 export function measurePlanTpa(plan: Plan): PlanTpa | null {
   const tpa = findTpa(plan);
   if (tpa === undefined) return null;
-  const ctwoGuide = findCtwoGuide(plan);
-  const { tpaDeg, plannedTpaDeg } = ctwoGuide
-    ? assessCtwo(plan, ctwoGuide)
-    : measureTpa(tpa, getFragmentTree(plan.fragments));
+  const tree = getFragmentTree(closeCtwoWedge(plan).fragments);
+  const { tpaDeg, plannedTpaDeg } = measureTpa(tpa, tree);
   const isChanged = Math.abs(plannedTpaDeg - tpaDeg) >= MIN_CHANGE_DEG;
   return { tpaDeg, plannedTpaDeg: isChanged ? plannedTpaDeg : null };
 }
