@@ -69,8 +69,10 @@ const WEB_BRANCH_RESTRICTION = {
 const ARIA_PROP_RESTRICTION = {
   selector:
     "JSXOpeningElement[name.name=/^(ActivityIndicator|CommunitySlider|ScrollView|Switch)$/]" +
-    " > JSXAttribute[name.name=/^aria-(label|valuetext)$/]",
-  message: "On a phone this component ignores aria-* props. Use the accessibility* props.",
+    " > JSXAttribute[name.name=/^aria-(label|valuetext)$/]," +
+    "JSXOpeningElement[name.name='Text'] > JSXAttribute[name.name='aria-live']",
+  message:
+    "On a phone this component ignores this aria-* prop. Use its accessibility* prop, or a View.",
 };
 
 export default defineConfig(

@@ -27,13 +27,7 @@ function createProjectConfig(platform) {
     roots: ["<rootDir>/src"],
     testMatch: ["**/*.test.tsx", "**/services/native/*.test.ts"],
     testEnvironment: path.join(supportDirectory, "skiaEnvironment.js"),
-    resolver: "react-native-worklets/jest/resolver.js",
-    // Jest ignores the "react-native" field by which Metro resolves this directory. Its "main" is
-    // compiled to CommonJS, in which the worklets plugin does not recognise gesture callbacks.
-    moduleNameMapper: {
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
-    },
+    resolver: path.join(supportDirectory, "resolver.js"),
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",
       "@shopify/react-native-skia/jestSetup.js",

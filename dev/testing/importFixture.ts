@@ -1,18 +1,13 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "./acceptDisclaimer";
 import type { FakeServices } from "./createFakeServices";
 import { createBlankImageFile } from "./fakeImageProcessor";
+import { pressButton } from "./pressButton";
 import { renderApp } from "./renderApp";
 import { seedImage, seedProject } from "./seedProject";
 
 export const IMAGE_FILE = createBlankImageFile({ widthPx: 300, heightPx: 200 });
-
-/** Also waits for the promises that the press starts. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** Renders a right-limb project that has images with `imageNames`, and opens "Add image". */
 export async function renderAddImageSheet(

@@ -18,7 +18,7 @@ export function installCallSuspension(services: Services): void {
     }
     const pendingCalls: (() => void)[] = [];
     service[methodName] = (...parameters) =>
-      new Promise((resolve) => pendingCalls.push(() => resolve(method(...parameters))));
+      new Promise((resolve) => pendingCalls.push(() => resolve(method.apply(service, parameters))));
 
     return () => {
       service[methodName] = method;

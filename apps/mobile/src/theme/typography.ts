@@ -1,5 +1,3 @@
-import { PixelRatio } from "react-native";
-
 import { fonts } from "./tokens";
 
 export const typography = {
@@ -21,6 +19,6 @@ export type TextVariant = keyof typeof typography;
 const BASELINE_OFFSET_EM = 0.18;
 
 /** Returns the points by which Tajawal's Latin glyphs sit above the centre of their line. */
-export function computeBaselineOffset(fontSize: number, maxFontScale = Infinity): number {
-  return fontSize * BASELINE_OFFSET_EM * Math.min(PixelRatio.getFontScale(), maxFontScale);
+export function computeBaselineOffset(fontSize: number, fontScale: number): number {
+  return fontSize * BASELINE_OFFSET_EM * fontScale;
 }

@@ -20,13 +20,14 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
       accessible
       role="progressbar"
       aria-label={label}
+      aria-live="polite"
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
       className="gap-1.5"
     >
       <View className="flex-row justify-between gap-3">
-        <Text variant="label" aria-live="polite" className="shrink">
+        <Text variant="label" className="shrink">
           {label}
         </Text>
         <Text variant="secondary">{t("common.progress", { percent })}</Text>

@@ -2,7 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { TextInput, useWindowDimensions, View } from "react-native";
 
 import { useAppearance, usePalette } from "../../theme";
 import { Icon } from "../icons/Icon";
@@ -20,6 +20,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
   const { t } = useTranslation();
   const appearance = useAppearance();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -45,7 +46,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         returnKeyType="search"
         keyboardAppearance={appearance}
         className="min-h-[46px] min-w-0 flex-1 outline-none"
-        style={[getInputTextStyle("body"), { color: palette.text }]}
+        style={[getInputTextStyle("body", fontScale), { color: palette.text }]}
       />
       {value !== "" && (
         <IconButton

@@ -44,7 +44,7 @@ export function Text({ variant = "body", color, style, ...textProps }: TextProps
   const variantStyle = {
     ...font,
     color: palette[color ?? DEFAULT_COLOR_ROLES[variant]],
-    top: computeBaselineOffset(font.fontSize, maxFontScale ?? fontScale),
+    top: computeBaselineOffset(font.fontSize, Math.min(fontScale, maxFontScale ?? Infinity)),
   };
   return <NativeText {...textProps} style={[variantStyle, style]} />;
 }

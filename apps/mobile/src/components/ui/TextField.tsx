@@ -45,7 +45,9 @@ export function TextField({
         style={{ backgroundColor: palette.surface }}
         outlineStyle={{ borderRadius: radii.control }}
         contentStyle={
-          inputProps.multiline ? MULTILINE_STYLE : [getInputTextStyle("input"), { minHeight: 48 }]
+          inputProps.multiline
+            ? MULTILINE_STYLE
+            : [getInputTextStyle("input", fontScale), { minHeight: 48 }]
         }
         {...inputProps}
       />

@@ -76,6 +76,22 @@ it("restores by a code typed in lower case", async () => {
   expect(screen.getByText(/backs up under its own recovery code/)).toBeOnTheScreen();
 });
 
+it("names a full disk as a cause of a failed download", async () => {
+  const oldPhone = await createBackupFixture();
+  oldPhone.stop();
+  const services = createFakeServices(oldPhone.services.server);
+  await renderRoute(services, "/backups/restore");
+  fireEvent.changeText(await screen.findByLabelText("Recovery code"), oldPhone.backupKey);
+  await pressButton("Find backups");
+  services.fileSystem.faults.failNthWrite(1);
+
+  await pressButton("Restore all");
+
+  expect(
+    await screen.findByText(/download failed. Check that this phone has free storage/),
+  ).toBeOnTheScreen();
+});
+
 it("keeps the backup of a deleted project by default", async () => {
   const { remoteBackups } = await renderBackedUpPhone("/");
 

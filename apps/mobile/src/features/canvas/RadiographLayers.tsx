@@ -47,10 +47,15 @@ interface LayerPictureProps {
   adjustments: ImageAdjustments;
   layer: PixelLayer;
   /** The bottom layer also fills the gaps that fragments leave. */
-  isBottom: boolean;
+  isBottomLayer: boolean;
 }
 
-function LayerPicture({ image, adjustments, layer, isBottom }: LayerPictureProps): ReactElement {
+function LayerPicture({
+  image,
+  adjustments,
+  layer,
+  isBottomLayer,
+}: LayerPictureProps): ReactElement {
   const { includePolygons, excludePolygons } = layer;
   const { a, b, c, d, e, f } = layer.matrix;
   // Recorded without the matrix, because Skia may cull a picture's content at negative coordinates.
@@ -59,13 +64,14 @@ function LayerPicture({ image, adjustments, layer, isBottom }: LayerPictureProps
       createPicture((canvas) => {
         const bounds = Skia.XYWHRect(0, 0, image.width(), image.height());
         for (const polygon of includePolygons) clipToPolygon(canvas, polygon, ClipOp.Intersect);
-        if (isBottom && adjustments.inverted) fillInvertedGaps(canvas, excludePolygons, bounds);
+        if (isBottomLayer && adjustments.inverted)
+          fillInvertedGaps(canvas, excludePolygons, bounds);
         for (const polygon of excludePolygons) clipToPolygon(canvas, polygon, ClipOp.Difference);
         const paint = createRadiographPaint(image, adjustments);
         canvas.drawRect(bounds, paint);
         paint.dispose();
       }),
-    [image, adjustments, includePolygons, excludePolygons, isBottom],
+    [image, adjustments, includePolygons, excludePolygons, isBottomLayer],
   );
   // A picture retains its image, whose size the garbage collector does not see.
   useEffect(() => () => void setTimeout(() => picture.dispose(), DISPOSAL_DELAY_MS), [picture]);
@@ -97,7 +103,7 @@ export function RadiographLayers({
           image={image}
           adjustments={adjustments}
           layer={layer}
-          isBottom={index === 0}
+          isBottomLayer={index === 0}
         />
       ))}
     </>

@@ -55,7 +55,7 @@ export function estimateLabelWidth(text: string): number {
   return Math.ceil(widthEm * LABEL_FONT_SIZE_PT) + 2 * LABEL_PADDING_PT;
 }
 
-/** Returns the width of a label in `area`. A text that needs more is truncated. */
+/** Returns the width of a label, which is never wider than `area`. */
 export function computeLabelWidth(text: string, area: Omit<LabelArea, "obstacles">): number {
   "worklet";
   return Math.min(estimateLabelWidth(text), area.size.width - area.rightInset - 2 * EDGE_MARGIN_PT);
@@ -187,8 +187,8 @@ export function layoutLabels(
       anchor.x >= 0 && anchor.x <= width && anchor.y >= 0 && anchor.y <= height;
     if (!isAnchorVisible) return null;
     const isCrowded = failedSearchCount >= MAX_FAILED_SEARCH_COUNT;
-    const freePositions = isCrowded ? NEAR_POSITIONS : CANDIDATE_POSITIONS;
-    const positions = label.isAligned ? ALIGNED_POSITIONS : freePositions;
+    const unalignedPositions = isCrowded ? NEAR_POSITIONS : CANDIDATE_POSITIONS;
+    const positions = label.isAligned ? ALIGNED_POSITIONS : unalignedPositions;
     const rectangle = findFreeRectangle(label, anchor, area, rows, positions);
     if (rectangle !== null) addToRowIndex(rows, rectangle);
     else if (positions === CANDIDATE_POSITIONS) failedSearchCount += 1;

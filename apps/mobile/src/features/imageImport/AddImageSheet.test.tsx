@@ -3,9 +3,9 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import {
   chooseLibraryFile,
   IMAGE_FILE,
-  pressButton,
   renderAddImageSheet,
 } from "../../../../../dev/testing/importFixture";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 import { openStorage } from "../../storage";
 
 async function openCameraFirstTime() {

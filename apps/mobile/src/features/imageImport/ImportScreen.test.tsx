@@ -4,9 +4,9 @@ import { fireCanvasTouch, layoutCanvas } from "../../../../../dev/testing/canvas
 import {
   chooseLibraryFile,
   IMAGE_FILE,
-  pressButton,
   renderAddImageSheet,
 } from "../../../../../dev/testing/importFixture";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 import { openStorage } from "../../storage";
 
 async function renderCropScreen(imageNames: string[] = []) {

@@ -2,11 +2,8 @@ import type { Point } from "@kerf/planning";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { fireCanvasTouch, layoutCanvas } from "../../../../../dev/testing/canvasTouch";
-import {
-  IMAGE_FILE,
-  pressButton,
-  renderAddImageSheet,
-} from "../../../../../dev/testing/importFixture";
+import { IMAGE_FILE, renderAddImageSheet } from "../../../../../dev/testing/importFixture";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 import { mockHardwareBack } from "../../../../../dev/testing/mockHardwareBack";
 import type { PickedImage } from "../../services/imagePicker";
 import { openStorage } from "../../storage";

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
 import { addTplo, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
-import { pressButton } from "../../../../../dev/testing/importFixture";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
 

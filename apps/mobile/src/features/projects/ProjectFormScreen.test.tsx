@@ -1,12 +1,9 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { seedProject } from "../../../../../dev/testing/seedProject";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderNewProjectForm() {
   const app = renderApp({ services: await createServicesWithAcceptedDisclaimer() });

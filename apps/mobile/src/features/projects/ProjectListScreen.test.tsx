@@ -2,12 +2,9 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createServicesWithAcceptedDisclaimer } from "../../../../../dev/testing/acceptDisclaimer";
 import { addPreopTpa, seedGuidedImage } from "../../../../../dev/testing/guidedPlans";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { seedImage, seedProject } from "../../../../../dev/testing/seedProject";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderProjectList() {
   const services = await createServicesWithAcceptedDisclaimer();

@@ -55,13 +55,11 @@ export function RequestCard({
         {project.status === "ready" ? project.value.title : t("support.generalQuestion")}
       </Text>
       {onPress && <Text numberOfLines={2}>{request.message}</Text>}
-      <Text
-        aria-live="polite"
-        variant="secondary"
-        color={status === "failed" ? "danger" : undefined}
-      >
-        {describeRequest(request, progress)}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="secondary" color={status === "failed" ? "danger" : undefined}>
+          {describeRequest(request, progress)}
+        </Text>
+      </View>
     </View>
   );
 

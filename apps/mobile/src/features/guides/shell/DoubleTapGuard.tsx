@@ -25,6 +25,7 @@ export function DoubleTapGuard({
 
   return (
     <View
+      collapsable={false}
       className={className}
       style={{ pointerEvents: enabledKey === actionKey ? "auto" : "none" }}
     >
