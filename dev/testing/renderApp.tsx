@@ -23,8 +23,11 @@ export function renderApp({
   initialUrl = "/",
   services = createFakeServices(),
 }: RenderAppOptions = {}): RenderedApp {
+  // Storage opens once for each services object, so each launch has its own.
+  const launchServices = { ...services };
+
   function ServicesProvider({ children }: PropsWithChildren): ReactElement {
-    return <ServicesContext value={services}>{children}</ServicesContext>;
+    return <ServicesContext value={launchServices}>{children}</ServicesContext>;
   }
 
   const renderResult = renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: ServicesProvider });

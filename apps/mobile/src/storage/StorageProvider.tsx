@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
 
+import type { Services } from "../services/services";
 import { useServices } from "../services/ServicesContext";
 import { openStorage } from "./openStorage";
 import type { Storage } from "./storageTypes";
@@ -11,20 +12,33 @@ type OpenState =
   | { status: "open"; storage: Storage }
   | { status: "failed"; error: unknown };
 
+const openingsByServices = new WeakMap<Services, Promise<Storage>>();
+
+/**
+ * Android mounts the app again when it recreates the activity, while the earlier mount's writes
+ * continue. A second start-up recovery would delete their files.
+ */
+function openStorageOnce(services: Services): Promise<Storage> {
+  const opening = openingsByServices.get(services) ?? openStorage(services);
+  openingsByServices.set(services, opening);
+  opening.catch(() => openingsByServices.delete(services));
+  return opening;
+}
+
 /**
  * Renders nothing until start-up recovery has finished. If storage cannot be read at all, the error
  * goes to the nearest error boundary.
  */
 export function StorageProvider({ children }: { children: ReactNode }): ReactNode {
-  const { fileSystem, keyValueStore } = useServices();
+  const services = useServices();
   const [state, setState] = useState<OpenState>({ status: "opening" });
 
   useEffect(() => {
-    openStorage({ fileSystem, keyValueStore }).then(
+    openStorageOnce(services).then(
       (storage) => setState({ status: "open", storage }),
       (error: unknown) => setState({ status: "failed", error }),
     );
-  }, [fileSystem, keyValueStore]);
+  }, [services]);
 
   if (state.status === "failed") throw state.error;
   if (state.status === "opening") return null;
