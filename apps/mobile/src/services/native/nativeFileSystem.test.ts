@@ -27,7 +27,11 @@ jest.mock("expo-file-system", () => {
     move = (target: Entry, options?: object) =>
       mockRecordCall("move", this.uri, target.uri, options);
   }
-  return { File: Entry, Directory: Entry, Paths: { document: "file:///documents" } };
+  return {
+    File: Entry,
+    Directory: Entry,
+    Paths: { document: "file:///documents", join: (...segments: string[]) => segments.join("/") },
+  };
 });
 
 const CREATE_PARENT_CALL = [
@@ -44,6 +48,10 @@ beforeEach(() => {
 
 it("resolves a path against the document directory", () => {
   expect(fileSystem.getUri("projects/a.png")).toBe("file:///documents/projects/a.png");
+});
+
+it("escapes brackets in a path", () => {
+  expect(fileSystem.getUri("Bella[TPLO]/a.png")).toBe("file:///documents/Bella%5BTPLO%5D/a.png");
 });
 
 it.each([

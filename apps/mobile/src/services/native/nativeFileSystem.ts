@@ -2,8 +2,13 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import type { FileSystem } from "../fileSystem";
 
-const getFile = (path: string) => new File(Paths.document, path);
-const getDirectory = (path: string) => new Directory(Paths.document, path);
+/** The library leaves `[`, `]` and `|` unescaped, which Android's `URI.create` rejects. */
+function buildUri(path: string): string {
+  return Paths.join(Paths.document, path).replace(/[[\]|]/g, encodeURIComponent);
+}
+
+const getFile = (path: string) => new File(buildUri(path));
+const getDirectory = (path: string) => new Directory(buildUri(path));
 
 function createParentDirectory<Entry extends File | Directory>(entry: Entry): Entry {
   entry.parentDirectory.create({ intermediates: true, idempotent: true });
