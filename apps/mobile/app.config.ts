@@ -51,6 +51,8 @@ const config: ExpoConfig = {
   scheme: "kerf",
   version: "0.1.0",
   platforms: ["ios", "android"],
+  // In landscape, a phone's keyboard leaves no room for a form or a panel. An iPad still rotates.
+  orientation: "portrait",
   icon: "./assets/icon.png",
   userInterfaceStyle: "light",
   extra: readBuildSettings(),
@@ -76,7 +78,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
+    // The canvas positions its labels from the left edge.
+    ["expo-localization", { supportsRTL: false }],
     "expo-font",
     "expo-image",
     [
