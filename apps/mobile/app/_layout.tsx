@@ -9,6 +9,7 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorScreen } from "../src/components/layout/ErrorScreen";
+import { ModalBackground } from "../src/components/layout/ModalBackground";
 import { BackupProvider } from "../src/features/backup/BackupProvider";
 import { DisclaimerGate } from "../src/features/disclaimer/DisclaimerGate";
 import { PendingCaptureRecovery } from "../src/features/imageImport/PendingCaptureRecovery";
@@ -48,9 +49,11 @@ function AppContent(): ReactElement | null {
   if (!isReady) return null;
   return (
     <DisclaimerGate>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-      />
+      <ModalBackground>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        />
+      </ModalBackground>
       <PendingCaptureRecovery />
     </DisclaimerGate>
   );

@@ -18,6 +18,7 @@ import { palettes, radii, type Appearance } from "../../theme";
 import { AppearanceProvider } from "../../theme/AppearanceProvider";
 import { useHardwareBackPress } from "../hooks/useHardwareBackPress";
 import { useSheetTransition } from "../hooks/useSheetTransition";
+import { useModalRegistration } from "../layout/ModalBackground";
 import { MAX_CONTENT_WIDTH_PT } from "../layout/useContentMargin";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -50,6 +51,7 @@ export function BottomSheet({
   const windowHeight = useWindowDimensions().height;
   const { isMounted, progress } = useSheetTransition(isOpen);
   useHardwareBackPress(isOpen, onClose);
+  useModalRegistration(isOpen);
 
   if (!isMounted) return null;
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, useAppearance } from "../../theme";
 import { AppearanceProvider } from "../../theme/AppearanceProvider";
+import { useModalRegistration } from "../layout/ModalBackground";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { Text } from "./Text";
@@ -64,6 +65,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const appearance = useAppearance();
   const bounds = useDialogBounds();
+  useModalRegistration(isOpen);
 
   return (
     <Portal>

@@ -23,6 +23,7 @@ it.each(["Postop", "Right"])("tags an image as %s", async (tag) => {
 
   await pressButton("Options for Lateral");
   fireEvent.press(await screen.findByRole("radio", { name: tag }));
+  await pressButton("Close");
 
   expect(await screen.findByRole("button", { name: tag })).toHaveTextContent(/Lateral/);
 });
@@ -36,6 +37,14 @@ it("renames an image", async () => {
   await pressButton("Save");
 
   expect(await screen.findByLabelText("Options for Caudocranial")).toBeOnTheScreen();
+});
+
+it("hides the screen from screen readers while a sheet is open", async () => {
+  await renderProjectDetail();
+
+  await pressButton("Options for Lateral");
+
+  expect(screen.queryByText("Images")).toBeNull();
 });
 
 it("rejects a blank image name", async () => {
