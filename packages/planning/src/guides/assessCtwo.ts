@@ -15,6 +15,7 @@ import {
 import type { Plan } from "../plan/planSchema";
 import { solveCtwoWedge } from "../procedures/ctwo";
 import { measureTibialPlateauAngle } from "../procedures/tibialPlateauAngle";
+import { listCombinationWarnings, type CombinationWarning } from "./combinationWarnings";
 import { getCtwoInput } from "./solveGuides";
 import {
   EXCESSIVE_TPA_DEG,
@@ -49,6 +50,7 @@ export interface CtwoAssessment {
   /** Whether the wedge differs from the solution, which `solveCtwo` restores. */
   isOverridden: boolean;
   warnings: CtwoWarning[];
+  combinationWarnings: CombinationWarning[];
 }
 
 const SUBTRACTION_RULE_DEG = 5;
@@ -110,5 +112,6 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
     isOverridden:
       solution !== null && Math.abs(tpaAfterWedgeDeg - guide.targetTpaDeg) > OVERRIDE_TOLERANCE_DEG,
     warnings,
+    combinationWarnings: listCombinationWarnings(plan, guide),
   };
 }

@@ -14,6 +14,7 @@ import {
   simulateTploRotation,
   solveTploRotation,
 } from "../procedures/tplo";
+import { listCombinationWarnings, type CombinationWarning } from "./combinationWarnings";
 import { listTploPlateWarnings, type PlateWarning } from "./guidePlate";
 import { doesSegmentHoldPlateau } from "./solveGuides";
 import {
@@ -54,6 +55,7 @@ export interface TploAssessment {
   /** Whether the rotation differs from the solution, which `solveTplo` restores. */
   isOverridden: boolean;
   warnings: TploWarning[];
+  combinationWarnings: CombinationWarning[];
   plateWarnings: PlateWarning[];
 }
 
@@ -149,6 +151,7 @@ export function assessTplo(
       noSolutionReason === null &&
       Math.abs(rotationDeg - (solvedDeg ?? 0)) > OVERRIDE_TOLERANCE_DEG,
     warnings: conditions.filter(([, isMet]) => isMet).map(([warning]) => warning),
+    combinationWarnings: listCombinationWarnings(plan, guide),
     plateWarnings: listTploPlateWarnings(plan, guide),
   };
 }

@@ -13,6 +13,10 @@ import { findCtwoGuide, findTploGuide, listTibialGuides } from "./tibia";
 
 const FIRST_CUT_INDEX = 1;
 const FIRST_GUIDE_INDEX = 2;
+const REOPEN_WEDGE_ACTION = {
+  type: "editSelection",
+  createEdit: (wedge, context) => updateWedge(wedge, { correction: "none" }, context),
+};
 
 const getTploAssessment = ({ plan }) => assessTplo(plan, findTploGuide(plan), 10);
 const getCtwoAssessment = ({ plan }) => assessCtwo(plan, findCtwoGuide(plan));
@@ -48,6 +52,11 @@ describe("a TPLO and then a CTWO", () => {
     expect(measurePlannedTpaDeg(selectTploCut().dispatch(DELETE_ACTION))).toBeCloseTo(5, 4);
   });
 
+  it("flag the TPLO's cut once its guide is deleted", () => {
+    const editor = selectTploCut().selectAnnotation(FIRST_GUIDE_INDEX).dispatch(DELETE_ACTION);
+    expect(getCtwoAssessment(editor).combinationWarnings).toEqual(["unguidedCut"]);
+  });
+
   it("keep their order when the TPLO's guide is run again", () => {
     const editor = selectTploCut().selectAnnotation(FIRST_GUIDE_INDEX).dispatch(DELETE_ACTION);
     editor.dispatch({ type: "openGuide", name: "tplo" }).tap(...TUBEROSITY);
@@ -67,13 +76,18 @@ describe("a CTWO and then a TPLO", () => {
     expect(measurePlannedTpaDeg(planTwoGuides("ctwo", "tplo"))).toBeCloseTo(5, 4);
   });
 
+  it("keep the target when a landmark moves while the wedge is shown open", () => {
+    const editor = planTwoGuides("ctwo", "tplo")
+      .selectAnnotation(FIRST_CUT_INDEX)
+      .dispatch(REOPEN_WEDGE_ACTION);
+    editor.selectAnnotation(0).dragHandle("3", [420, 2092]);
+    expect(getTploAssessment(editor).plannedTpaDeg).toBeCloseTo(5, 4);
+  });
+
   it("keep the TPLO's figures while the wedge is shown open", () => {
     const editor = planTwoGuides("ctwo", "tplo")
       .selectAnnotation(FIRST_CUT_INDEX)
-      .dispatch({
-        type: "editSelection",
-        createEdit: (wedge, context) => updateWedge(wedge, { correction: "none" }, context),
-      });
+      .dispatch(REOPEN_WEDGE_ACTION);
     expect(getTploAssessment(editor)).toMatchObject({
       rotationDeg: expect.closeTo(10, 1),
       plannedTpaDeg: expect.closeTo(5, 4),

@@ -174,6 +174,22 @@ it("reuses the cut of a deleted guide", () => {
   expect(editor.plan.fragments).toMatchObject([{ rotDeg: expect.closeTo(-19.94, 1) }]);
 });
 
+it("snaps a cut that was drawn by hand to the nearest blade", () => {
+  const editor = runGuide("tpa", PLATEAU)
+    .dispatch(FINISH_ACTION)
+    .draw("circularCut", [515, 630], [515, 790]);
+  editor.dispatch({ type: "openGuide", name: "tplo" }).tap(...TUBEROSITY);
+  expect(getTploAssessment(editor).radius.value).toBeCloseTo(21);
+});
+
+it("reuses a cut around the eminence whose segment does not hold the plateau", () => {
+  const editor = runGuide("tpa", PLATEAU)
+    .dispatch(FINISH_ACTION)
+    .draw("circularCut", [515, 700], [515, 850]);
+  editor.dispatch({ type: "openGuide", name: "tplo" }).tap(...TUBEROSITY);
+  expect(editor.plan.fragments).toHaveLength(1);
+});
+
 it("takes over the plate of a deleted guide", () => {
   const editor = placeTploPlate(planTplo()).dispatch(FINISH_ACTION);
   const { plateId } = findTploGuide(editor.plan);

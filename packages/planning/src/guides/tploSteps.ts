@@ -1,10 +1,6 @@
 import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
-import { createCircularCut } from "../annotations/circularCutGeometry";
-import {
-  convertToCutPoint,
-  findAnnotationOfKind,
-  getAnnotationOfKind,
-} from "../annotations/references";
+import { createCircularCut, resizeCircularCut } from "../annotations/circularCutGeometry";
+import { convertToCutPoint, getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";
 import type { Tpa } from "../annotations/tpa";
 import { getSaw, projectOntoSaw, type TploGuide } from "../annotations/tploGuide";
@@ -46,16 +42,17 @@ function chooseBladeRadiusPx(
   return fittingRadiiPx.length > 0 ? Math.max(...fittingRadiiPx) : Math.min(...radiiPx);
 }
 
-/** Returns the circular cut whose segment holds the plateau, such as one whose guide was deleted. */
+/** Returns the circular cut around the eminence, such as one whose guide was deleted. */
 function findPlateauCut(
   plan: Plan,
-  { points: [cranialPlateau] }: Tpa,
+  { points: [, , eminence] }: Tpa,
 ): AnnotationOfKind<"circularCut"> | undefined {
-  const segment = plan.fragments.find(({ id }) => id === cranialPlateau.fragmentId);
-  return findAnnotationOfKind(plan, segment?.cutId ?? null, "circularCut");
+  return plan.annotations
+    .filter((annotation) => annotation.kind === "circularCut")
+    .findLast(({ points: [centre], radiusPx }) => computeDistance(centre, eminence) < radiusPx);
 }
 
-/** Centres a new saw on the eminence, unless a circular cut already holds the plateau. */
+/** Centres a new saw on the eminence. A cut that is already there is snapped to a blade instead. */
 function ensurePlateauCut(
   plan: Plan,
   tpa: Tpa,
@@ -63,12 +60,17 @@ function ensurePlateauCut(
   mmPerPx: number,
   environment: EditorEnvironment,
 ): { cutPlan: Plan; cutId: string } {
+  const context = createGuideContext(plan, "cut", environment);
   const existingCut = findPlateauCut(plan, tpa);
   if (existingCut !== undefined) {
-    const annotation = { ...existingCut, isHidden: false };
-    return { cutPlan: applyAnnotationEdit(plan, { annotation }), cutId: annotation.id };
+    const edit = resizeCircularCut(
+      { ...existingCut, isHidden: false },
+      existingCut.radiusPx,
+      context,
+      true,
+    );
+    return { cutPlan: applyAnnotationEdit(plan, edit), cutId: existingCut.id };
   }
-  const context = createGuideContext(plan, "cut", environment);
   const [, , eminence, talus] = resolvePoints(context.tree, tpa.points);
   const radiusPx = chooseBladeRadiusPx(eminence, crest, mmPerPx, environment);
   const rimPoint = computePolarPoint(eminence, radiusPx, computeDirectionDeg(eminence, talus));

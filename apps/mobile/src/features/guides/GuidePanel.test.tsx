@@ -138,12 +138,12 @@ describe("CTWO", () => {
     expect(screen.getByText(/cortex distal to the proximal cut/)).toBeOnTheScreen();
   });
 
-  it("offers no swap of its wedge's sides", async () => {
+  it.each(["Swap side", "Opening wedge"])("does not offer %s for its wedge", async (name) => {
     await openCtwoCutStep({ x: 160, y: 175 });
     fireEvent.press(screen.getAllByRole("button", { name: "Back" })[0]);
     await tapPoints({ x: 185, y: 150 });
     expect(screen.getByRole("button", { name: "Close wedge" })).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Swap side" })).toBeNull();
+    expect(screen.queryByRole("button", { name })).toBeNull();
   });
 
   it("keeps the target with caudal alignment", async () => {

@@ -31,15 +31,11 @@ function listSummaries(plan: Plan, patient: Patient): PlanSummary[] {
 export function summarisePlan(plan: Plan, patient: Patient): PlanSummary[] {
   if (plan.image.phase !== "preop") return [];
   const isOppositeLimb = areOppositeLimbs(plan.image.limbSide, patient.limbSide);
-  const isCombined = findTploGuide(plan) !== undefined && findCtwoGuide(plan) !== undefined;
   return listSummaries(plan, patient).map((summary) => ({
     ...summary,
     warnings: [
       ...(isOppositeLimb ? [i18n.t("keyFigures.warning.oppositeLimb")] : []),
       ...(plan.guide?.name === summary.kind ? [i18n.t("keyFigures.warning.unfinished")] : []),
-      ...(isCombined && summary.kind !== "deformity"
-        ? [i18n.t("keyFigures.warning.combinedCuts")]
-        : []),
       ...summary.warnings,
     ],
   }));

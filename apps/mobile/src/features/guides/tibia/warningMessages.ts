@@ -13,7 +13,7 @@ export function formatExcessiveTpaWarning(t: TFunction): string {
 
 /** The reason for a missing solution comes first. The plate's warnings are left out. */
 export function listTploWarnings(
-  { noSolutionReason, warnings, safePoint }: TploAssessment,
+  { noSolutionReason, warnings, combinationWarnings, safePoint }: TploAssessment,
   minTuberosityWidthMm: number,
   t: TFunction,
 ): string[] {
@@ -27,6 +27,7 @@ export function listTploWarnings(
       ? formatExcessiveTpaWarning(t)
       : t(`guides.tplo.warning.${warning}`, values),
   );
+  messages.push(...combinationWarnings.map((warning) => t(`guides.combination.${warning}`)));
   if (noSolutionReason === null) return messages;
   const reason =
     noSolutionReason === "tpaBelowTarget"
@@ -43,12 +44,13 @@ export function listPlateWarnings({ plateWarnings }: TploAssessment, t: TFunctio
 
 /** The reason for a missing solution comes first. The cortex point's warning is left out. */
 export function listCtwoWarnings(
-  { noSolutionReason, warnings }: CtwoAssessment,
+  { noSolutionReason, warnings, combinationWarnings }: CtwoAssessment,
   t: TFunction,
 ): string[] {
   const messages: string[] = [];
   if (noSolutionReason === "tpaBelowTarget") messages.push(t("guides.tpaBelowTarget"));
   if (noSolutionReason === "targetUnreachable") messages.push(t("guides.ctwo.targetUnreachable"));
   if (warnings.includes("excessiveTpa")) messages.push(formatExcessiveTpaWarning(t));
+  messages.push(...combinationWarnings.map((warning) => t(`guides.combination.${warning}`)));
   return messages;
 }

@@ -72,7 +72,7 @@ export function WedgeControls(props: WedgeProps): ReactElement {
   );
 }
 
-function CorrectionControls({ store, annotation: wedge }: WedgeProps): ReactElement {
+function CorrectionControls({ store, plan, annotation: wedge }: WedgeProps): ReactElement {
   const { t } = useTranslation();
 
   function applyChanges(changes: Parameters<typeof updateWedge>[1]): void {
@@ -86,13 +86,15 @@ function CorrectionControls({ store, annotation: wedge }: WedgeProps): ReactElem
     case "none":
       return (
         <View className="flex-row gap-3">
-          <Button
-            label={t("planner.wedge.open")}
-            variant="secondary"
-            isCompact
-            className="flex-1"
-            onPress={() => applyChanges({ correction: "opening" })}
-          />
+          {findGuideName(plan, wedge) !== "ctwo" && (
+            <Button
+              label={t("planner.wedge.open")}
+              variant="secondary"
+              isCompact
+              className="flex-1"
+              onPress={() => applyChanges({ correction: "opening" })}
+            />
+          )}
           <Button
             label={t("planner.wedge.close")}
             isCompact
