@@ -51,6 +51,13 @@ describe("outline", () => {
     expect(editor.state.drawing.placedPoints).toEqual([{ x: 115, y: 120 }]);
   });
 
+  it("is not made by a small loop of the first touch", () => {
+    const editor = new EditorDriver()
+      .selectTool("freeCut")
+      .drag([200, 230], [215, 240], [200, 248], [208, 232]);
+    expect(editor.plan.fragments).toEqual([]);
+  });
+
   it("is rejected when a long trace has no area", () => {
     const editor = new EditorDriver().selectTool("freeCut").drag([100, 100], [300, 100]);
     expect(editor.state.drawing).toMatchObject({ isRejected: true, placedPoints: [] });

@@ -7,10 +7,16 @@ import {
   type FragmentTree,
 } from "../fragments/fragmentTree";
 import { transformPoint, transformPoints } from "../geometry/matrix";
-import { computeDirectionDeg, computeDistance, type Point } from "../geometry/point";
+import {
+  computeDirectionDeg,
+  computeDistance,
+  computePolarPoint,
+  type Point,
+} from "../geometry/point";
 import { computeCentroid } from "../geometry/outline";
 import { computeBounds, isPointInPolygon, type Polygon } from "../geometry/polygon";
 import type { AnnotationOfKind } from "../plan/annotationSchema";
+import type { ImageSize } from "../plan/orientation";
 import type { CutFragment } from "../plan/planSchema";
 import type {
   AnnotationDefinition,
@@ -30,6 +36,8 @@ import { createLabel, createPolyline, createShape } from "./graphics";
 type FreeCut = AnnotationOfKind<"freeCut">;
 
 const SAMPLE_GRID_SIZE = 12;
+/** Of the image's longer side: about half a touch target while the image is fitted. */
+const ROTATION_HANDLE_OFFSET_FRACTION = 0.045;
 
 /** `outline` is a simple polygon with an area, in planned positions. */
 export function createFreeCut(
@@ -90,10 +98,20 @@ function findParentId(tree: FragmentTree, samples: readonly Point[]): string | n
 }
 
 /** The vertex farthest from the pivot gives the finest control of the rotation. */
-function findRotationHandlePoint({ polygon, pivot }: CutFragment): Point {
+function findFarthestVertex({ polygon, pivot }: CutFragment): Point {
   return polygon.reduce((farthest, vertex) =>
     computeDistance(pivot, vertex) > computeDistance(pivot, farthest) ? vertex : farthest,
   );
+}
+
+/** Lies beyond the outline, because its farthest vertex is often the tip that is being reduced. */
+function computeRotationHandlePoint(
+  fragment: CutFragment,
+  { widthPx, heightPx }: ImageSize,
+): Point {
+  const vertex = findFarthestVertex(fragment);
+  const offsetPx = ROTATION_HANDLE_OFFSET_FRACTION * Math.max(widthPx, heightPx);
+  return computePolarPoint(vertex, offsetPx, computeDirectionDeg(fragment.pivot, vertex));
 }
 
 function measureMotion(fragment: CutFragment, mmPerPx: number | null): Measurement[] {
@@ -117,24 +135,24 @@ export const freeCutDefinition: AnnotationDefinition<FreeCut> = {
     if (!hasFragmentMoved(fragment)) return { shapes, labels: [] };
 
     const text = measureMotion(fragment, mmPerPx).map(formatQuantity).join(" · ");
-    const anchor = transformPoint(matrix, findRotationHandlePoint(fragment));
+    const anchor = transformPoint(matrix, findFarthestVertex(fragment));
     const directionDeg = computeDirectionDeg(transformPoint(matrix, fragment.pivot), anchor);
     return { shapes, labels: [createLabel(cut, text, anchor, directionDeg)] };
   },
 
-  getHandles(cut, { tree }, handleMode) {
+  getHandles(cut, { tree, imageSize }, handleMode) {
     const fragment = getFragmentOfCut(tree, cut.id);
     return handleMode === "outline"
       ? getOutlineHandles(fragment.polygon, tree.getMatrix(fragment.id))
-      : getMotionHandles(tree, fragment, findRotationHandlePoint(fragment));
+      : getMotionHandles(tree, fragment, computeRotationHandlePoint(fragment, imageSize));
   },
 
-  moveHandle(cut, handleId, target, { tree }) {
+  moveHandle(cut, handleId, target, { tree, imageSize }) {
     const fragment = getFragmentOfCut(tree, cut.id);
     const moved = moveMotionHandle(
       tree,
       fragment,
-      findRotationHandlePoint(fragment),
+      computeRotationHandlePoint(fragment, imageSize),
       handleId,
       target,
     );

@@ -19,6 +19,8 @@ import { DRAWING_TOOLS, MIN_OUTLINE_POINT_COUNT } from "./tools";
 const MIN_POINT_SPACING_PT = 12;
 /** A touch within this distance of an outline's first point closes it. */
 const CLOSING_DISTANCE_PT = 22;
+/** A first touch that stays within this distance places a point, whatever its path encloses. */
+const MIN_OUTLINE_TRACE_PT = 24;
 const MAX_REFINEMENT_DISTANCE_PT = 44;
 
 export function updateDrawGesture(
@@ -78,7 +80,10 @@ export function isTracing(drawing: Drawing, gesture: DrawGesture): boolean {
   return (
     DRAWING_TOOLS[drawing.tool].traceTolerancePt !== undefined &&
     drawing.placedPoints.length === 0 &&
-    exceedsDistance(gesture, MIN_POINT_SPACING_PT)
+    exceedsDistance(
+      gesture,
+      drawing.tool === "freeCut" ? MIN_OUTLINE_TRACE_PT : MIN_POINT_SPACING_PT,
+    )
   );
 }
 

@@ -47,6 +47,11 @@ export function hasImplausibleScale(image: PlanImage): boolean {
   return !isSizePlausible(image, mmPerPx) && !isSizePlausible(getSourceSize(image), mmPerPx);
 }
 
+export function findScaleProblem(image: PlanImage): "notCalibrated" | "implausibleScale" | null {
+  if (image.mmPerPx === null) return "notCalibrated";
+  return hasImplausibleScale(image) ? "implausibleScale" : null;
+}
+
 export function assessCalibration(
   { start, end, lengthMm }: Calibration,
   { widthPx, heightPx }: ImageSize,

@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     height: LABEL_HEIGHT_PT,
+    paddingHorizontal: 6,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: LABEL_HEIGHT_PT / 2,

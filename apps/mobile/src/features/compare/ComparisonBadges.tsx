@@ -1,4 +1,10 @@
-import { IDENTITY_MATRIX, isShownMirrored, type Matrix, type PlanImage } from "@kerf/planning";
+import {
+  hasImplausibleScale,
+  IDENTITY_MATRIX,
+  isShownMirrored,
+  type Matrix,
+  type PlanImage,
+} from "@kerf/planning";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -33,6 +39,7 @@ export function ComparisonBadges({
       />
       {image.limbSide !== "none" && <Badge label={t(`common.limbSide.${image.limbSide}`)} />}
       {isShownMirrored(image, matrix) && <Badge tone="warning" label={t("planner.mirrored")} />}
+      {hasImplausibleScale(image) && <Badge tone="warning" label={t("planner.implausibleScale")} />}
       {image.isUncorrectedPhoto && (
         <Badge tone="warning" label={t("imageImport.uncorrectedPhoto")} />
       )}

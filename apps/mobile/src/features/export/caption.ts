@@ -43,6 +43,17 @@ interface CaptionSource {
 
 const LIST_SEPARATOR = " · ";
 
+function buildAccuracyBadges(image: PlanImage): CaptionBadge[] {
+  const badges: CaptionBadge[] = [];
+  if (hasImplausibleScale(image)) {
+    badges.push({ label: i18n.t("planner.implausibleScale"), isWarning: true });
+  }
+  if (image.isUncorrectedPhoto) {
+    badges.push({ label: i18n.t("imageImport.uncorrectedPhoto"), isWarning: true });
+  }
+  return badges;
+}
+
 function buildBadges({ image }: Plan): CaptionBadge[] {
   const badges = [{ label: i18n.t(`export.caption.limbSide.${image.limbSide}`), isWarning: false }];
   if (image.mirrored) badges.push({ label: i18n.t("export.caption.mirrored"), isWarning: true });
@@ -50,12 +61,7 @@ function buildBadges({ image }: Plan): CaptionBadge[] {
   if (image.mmPerPx === null) {
     badges.push({ label: i18n.t("export.caption.notCalibrated"), isWarning: true });
   }
-  if (hasImplausibleScale(image)) {
-    badges.push({ label: i18n.t("planner.implausibleScale"), isWarning: true });
-  }
-  if (image.isUncorrectedPhoto) {
-    badges.push({ label: i18n.t("imageImport.uncorrectedPhoto"), isWarning: true });
-  }
+  badges.push(...buildAccuracyBadges(image));
   return badges;
 }
 
@@ -91,9 +97,7 @@ function buildComparisonBadges(image: PlanImage, isMirrored: boolean): CaptionBa
   const phase = i18n.t(`common.phase.${image.phase}`);
   const badges = [{ label: i18n.t(`export.caption.limbSide.${image.limbSide}`), isWarning: false }];
   if (isMirrored) badges.push({ label: i18n.t("export.caption.mirrored"), isWarning: true });
-  if (image.isUncorrectedPhoto) {
-    badges.push({ label: i18n.t("imageImport.uncorrectedPhoto"), isWarning: true });
-  }
+  badges.push(...buildAccuracyBadges(image));
   return badges.map((badge) => ({ ...badge, label: phase + LIST_SEPARATOR + badge.label }));
 }
 

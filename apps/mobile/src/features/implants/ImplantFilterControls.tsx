@@ -1,12 +1,15 @@
 import { IMPLANT_SIZES, type ImplantType } from "@kerf/shared";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 
 import { Chip } from "../../components/ui/Chip";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import type { ImplantFilter } from "./filterImplants";
 import type { ImplantFilterState } from "./useImplantFilter";
+
+/** Shows the end of the chip before the selected one, so that the row looks scrollable. */
+const SCROLL_MARGIN_PT = 60;
 
 interface ImplantFilterControlsProps {
   filterState: ImplantFilterState;
@@ -18,6 +21,15 @@ export function ImplantFilterControls({
   availableTypes,
 }: ImplantFilterControlsProps): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A chip is laid out once, so this scrolls only to a type that was selected at opening.
+  function handleChipLayout(type: ImplantType, { nativeEvent }: LayoutChangeEvent): void {
+    if (type !== filter.type) return;
+    const x = Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN_PT);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <View className="gap-1.5 pb-1.5">
       <View className="px-5">
@@ -32,6 +44,7 @@ export function ImplantFilterControls({
         />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -47,12 +60,13 @@ export function ImplantFilterControls({
             onPress={() => updateFilter({ type: "all" })}
           />
           {availableTypes.map((type) => (
-            <Chip
-              key={type}
-              label={t(`implants.types.${type}`)}
-              isSelected={filter.type === type}
-              onPress={() => updateFilter({ type })}
-            />
+            <View key={type} onLayout={(event) => handleChipLayout(type, event)}>
+              <Chip
+                label={t(`implants.types.${type}`)}
+                isSelected={filter.type === type}
+                onPress={() => updateFilter({ type })}
+              />
+            </View>
           ))}
         </View>
       </ScrollView>

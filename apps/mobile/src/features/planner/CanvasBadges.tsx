@@ -1,4 +1,4 @@
-import { hasImplausibleScale, type PlanImage } from "@kerf/planning";
+import { findScaleProblem } from "@kerf/planning";
 import Eye from "lucide-react-native/icons/eye";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -17,11 +17,6 @@ interface CanvasBadgesProps {
   onCalibratePress: () => void;
   /** Receives the area that the badges cover, in the canvas's points. */
   onBoundsChange: (bounds: Rectangle) => void;
-}
-
-function findScaleProblem(image: PlanImage): "notCalibrated" | "implausibleScale" | null {
-  if (image.mmPerPx === null) return "notCalibrated";
-  return hasImplausibleScale(image) ? "implausibleScale" : null;
 }
 
 /** The limb side and any warnings. They give way to the magnifier, which uses the same corner. */

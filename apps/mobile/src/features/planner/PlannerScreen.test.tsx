@@ -241,6 +241,14 @@ describe("saving", () => {
     expect(screen.getByText("Calibrated · Not saved")).toBeOnTheScreen();
   });
 
+  it("says why a plan that cannot be saved is not shared", async () => {
+    const { app } = await renderEditor("", CALIBRATED_IMAGE);
+    await drawLine();
+    app.services.keyValueStore.faults.failWritesFrom(1);
+    await pressButton("Share");
+    expect(screen.getByText("Cannot save the plan")).toBeOnTheScreen();
+  });
+
   it("asks before closing with changes that cannot be saved", async () => {
     const { app } = await renderEditor("", CALIBRATED_IMAGE);
     await drawLine();

@@ -1,9 +1,8 @@
 import type { GuideName, Plan } from "@kerf/planning";
-import { router, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { Screen } from "../../components/layout/Screen";
 import { UnavailableScreen } from "../../components/layout/UnavailableScreen";
 import { useStorage } from "../../storage";
@@ -13,6 +12,7 @@ import { BottomPanel } from "../editor/BottomPanel";
 import { GuideOffer } from "../guides/GuideOffer";
 import { isScaleRequired } from "../guides/guideNames";
 import { GuideSheet } from "../guides/GuideSheet";
+import { BlockedNavigationDialog } from "./BlockedNavigationDialog";
 import { CalibrationPrompt } from "./CalibrationPrompt";
 import { CanvasButtons } from "./CanvasButtons";
 import { CanvasBadges } from "./CanvasBadges";
@@ -28,6 +28,7 @@ import { useCalibratedAction } from "./useCalibratedAction";
 import { usePlannerBackPress } from "./usePlannerBackPress";
 import { useMirrorAction } from "./useMirrorAction";
 import { usePlannerSession } from "./usePlannerSession";
+import { useSavedNavigation } from "./useSavedNavigation";
 import { useSnapFeedback } from "./useSnapFeedback";
 import { useViewportReorientation } from "./useViewportReorientation";
 
@@ -66,18 +67,11 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
     setIsItemListOpen(true);
   }
 
-  // Those screens read the stored plan, so they open only once it is saved.
-  const openScreen = useAsyncAction(async (screenName: "calibrate" | "crop" | "share") => {
-    if (!(await autosaver.flush())) return;
-    changeMode("edit");
-    const { id, projectId } = initialPlan.image;
-    router.navigate(
-      screenName === "share"
-        ? `/projects/${projectId}/share?imageId=${id}`
-        : `/images/${id}/${screenName}`,
-    );
-  });
-  const openCalibration = () => openScreen.run("calibrate");
+  const { id: imageId, projectId } = initialPlan.image;
+  const navigation = useSavedNavigation(autosaver, () => changeMode("edit"));
+  const openCalibration = () => navigation.navigate(`/images/${imageId}/calibrate`);
+  const openCrop = () => navigation.navigate(`/images/${imageId}/crop`);
+  const openShare = () => navigation.navigate(`/projects/${projectId}/share?imageId=${imageId}`);
 
   const openGuide = (name: GuideName) => store.dispatch({ type: "openGuide", name });
   const scaledGuideAction = useCalibratedAction(store, openGuide, openCalibration);
@@ -87,7 +81,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
   return (
     <Screen appearance="dark">
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <PlannerHeader session={session} onSharePress={() => openScreen.run("share")} />
+      <PlannerHeader session={session} onSharePress={openShare} />
       <PlannerCanvas
         store={store}
         viewport={viewport}
@@ -116,7 +110,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
           viewport={viewport}
           mode={mode}
           onModeClose={() => changeMode("edit")}
-          onCropPress={() => openScreen.run("crop")}
+          onCropPress={openCrop}
           onCalibratePress={openCalibration}
           onImplantPress={() => setIsPickerOpen(true)}
           onGuidesPress={() => setIsGuideSheetOpen(true)}
@@ -151,6 +145,7 @@ function Planner({ initialPlan }: { initialPlan: Plan }): ReactElement {
         onClose={() => setIsItemListOpen(false)}
       />
       <MirrorFailureDialog action={mirrorAction} />
+      <BlockedNavigationDialog navigation={navigation} />
       <UnsavedPlanGuard autosaver={autosaver} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { PlanImage } from "@kerf/planning";
+import { findScaleProblem, type PlanImage } from "@kerf/planning";
 import { router } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -22,7 +22,7 @@ interface ImageCardProps {
 
 export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactElement {
   const { t } = useTranslation();
-  const isCalibrated = image.mmPerPx !== null;
+  const scaleProblem = findScaleProblem(image);
   const date = formatRelativeDate(image.createdAt);
 
   return (
@@ -42,11 +42,11 @@ export function ImageCard({ image, onOptionsPress }: ImageCardProps): ReactEleme
             {image.name}
           </Text>
           <Text variant="secondary">
-            {isCalibrated ? `${t("projects.calibrated")} · ${date}` : date}
+            {scaleProblem === null ? `${t("projects.calibrated")} · ${date}` : date}
           </Text>
-          {!isCalibrated && (
+          {scaleProblem !== null && (
             <View className="mt-1.5">
-              <Badge tone="warning" icon={TriangleAlert} label={t("projects.notCalibrated")} />
+              <Badge tone="warning" icon={TriangleAlert} label={t(`planner.${scaleProblem}`)} />
             </View>
           )}
           {image.isUncorrectedPhoto && (

@@ -1,4 +1,4 @@
-import type { LimbSide } from "@kerf/planning";
+import { hasImplausibleScale, type LimbSide } from "@kerf/planning";
 
 import { i18n } from "../../i18n";
 import { areOppositeLimbs } from "../keyFigures/limbSides";
@@ -75,6 +75,9 @@ export function createImageHeading(
     isOppositeLimb ? renderText("badge warning", i18n.t("report.oppositeLimb")) : "",
     mirrored ? renderText("badge warning", i18n.t("export.caption.mirrored")) : "",
     mmPerPx === null ? renderText("badge warning", i18n.t("export.caption.notCalibrated")) : "",
+    hasImplausibleScale(plan.image)
+      ? renderText("badge warning", i18n.t("planner.implausibleScale"))
+      : "",
     isUncorrectedPhoto ? renderText("badge warning", i18n.t("imageImport.uncorrectedPhoto")) : "",
   ];
   const lines = wrapText(title, widthPt, TITLE_TEXT.fontSizePt);

@@ -77,9 +77,11 @@ export function computeContentSize(paperSize: PaperSize, header: Block): Content
   };
 }
 
-/** Returns the side of the first image on `page` that has one. */
+/** Returns the side that the images on `page` share, if there is one. */
 function findPageLimbSide(page: Page): LimbSide | undefined {
-  return page.find(({ limbSide }) => limbSide === "left" || limbSide === "right")?.limbSide;
+  const sides = new Set(page.map(({ limbSide }) => limbSide));
+  if (sides.has("left") === sides.has("right")) return undefined;
+  return sides.has("left") ? "left" : "right";
 }
 
 /** Pages print their own numbers, since WebKit supports no CSS page counters. */
