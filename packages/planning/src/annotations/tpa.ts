@@ -1,4 +1,4 @@
-import { formatAngle, measureAngle } from "../format/quantity";
+import { DISPLAY_TOLERANCE_DEG, formatAngle, measureAngle } from "../format/quantity";
 import { resolvePoint } from "../fragments/anchoring";
 import { convertToUncutPoint, type FragmentTree } from "../fragments/fragmentTree";
 import { intersectLines } from "../geometry/line";
@@ -33,8 +33,6 @@ export type TpaPoints = readonly [Point, Point, Point, Point];
 const TALUS_HANDLE_ID = "3";
 /** How far the plateau's line runs past each margin, as a fraction of its length. */
 const EXTENSION_FRACTION = 0.6;
-/** Half of the last displayed digit. */
-const MIN_CHANGE_DEG = 0.05;
 
 export function convertToLandmarks([
   cranialPlateau,
@@ -105,7 +103,7 @@ export const tpaDefinition: AnnotationDefinition<Tpa> = {
   getMeasurements(tpa, { tree }) {
     const { tpaDeg, plannedTpaDeg } = measureTpa(tpa, tree);
     const measurements: Measurement[] = [{ name: "tpa", ...measureAngle(tpaDeg) }];
-    if (Math.abs(plannedTpaDeg - tpaDeg) >= MIN_CHANGE_DEG) {
+    if (Math.abs(plannedTpaDeg - tpaDeg) >= DISPLAY_TOLERANCE_DEG) {
       measurements.push({ name: "plannedTpa", ...measureAngle(plannedTpaDeg) });
     }
     return measurements;

@@ -125,7 +125,9 @@ function setHidden(state: EditorState, annotationId: string, isHidden: boolean):
 function deleteSelection(state: EditorState): EditorState {
   if (state.selection === null) return state;
   const { present } = state.history;
-  const plan = solveGuides(present, deleteAnnotation(present, state.selection.annotationId));
+  const remainingPlan = deleteAnnotation(present, state.selection.annotationId);
+  const isCutDeleted = remainingPlan.fragments !== present.fragments;
+  const plan = isCutDeleted ? solveGuides(present, remainingPlan) : remainingPlan;
   return selectAnnotation(commitPlan(state, plan), null);
 }
 

@@ -4,6 +4,9 @@ export interface Quantity {
   unit: "mm" | "px" | "deg";
 }
 
+/** Half of the last displayed digit of an angle. */
+export const DISPLAY_TOLERANCE_DEG = 0.05;
+
 /** The only conversion from pixels to a displayed unit: without a scale there is no mm. */
 export function measureLength(lengthPx: number, mmPerPx: number | null): Quantity {
   return mmPerPx === null

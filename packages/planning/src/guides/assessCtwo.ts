@@ -4,7 +4,7 @@ import { getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";
 import { measureTpa } from "../annotations/tpa";
 import { computeWedgeAngleDeg } from "../annotations/wedgeGeometry";
-import { measureLength, type Quantity } from "../format/quantity";
+import { DISPLAY_TOLERANCE_DEG, measureLength, type Quantity } from "../format/quantity";
 import {
   computeDirectionDeg,
   computeDistance,
@@ -15,15 +15,13 @@ import {
 import type { Plan } from "../plan/planSchema";
 import { solveCtwoWedge } from "../procedures/ctwo";
 import { measureTibialPlateauAngle } from "../procedures/tibialPlateauAngle";
-import { listCombinationWarnings, type CombinationWarning } from "./combinationWarnings";
-import { getCtwoInput } from "./solveGuides";
 import {
-  EXCESSIVE_TPA_DEG,
-  closeCtwoWedge,
-  listOtherCutIds,
-  OVERRIDE_TOLERANCE_DEG,
-  resetCutMotions,
-} from "./tibia";
+  isCtwoWedgeMovedByHand,
+  listCombinationWarnings,
+  type CombinationWarning,
+} from "./combinationWarnings";
+import { getCtwoInput } from "./solveGuides";
+import { EXCESSIVE_TPA_DEG, closeCtwoWedge, listOtherCutIds, resetCutMotions } from "./tibia";
 
 export type CtwoWarning =
   | "excessiveTpa"
@@ -79,6 +77,7 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
   const solution = solveCtwoWedge(input);
   const tpaBeforeWedgeDeg = measureTibialPlateauAngle(input.landmarks);
   const isBelowTarget = tpaBeforeWedgeDeg < guide.targetTpaDeg;
+  const isOffTarget = Math.abs(tpaAfterWedgeDeg - guide.targetTpaDeg) > DISPLAY_TOLERANCE_DEG;
 
   const warnings: CtwoWarning[] = [];
   if (
@@ -109,8 +108,7 @@ export function assessCtwo(plan: Plan, guide: CtwoGuide): CtwoAssessment {
             computePolarPoint(distalEnd, 1 / mmPerPx, computeDirectionDeg(proximalEnd, distalEnd)),
           ),
     noSolutionReason: solution ? null : isBelowTarget ? "tpaBelowTarget" : "targetUnreachable",
-    isOverridden:
-      solution !== null && Math.abs(tpaAfterWedgeDeg - guide.targetTpaDeg) > OVERRIDE_TOLERANCE_DEG,
+    isOverridden: solution !== null && (isOffTarget || isCtwoWedgeMovedByHand(plan)),
     warnings,
     combinationWarnings: listCombinationWarnings(plan, guide),
   };

@@ -1,9 +1,8 @@
 import { getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext, measureAnnotation } from "../annotations/registry";
-import { measureTpa } from "../annotations/tpa";
 import { getConfirmedExits, getSaw, type TploGuide } from "../annotations/tploGuide";
-import { measureLength, type Quantity } from "../format/quantity";
-import { getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
+import { DISPLAY_TOLERANCE_DEG, measureLength, type Quantity } from "../format/quantity";
+import { getFragmentOfCut } from "../fragments/fragmentTree";
 import { computeChordLength } from "../geometry/arc";
 import { computeDistance } from "../geometry/point";
 import type { Plan } from "../plan/planSchema";
@@ -17,12 +16,7 @@ import {
 import { listCombinationWarnings, type CombinationWarning } from "./combinationWarnings";
 import { listTploPlateWarnings, type PlateWarning } from "./guidePlate";
 import { doesSegmentHoldPlateau } from "./solveGuides";
-import {
-  closeCtwoWedge,
-  EXCESSIVE_TPA_DEG,
-  getLandmarksBeforeCut,
-  OVERRIDE_TOLERANCE_DEG,
-} from "./tibia";
+import { EXCESSIVE_TPA_DEG, getLandmarksBeforeCut, measureClosedTpa } from "./tibia";
 
 export type TploWarning =
   | "excessiveTpa"
@@ -82,10 +76,7 @@ export function assessTplo(
   const context = createPlanContext(plan);
   const { mmPerPx, tree } = context;
   const tpa = getAnnotationOfKind(plan, guide.tpaId, "tpa");
-  const { tpaDeg, plannedTpaDeg } = measureTpa(
-    tpa,
-    getFragmentTree(closeCtwoWedge(plan).fragments),
-  );
+  const { tpaDeg, plannedTpaDeg } = measureClosedTpa(plan, tpa.id);
   const saw = getSaw(guide, context);
   const landmarks = getLandmarksBeforeCut(plan, guide);
   const cranialSign = getCranialSign(landmarks);
@@ -116,7 +107,7 @@ export function assessTplo(
     ["cutCrossesPlateau", !tpa.points.slice(0, 3).every(isInsideSaw)],
     ["narrowTuberosity", d1?.unit === "mm" && d1.value < minTuberosityWidthMm],
     ["d1MissesCut", d1 === null && !isInsideSaw(guide.points[0])],
-    ["reverseRotation", rotationDeg < -OVERRIDE_TOLERANCE_DEG],
+    ["reverseRotation", rotationDeg < -DISPLAY_TOLERANCE_DEG],
     ["pastSafePoint", safeDeg !== null && rotationDeg > safeDeg],
     ["excessiveTpa", tpaDeg >= EXCESSIVE_TPA_DEG],
   ];
@@ -148,8 +139,7 @@ export function assessTplo(
           },
     noSolutionReason,
     isOverridden:
-      noSolutionReason === null &&
-      Math.abs(rotationDeg - (solvedDeg ?? 0)) > OVERRIDE_TOLERANCE_DEG,
+      noSolutionReason === null && Math.abs(rotationDeg - (solvedDeg ?? 0)) > DISPLAY_TOLERANCE_DEG,
     warnings: conditions.filter(([, isMet]) => isMet).map(([warning]) => warning),
     combinationWarnings: listCombinationWarnings(plan, guide),
     plateWarnings: listTploPlateWarnings(plan, guide),

@@ -5,19 +5,29 @@ import { setWedgeAngle } from "../annotations/wedgeEdits";
 import { PROPERTY_TEST_PARAMETERS } from "../testing/fixtures";
 import {
   FINISH_ACTION,
+  getCtwoAssessment,
   measurePlannedTpaDeg,
   NEXT_STEP_ACTION,
   PLATEAU,
   runGuide,
+  setRotation,
   similarityArbitrary,
   WEDGE,
 } from "../testing/tibialPlans";
-import { assessCtwo } from "./assessCtwo";
 import { confirmCtwoCortexPoint } from "./ctwoSteps";
 import { findCtwoGuide } from "./tibia";
 
 const planCtwo = (transform) => runGuide("ctwo", [...PLATEAU, ...WEDGE], transform);
-const getCtwoAssessment = ({ plan }) => assessCtwo(plan, findCtwoGuide(plan));
+
+function typeWedgeAngle(angleDeg) {
+  return planCtwo()
+    .dispatch(FINISH_ACTION)
+    .selectAnnotation(1)
+    .dispatch({
+      type: "editSelection",
+      createEdit: (wedge, context) => setWedgeAngle(wedge, angleDeg, context),
+    });
+}
 
 it("reaches the target through the fragment tree at any rotation, scale and mirroring", () => {
   fc.assert(
@@ -53,15 +63,23 @@ it("asks for the cortex point to be confirmed at the distal exit", () => {
 });
 
 it("ends the distal cut on the cortex after a typed angle", () => {
-  const editor = planCtwo()
-    .dispatch(FINISH_ACTION)
-    .selectAnnotation(1)
-    .dispatch({
-      type: "editSelection",
-      createEdit: (wedge, context) => setWedgeAngle(wedge, 15, context),
-    });
+  const editor = typeWedgeAngle(15);
   // By the law of sines: 180 px × sin 15° / sin 86.31°, at 0.139 mm per pixel.
   expect(getCtwoAssessment(editor).base.value).toBeCloseTo(6.489, 2);
+});
+
+it("keeps a typed angle when the cortex point is confirmed", () => {
+  const editor = typeWedgeAngle(15).editPlan((plan) =>
+    confirmCtwoCortexPoint(plan, findCtwoGuide(plan)),
+  );
+  expect(getCtwoAssessment(editor).wedgeAngleDeg).toBeCloseTo(15);
+});
+
+it("flags bone that is turned by hand beyond its closed wedge", () => {
+  const editor = planCtwo().dispatch(NEXT_STEP_ACTION).dispatch(FINISH_ACTION).selectAnnotation(1);
+  expect(getCtwoAssessment(setRotation(editor, 30)).combinationWarnings).toEqual([
+    "wedgeMovedByHand",
+  ]);
 });
 
 it("makes no wedge when the TPA is already below the target", () => {

@@ -19,12 +19,12 @@ export type { GuideName, GuideProgress } from "./guideSchema";
 export * from "./reducePlanner";
 export { solveCtwo, solveTplo } from "./solveGuides";
 export {
-  closeCtwoWedge,
   EXCESSIVE_TPA_DEG,
   findCtwoGuide,
   findTpa,
   findTploGuide,
   MAX_TARGET_TPA_DEG,
+  measureClosedTpa,
   MIN_TARGET_TPA_DEG,
   swapReversedLandmarks,
   type TibialGuide,

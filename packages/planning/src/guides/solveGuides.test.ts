@@ -3,23 +3,22 @@ import { describe, expect, it } from "vitest";
 import { updateWedge } from "../annotations/wedgeEdits";
 import {
   DELETE_ACTION,
+  getCtwoAssessment,
+  getTploAssessment,
   measurePlannedTpaDeg,
   planTwoGuides,
+  setRotation,
   TUBEROSITY,
 } from "../testing/tibialPlans";
-import { assessCtwo } from "./assessCtwo";
-import { assessTplo } from "./assessTplo";
-import { findCtwoGuide, findTploGuide, listTibialGuides } from "./tibia";
+import { listTibialGuides } from "./tibia";
 
 const FIRST_CUT_INDEX = 1;
 const FIRST_GUIDE_INDEX = 2;
+const SECOND_CUT_INDEX = 3;
 const REOPEN_WEDGE_ACTION = {
   type: "editSelection",
   createEdit: (wedge, context) => updateWedge(wedge, { correction: "none" }, context),
 };
-
-const getTploAssessment = ({ plan }) => assessTplo(plan, findTploGuide(plan), 10);
-const getCtwoAssessment = ({ plan }) => assessCtwo(plan, findCtwoGuide(plan));
 
 describe("a TPLO and then a CTWO", () => {
   const selectTploCut = () => planTwoGuides("tplo", "ctwo").selectAnnotation(FIRST_CUT_INDEX);
@@ -38,13 +37,7 @@ describe("a TPLO and then a CTWO", () => {
   });
 
   it("solve the wedge again when the rotation is set by hand", () => {
-    const editor = selectTploCut().dispatch({
-      type: "editSelection",
-      createEdit: (annotation, { tree }) => ({
-        annotation,
-        fragment: { ...tree.fragments[0], rotDeg: -6 },
-      }),
-    });
+    const editor = setRotation(selectTploCut(), -6);
     expect(measurePlannedTpaDeg(editor)).toBeCloseTo(5, 4);
   });
 
@@ -55,6 +48,13 @@ describe("a TPLO and then a CTWO", () => {
   it("flag the TPLO's cut once its guide is deleted", () => {
     const editor = selectTploCut().selectAnnotation(FIRST_GUIDE_INDEX).dispatch(DELETE_ACTION);
     expect(getCtwoAssessment(editor).combinationWarnings).toEqual(["unguidedCut"]);
+  });
+
+  it("tell the TPLO when they miss the final target", () => {
+    const editor = selectTploCut();
+    expect(getTploAssessment(setRotation(editor, -30)).combinationWarnings).toEqual([
+      "finalTargetMissed",
+    ]);
   });
 
   it("keep their order when the TPLO's guide is run again", () => {
@@ -82,6 +82,15 @@ describe("a CTWO and then a TPLO", () => {
       .dispatch(REOPEN_WEDGE_ACTION);
     editor.selectAnnotation(0).dragHandle("3", [420, 2092]);
     expect(getTploAssessment(editor).plannedTpaDeg).toBeCloseTo(5, 4);
+  });
+
+  it("keep a rotation that was set by hand when the CTWO's guide is deleted", () => {
+    const editor = setRotation(
+      planTwoGuides("ctwo", "tplo").selectAnnotation(SECOND_CUT_INDEX),
+      -6,
+    );
+    editor.selectAnnotation(FIRST_GUIDE_INDEX).dispatch(DELETE_ACTION);
+    expect(getTploAssessment(editor).rotationDeg).toBe(6);
   });
 
   it("keep the TPLO's figures while the wedge is shown open", () => {

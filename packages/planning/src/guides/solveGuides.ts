@@ -141,7 +141,9 @@ function listSolverInputs(plan: Plan, guide: TibialGuide): unknown[] {
     return [...commonInputs, points, radiusPx];
   }
   const { points, areEndsAligned } = getAnnotationOfKind(plan, guide.cutId, "wedgeCut");
-  return [...commonInputs, points[0], points[1], guide.points[1], areEndsAligned];
+  // Only the cortex's direction counts, so confirming its point keeps an angle that was set by hand.
+  const cortexDeg = computeDirectionDeg(points[1], guide.points[1]).toFixed(6);
+  return [...commonInputs, points[0], points[1], cortexDeg, areEndsAligned];
 }
 
 /** Solves again each guided cut whose inputs an edit has changed. Any other edit is an override. */

@@ -2,7 +2,7 @@ import { mapPoints, resolvePoints } from "../annotations/anchoredPoints";
 import type { CtwoGuide } from "../annotations/ctwoGuide";
 import { findAnnotationOfKind, getAnnotationOfKind } from "../annotations/references";
 import { createPlanContext } from "../annotations/registry";
-import { anchorTpaPoints, convertToLandmarks, type Tpa } from "../annotations/tpa";
+import { anchorTpaPoints, convertToLandmarks, measureTpa, type Tpa } from "../annotations/tpa";
 import type { TploGuide } from "../annotations/tploGuide";
 import { updateWedge } from "../annotations/wedgeEdits";
 import { resetFragmentMotion } from "../fragments/fragmentMotion";
@@ -15,8 +15,6 @@ export type TibialGuide = TploGuide | CtwoGuide;
 
 export const MIN_TARGET_TPA_DEG = 0;
 export const MAX_TARGET_TPA_DEG = 15;
-/** Half of the last displayed digit. */
-export const OVERRIDE_TOLERANCE_DEG = 0.05;
 export const EXCESSIVE_TPA_DEG = 35;
 
 /** Returns the plan's latest TPA. */
@@ -57,6 +55,15 @@ export function closeCtwoWedge(plan: Plan): Plan {
   return applyAnnotationEdit(
     plan,
     updateWedge(wedge, { correction: "closing" }, createPlanContext(plan)),
+  );
+}
+
+/** Measures the TPA `tpaId` on the uncut bone, and as planned with any CTWO closed. */
+export function measureClosedTpa(plan: Plan, tpaId: string): ReturnType<typeof measureTpa> {
+  const closedPlan = closeCtwoWedge(plan);
+  return measureTpa(
+    getAnnotationOfKind(closedPlan, tpaId, "tpa"),
+    getFragmentTree(closedPlan.fragments),
   );
 }
 

@@ -5,35 +5,25 @@ import { expect, it } from "vitest";
 import { buildEditorHandles } from "../editor/editorGraphics";
 import { PROPERTY_TEST_PARAMETERS } from "../testing/fixtures";
 import {
-  PREVIOUS_STEP_ACTION,
   DELETE_ACTION,
   EXITS,
   FINISH_ACTION,
+  getTploAssessment,
   measurePlannedTpaDeg,
   NEXT_STEP_ACTION,
   PLATEAU,
+  PREVIOUS_STEP_ACTION,
   runGuide,
+  setRotation,
   similarityArbitrary,
   TUBEROSITY,
 } from "../testing/tibialPlans";
-import { assessTplo } from "./assessTplo";
 import { placeGuidePlate } from "./guidePlate";
 import { buildGuideShownPlan } from "./guideRegistry";
 import { findTploGuide } from "./tibia";
 import { confirmTploExits } from "./tploSteps";
 
 const planTplo = (transform) => runGuide("tplo", [...PLATEAU, ...TUBEROSITY], transform);
-const getTploAssessment = ({ plan }) => assessTplo(plan, findTploGuide(plan), 10);
-
-function setRotation(editor, rotDeg) {
-  return editor.dispatch({
-    type: "editSelection",
-    createEdit: (annotation, { tree }) => ({
-      annotation,
-      fragment: { ...tree.fragments[0], rotDeg },
-    }),
-  });
-}
 
 function placeTploPlate(editor) {
   const implant = loadBundledCatalogue().implants.find(({ id }) => id === "tplo-2.7-standard");
@@ -207,5 +197,5 @@ it("leaves a plate that is far from its cut to the surgeon", () => {
 });
 
 it("loses its distances when its cut is deleted", () => {
-  expect(findTploGuide(planTplo().dispatch({ type: "deleteSelection" }).plan)).toBeUndefined();
+  expect(findTploGuide(planTplo().dispatch(DELETE_ACTION).plan)).toBeUndefined();
 });

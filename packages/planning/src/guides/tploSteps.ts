@@ -18,7 +18,7 @@ import { findSafePoint } from "../procedures/tplo";
 import { adoptCrossingPlate } from "./guidePlate";
 import type { GuideProgress } from "./guideSchema";
 import { createGuideContext, getPoint, type GuideStep } from "./guideStep";
-import { solveTplo } from "./solveGuides";
+import { solveGuides } from "./solveGuides";
 import { findTploGuide, resetCutMotions } from "./tibia";
 import { plateauStep } from "./tpaSteps";
 
@@ -100,7 +100,7 @@ function createTplo(
     points: mapPoints(crest, (point) => convertToCutPoint(context, cutId, point)),
     exits: null,
   };
-  const solvedPlan = solveTplo(applyAnnotationEdit(cutPlan, { annotation: guide }), guide);
+  const solvedPlan = solveGuides(plan, applyAnnotationEdit(cutPlan, { annotation: guide }));
   return adoptCrossingPlate(solvedPlan, guide);
 }
 

@@ -1,15 +1,17 @@
 import fc from "fast-check";
 
 import { measureTpa } from "../annotations/tpa";
-import { getFragmentTree } from "../fragments/fragmentTree";
+import { getFragmentOfCut, getFragmentTree } from "../fragments/fragmentTree";
 import {
   composeMatrices,
   createRotationMatrix,
   createScaleMatrix,
   transformPoint,
 } from "../geometry/matrix";
+import { assessCtwo, type CtwoAssessment } from "../guides/assessCtwo";
+import { assessTplo, type TploAssessment } from "../guides/assessTplo";
 import type { GuideName } from "../guides/guideSchema";
-import { findTpa, listTibialGuides } from "../guides/tibia";
+import { findCtwoGuide, findTpa, findTploGuide, listTibialGuides } from "../guides/tibia";
 import { applyAnnotationEdit } from "../plan/editPlan";
 import type { Plan } from "../plan/planSchema";
 import { EditorDriver, type Coordinates } from "./editorDriver";
@@ -104,4 +106,27 @@ export function planTwoGuides(
     .tap(...points[secondName])
     .dispatch(NEXT_STEP_ACTION)
     .dispatch(FINISH_ACTION);
+}
+
+export function getTploAssessment({ plan }: EditorDriver): TploAssessment {
+  const guide = findTploGuide(plan);
+  if (guide === undefined) throw new Error("plan must have a tploGuide annotation");
+  return assessTplo(plan, guide, 10);
+}
+
+export function getCtwoAssessment({ plan }: EditorDriver): CtwoAssessment {
+  const guide = findCtwoGuide(plan);
+  if (guide === undefined) throw new Error("plan must have a ctwoGuide annotation");
+  return assessCtwo(plan, guide);
+}
+
+/** Rotates the selected cut's fragment by hand. */
+export function setRotation(editor: EditorDriver, rotDeg: number): EditorDriver {
+  return editor.dispatch({
+    type: "editSelection",
+    createEdit: (annotation, { tree }) => ({
+      annotation,
+      fragment: { ...getFragmentOfCut(tree, annotation.id), rotDeg },
+    }),
+  });
 }

@@ -25,7 +25,7 @@ async function renderBackedUpPhone(initialUrl: string) {
   return { ...fixture, remoteBackups: fixture.services.server.getBackups(fixture.backupKey) };
 }
 
-async function pressButton(name: string) {
+async function pressButtonAndWait(name: string) {
   fireEvent.press(await screen.findByRole("button", { name }));
   await advanceTime(500);
 }
@@ -35,8 +35,8 @@ async function turnOnSwitch(name: string) {
 }
 
 async function openProjectDeletion() {
-  await pressButton("Options for Left TPLO");
-  await pressButton("Delete project");
+  await pressButtonAndWait("Options for Left TPLO");
+  await pressButtonAndWait("Delete project");
 }
 
 it("uploads only after the surgeon has agreed", async () => {
@@ -48,14 +48,14 @@ it("uploads only after the surgeon has agreed", async () => {
   await screen.findByText(/patient details, notes, radiographs and plans/);
   expect(services.server.requestLog).not.toContain("uploadBackup");
 
-  await pressButton("Turn on");
+  await pressButtonAndWait("Turn on");
   expect(await screen.findByText("1 of 1 project")).toBeOnTheScreen();
 });
 
 it("copies the recovery code", async () => {
   const { services, backupKey } = await renderBackedUpPhone("/settings");
 
-  await pressButton("Copy code");
+  await pressButtonAndWait("Copy code");
 
   expect(services.clipboard.copiedTexts[0]?.replace(/-/g, "")).toBe(backupKey);
 });
@@ -69,8 +69,8 @@ it("restores by a code typed in lower case", async () => {
     await screen.findByLabelText("Recovery code"),
     oldPhone.backupKey.toLowerCase(),
   );
-  await pressButton("Find backups");
-  await pressButton("Restore all");
+  await pressButtonAndWait("Find backups");
+  await pressButtonAndWait("Restore all");
 
   expect(await screen.findByText("Restored")).toBeOnTheScreen();
   expect(screen.getByText(/backs up under its own recovery code/)).toBeOnTheScreen();
@@ -82,10 +82,10 @@ it("names a full disk as a cause of a failed download", async () => {
   const services = createFakeServices(oldPhone.services.server);
   await renderRoute(services, "/backups/restore");
   fireEvent.changeText(await screen.findByLabelText("Recovery code"), oldPhone.backupKey);
-  await pressButton("Find backups");
+  await pressButtonAndWait("Find backups");
   services.fileSystem.faults.failNthWrite(1);
 
-  await pressButton("Restore all");
+  await pressButtonAndWait("Restore all");
 
   expect(
     await screen.findByText(/download failed. Check that this phone has free storage/),
@@ -96,7 +96,7 @@ it("keeps the backup of a deleted project by default", async () => {
   const { remoteBackups } = await renderBackedUpPhone("/");
 
   await openProjectDeletion();
-  await pressButton("Delete");
+  await pressButtonAndWait("Delete");
 
   await screen.findByText("No projects yet");
   expect(remoteBackups.size).toBe(1);
@@ -107,7 +107,7 @@ it("deletes the backup with its project on request", async () => {
 
   await openProjectDeletion();
   await turnOnSwitch("Delete its backup too");
-  await pressButton("Delete");
+  await pressButtonAndWait("Delete");
 
   expect(remoteBackups.size).toBe(0);
 });
@@ -118,7 +118,7 @@ it("reports a backup that was not deleted with its project", async () => {
 
   await openProjectDeletion();
   await turnOnSwitch("Delete its backup too");
-  await pressButton("Delete");
+  await pressButtonAndWait("Delete");
 
   expect(await screen.findByText(/its backup is still on the server/)).toBeOnTheScreen();
 });

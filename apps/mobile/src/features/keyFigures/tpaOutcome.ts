@@ -1,9 +1,8 @@
 import {
-  closeCtwoWedge,
+  DISPLAY_TOLERANCE_DEG,
   findTpa,
-  getFragmentTree,
   measureAngle,
-  measureTpa,
+  measureClosedTpa,
   type Plan,
 } from "@kerf/planning";
 
@@ -17,16 +16,12 @@ interface PlanTpa {
   plannedTpaDeg: number | null;
 }
 
-/** Half of the last displayed digit. */
-const MIN_CHANGE_DEG = 0.05;
-
 /** Returns null if the plan has no TPA. A CTWO counts as closed, also while it is shown open. */
 export function measurePlanTpa(plan: Plan): PlanTpa | null {
   const tpa = findTpa(plan);
   if (tpa === undefined) return null;
-  const tree = getFragmentTree(closeCtwoWedge(plan).fragments);
-  const { tpaDeg, plannedTpaDeg } = measureTpa(tpa, tree);
-  const isChanged = Math.abs(plannedTpaDeg - tpaDeg) >= MIN_CHANGE_DEG;
+  const { tpaDeg, plannedTpaDeg } = measureClosedTpa(plan, tpa.id);
+  const isChanged = Math.abs(plannedTpaDeg - tpaDeg) >= DISPLAY_TOLERANCE_DEG;
   return { tpaDeg, plannedTpaDeg: isChanged ? plannedTpaDeg : null };
 }
 

@@ -1,3 +1,4 @@
+import { findScaleProblem } from "@kerf/planning";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Share from "lucide-react-native/icons/share";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -31,7 +32,7 @@ export function PlannerHeader({ session, onSharePress }: PlannerHeaderProps): Re
 
   const name =
     project.status === "ready" ? (project.value.patientName ?? project.value.title) : image.name;
-  const scaleStatus = t(image.mmPerPx === null ? "planner.notCalibrated" : "planner.calibrated");
+  const scaleStatus = t(`planner.${findScaleProblem(image) ?? "calibrated"}`);
   const headerProps = guide
     ? {
         title: t(`guides.name.${guide.name}`),
